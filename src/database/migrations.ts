@@ -1,0 +1,91 @@
+/**
+ * An item is a channel, movie or show, shared by all playlists that have its
+ * content_key. It outlives a refresh, so its id is its first-added order.
+ *
+ * Everything else that a parse produces belongs to an import_id. A refresh
+ * writes a new import, points the playlist at it and deletes the previous one.
+ */
+const CREATE_LIBRARY = [
+  `CREATE TABLE playlists (
+    position INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    import_id INTEGER NOT NULL,
+    name TEXT NOT NULL,
+    source_url TEXT,
+    display_file_name TEXT,
+    stored_file_name TEXT NOT NULL,
+    added_at INTEGER NOT NULL,
+    refreshed_at INTEGER NOT NULL,
+    report TEXT NOT NULL,
+    last_failure TEXT
+  )`,
+  `CREATE TABLE items (
+    id INTEGER PRIMARY KEY,
+    content_key TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    name TEXT NOT NULL,
+    folded_name TEXT NOT NULL,
+    channel_group TEXT,
+    year INTEGER,
+    language TEXT,
+    meta_status TEXT NOT NULL DEFAULT 'pending',
+    meta_expires_at INTEGER NOT NULL DEFAULT 0,
+    poster_url TEXT,
+    rating REAL,
+    genres TEXT NOT NULL DEFAULT '[]',
+    release_year INTEGER,
+    filter_year INTEGER AS (coalesce(release_year, year)) STORED,
+    rating_order REAL AS (coalesce(-rating, 1)) STORED
+  )`,
+  // One index per sort order. Each covers the columns of a TitleFilter.
+  `CREATE INDEX items_by_name
+    ON items (kind, folded_name, id, filter_year, rating_order, genres)`,
+  `CREATE INDEX items_by_rating
+    ON items (kind, rating_order, folded_name, id, filter_year, genres)`,
+  `CREATE INDEX items_by_id
+    ON items (kind, id, filter_year, rating_order, genres, meta_status)`,
+  // folded_name is already tokenized, and 'ascii' splits it at spaces only.
+  `CREATE VIRTUAL TABLE item_search USING fts5 (
+    folded_name, content = items, content_rowid = id,
+    tokenize = ascii, prefix = '1 2', columnsize = 0
+  )`,
+  `CREATE TABLE entries (
+    import_id INTEGER NOT NULL,
+    item_id INTEGER NOT NULL,
+    position INTEGER NOT NULL,
+    episode_key TEXT,
+    season INTEGER,
+    episode INTEGER,
+    episode_name TEXT,
+    quality TEXT,
+    language TEXT,
+    stream_url TEXT NOT NULL,
+    http_headers TEXT,
+    PRIMARY KEY (import_id, item_id, position)
+  ) WITHOUT ROWID`,
+  // Not a column of items: a logo URL can hold its playlist's credentials.
+  `CREATE TABLE logos (
+    import_id INTEGER NOT NULL,
+    item_id INTEGER NOT NULL,
+    url TEXT NOT NULL,
+    PRIMARY KEY (import_id, item_id)
+  ) WITHOUT ROWID`,
+  // The group whose name is NULL holds every channel of the import.
+  `CREATE TABLE item_groups (
+    id INTEGER PRIMARY KEY,
+    import_id INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    name TEXT,
+    item_count INTEGER NOT NULL DEFAULT 0,
+    UNIQUE (import_id, kind, name)
+  )`,
+  `CREATE TABLE group_members (
+    group_id INTEGER NOT NULL,
+    position INTEGER NOT NULL,
+    item_id INTEGER NOT NULL,
+    PRIMARY KEY (group_id, position)
+  ) WITHOUT ROWID`,
+];
+
+/** MIGRATIONS[n] upgrades schema version n to n + 1. Append; never edit. */
+export const MIGRATIONS: readonly (readonly string[])[] = [CREATE_LIBRARY];
