@@ -21,7 +21,7 @@ const CREATE_LIBRARY = [
   )`,
   `CREATE TABLE items (
     id INTEGER PRIMARY KEY,
-    content_key TEXT NOT NULL UNIQUE,
+    content_key TEXT NOT NULL,
     kind TEXT NOT NULL,
     name TEXT NOT NULL,
     folded_name TEXT NOT NULL,
@@ -37,6 +37,7 @@ const CREATE_LIBRARY = [
     filter_year INTEGER AS (coalesce(release_year, year)) STORED,
     rating_order REAL AS (coalesce(-rating, 1)) STORED
   )`,
+  'CREATE UNIQUE INDEX items_by_content_key ON items (content_key)',
   // One index per sort order. Each covers the columns of a TitleFilter.
   `CREATE INDEX items_by_name
     ON items (kind, folded_name, id, filter_year, rating_order, genres)`,
@@ -85,6 +86,7 @@ const CREATE_LIBRARY = [
     item_id INTEGER NOT NULL,
     PRIMARY KEY (group_id, position)
   ) WITHOUT ROWID`,
+  'CREATE TABLE installation (id TEXT NOT NULL)',
 ];
 
 /** MIGRATIONS[n] upgrades schema version n to n + 1. Append; never edit. */

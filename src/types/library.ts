@@ -102,3 +102,25 @@ export interface SearchResults {
   movies: Title[];
   shows: Title[];
 }
+
+export type ItemKind = 'channel' | TitleKind;
+
+/** The values that a TitleFilter can select, and the state of enrichment. */
+export interface TitleFacets {
+  /** In alphabetical order. */
+  genres: string[];
+  minYear: number | null;
+  maxYear: number | null;
+  /** In playlist order. An empty name stands for titles without a group. */
+  groups: string[];
+  totalCount: number;
+  foundCount: number;
+  pendingCount: number;
+}
+
+export interface TitleSummaryUpdate {
+  contentKey: string;
+  summary: TitleSummary;
+  /** From this time on, listTitlesToEnrich returns the title again. */
+  expiresAt: number;
+}

@@ -1,6 +1,9 @@
 export type EntryKind = 'channel' | 'movie' | 'episode';
 
-export type Quality = 'UHD' | 'FHD' | 'HD' | 'SD';
+/** Best first. */
+export const QUALITIES = ['UHD', 'FHD', 'HD', 'SD'] as const;
+
+export type Quality = (typeof QUALITIES)[number];
 
 export interface HttpHeaders {
   'User-Agent'?: string;

@@ -1,0 +1,75 @@
+import type {SqlConnection} from '../types/device';
+import {JSON_LIST} from './sql';
+
+const TABLES = [
+  'playlists',
+  'items',
+  'entries',
+  'logos',
+  'item_groups',
+  'group_members',
+  'installation',
+];
+
+/**
+ * Deletes an import that no playlist refers to any longer, and those of its
+ * items that no playlist has.
+ */
+export async function deleteImport(
+  transaction: SqlConnection,
+  importId: number,
+): Promise<void> {
+  await deleteOrphanedItems(transaction, importId);
+  await transaction.execute(
+    `DELETE FROM group_members
+    WHERE group_id IN (SELECT id FROM item_groups WHERE import_id = ?)`,
+    [importId],
+  );
+  for (const table of ['item_groups', 'logos', 'entries']) {
+    await transaction.execute(`DELETE FROM ${table} WHERE import_id = ?`, [
+      importId,
+    ]);
+  }
+}
+
+/** FTS5 keeps the tokens of deleted names until its segments are merged. */
+export async function compactSearchIndex(
+  transaction: SqlConnection,
+): Promise<void> {
+  await transaction.execute(
+    "INSERT INTO item_search (item_search) VALUES ('optimize')",
+  );
+}
+
+export async function deleteAllRows(transaction: SqlConnection): Promise<void> {
+  await transaction.execute(
+    "INSERT INTO item_search (item_search) VALUES ('delete-all')",
+  );
+  for (const table of TABLES) {
+    await transaction.execute(`DELETE FROM ${table}`);
+  }
+}
+
+async function deleteOrphanedItems(
+  transaction: SqlConnection,
+  importId: number,
+): Promise<void> {
+  const [row] = await transaction.execute<{itemIds: string}>(
+    `SELECT json_group_array(item_id) AS itemIds
+    FROM (SELECT DISTINCT item_id FROM entries WHERE import_id = ?) AS deleted
+    WHERE NOT EXISTS (
+      SELECT 1 FROM playlists CROSS JOIN entries USING (import_id)
+      WHERE entries.item_id = deleted.item_id
+    )`,
+    [importId],
+  );
+  const itemIds = row?.itemIds ?? '[]';
+  await transaction.execute(
+    `INSERT INTO item_search (item_search, rowid, folded_name)
+    SELECT 'delete', id, folded_name FROM items WHERE id IN ${JSON_LIST}`,
+    [itemIds],
+  );
+  await transaction.execute(`DELETE FROM items WHERE id IN ${JSON_LIST}`, [
+    itemIds,
+  ]);
+}

@@ -1,0 +1,62 @@
+import type {Episode, Title} from '../types/library';
+import type {Database} from './openDatabase';
+import {JSON_LIST} from './sql';
+import {findTitles} from './titles';
+
+interface EpisodeColumns extends Omit<Episode, 'kind' | 'show'> {
+  showKey: string;
+}
+
+const SELECT_EPISODES = `SELECT content_key AS showKey, episode_key AS contentKey,
+    season, episode, max(episode_name) AS name
+  FROM items CROSS JOIN playlists
+  CROSS JOIN entries ON entries.import_id = playlists.import_id
+    AND item_id = items.id`;
+
+/** By season and episode number. Episodes without numbers follow in file order. */
+export async function listEpisodes(
+  database: Database,
+  showKey: string,
+): Promise<Episode[]> {
+  const shows = await findTitles(database, [showKey]);
+  const rows = await database.reader.execute<EpisodeColumns>(
+    `${SELECT_EPISODES} WHERE content_key = ? AND episode_key IS NOT NULL
+    GROUP BY episode_key
+    ORDER BY season NULLS LAST, episode NULLS LAST, min(entries.position)`,
+    [showKey],
+  );
+  return toEpisodes(rows, shows);
+}
+
+/** episodeKeys are looked up within `shows`, since episode_key has no index. */
+export async function findEpisodes(
+  database: Database,
+  shows: readonly Title[],
+  episodeKeys: readonly string[],
+): Promise<Episode[]> {
+  const rows = await database.reader.execute<EpisodeColumns>(
+    `${SELECT_EPISODES}
+    WHERE content_key IN ${JSON_LIST} AND episode_key IN ${JSON_LIST}
+    GROUP BY episode_key`,
+    [
+      JSON.stringify(shows.map(show => show.contentKey)),
+      JSON.stringify(episodeKeys),
+    ],
+  );
+  return toEpisodes(rows, shows);
+}
+
+function toEpisodes(
+  rows: EpisodeColumns[],
+  shows: readonly Title[],
+): Episode[] {
+  const showsByKey = new Map(shows.map(show => [show.contentKey, show]));
+  return rows.flatMap<Episode>(
+    ({showKey, contentKey, season, episode, name}) => {
+      const show = showsByKey.get(showKey);
+      return show
+        ? {kind: 'episode', contentKey, show, season, episode, name}
+        : [];
+    },
+  );
+}

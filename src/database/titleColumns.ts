@@ -1,0 +1,36 @@
+import type {Title} from '../types/library';
+import {resolveLogoUrl} from './resolveLogoUrl';
+
+export interface TitleColumns extends Omit<Title, 'genres' | 'logoUrl'> {
+  id: number;
+  genres: string;
+  /** JSON: [logoUrl, sourceUrl] of the first playlist that has a logo. */
+  logo: string | null;
+}
+
+export const TITLE_COLUMNS = `items.id, kind, content_key AS contentKey,
+  items.name AS displayTitle, year, items.language, meta_status AS metaStatus,
+  poster_url AS posterUrl, rating, genres, release_year AS releaseYear,
+  (SELECT json_array(url, source_url)
+    FROM playlists CROSS JOIN logos USING (import_id)
+    WHERE item_id = items.id ORDER BY playlists.position) AS logo`;
+
+export function toTitle(row: TitleColumns): Title {
+  const [logoUrl = null, sourceUrl = null] = JSON.parse(row.logo ?? '[]') as (
+    | string
+    | null
+  )[];
+  return {
+    kind: row.kind,
+    contentKey: row.contentKey,
+    displayTitle: row.displayTitle,
+    year: row.year,
+    language: row.language,
+    logoUrl: resolveLogoUrl(logoUrl, sourceUrl),
+    metaStatus: row.metaStatus,
+    posterUrl: row.posterUrl,
+    rating: row.rating,
+    genres: JSON.parse(row.genres) as string[],
+    releaseYear: row.releaseYear,
+  };
+}

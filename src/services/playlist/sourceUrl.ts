@@ -1,0 +1,69 @@
+import {URL} from 'whatwg-url-minimum';
+import type {PlaylistSource} from '../../types/playlist';
+import {formatBasicAuthorization, splitCredentials} from './credentials';
+
+const MAX_SOURCE_URL_LENGTH = 8192;
+
+/** Zero-width and direction marks that messaging apps insert around links. */
+const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
+const ENCLOSED_TEXT = /^["'“‘«<(](.*)["'”’»>)]$/s;
+const HTTP_SCHEME = /^https?:/i;
+/** "host:port" or "host.domain/", after optional userinfo. */
+const SCHEMELESS_ADDRESS =
+  /^(?:[^\s/]*@)?(?:[^\s/@]+:\d+(?:[/?]|$)|[^\s/@:.]+\.[^\s/@:]+\/)/;
+const FILE_EXTENSION = /\.(?:m3u8?|txt)$/i;
+
+export interface SourceUrl {
+  /** Normalized, with its userinfo. A playlist stores this form. */
+  url: string;
+  /** Without userinfo and fragment. */
+  requestUrl: string;
+  /** Holds Authorization when `url` has userinfo. */
+  headers: Record<string, string>;
+  hostname: string;
+}
+
+/** Parses a pasted or typed address. Returns null unless it is http or https. */
+export function parseSourceUrl(text: string): SourceUrl | null {
+  if (text.length > MAX_SOURCE_URL_LENGTH) {
+    return null;
+  }
+  const address = addMissingScheme(cleanPastedText(text));
+  const parsedUrl = HTTP_SCHEME.test(address) ? URL.parse(address) : null;
+  if (!parsedUrl) {
+    return null;
+  }
+  parsedUrl.hash = '';
+  const {url: requestUrl, credentials} = splitCredentials(parsedUrl.href);
+  return {
+    url: parsedUrl.href,
+    requestUrl,
+    headers: credentials
+      ? {Authorization: formatBasicAuthorization(credentials)}
+      : {},
+    hostname: parsedUrl.hostname,
+  };
+}
+
+/** Returns the host or the file name, or an empty string for an invalid URL. */
+export function suggestPlaylistName(source: PlaylistSource): string {
+  if (source.type === 'url') {
+    return parseSourceUrl(source.url)?.hostname.replace(/^www\./, '') ?? '';
+  }
+  const {displayName} = source.file;
+  return displayName.replace(FILE_EXTENSION, '').trim() || displayName;
+}
+
+function cleanPastedText(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .trim()
+    .replace(ENCLOSED_TEXT, '$1')
+    .trim()
+    .replaceAll('&amp;', '&');
+}
+
+/** http, because providers and home servers often have no certificate. */
+function addMissingScheme(address: string): string {
+  return SCHEMELESS_ADDRESS.test(address) ? `http://${address}` : address;
+}

@@ -1,0 +1,105 @@
+import {findChannelRows} from '../../database/channels';
+import type {Database} from '../../database/openDatabase';
+import {
+  findItemsByPhrases,
+  findItemsByPrefix,
+  type SearchMatch,
+} from '../../database/search';
+import {findTitles} from '../../database/titles';
+import type {
+  ChannelRow,
+  ItemKind,
+  SearchResults,
+  Title,
+} from '../../types/library';
+import {foldSearchText} from './foldSearchText';
+
+const MAX_QUERY_WORD_COUNT = 20;
+const MAX_SUGGESTION_COUNT = 8;
+export const MAX_RESULT_COUNT_PER_KIND = 200;
+
+/** Returns one suggestion per contentKey, best match first. */
+export async function listSuggestions(
+  database: Database,
+  query: string,
+): Promise<(ChannelRow | Title)[]> {
+  const contentKeys = await findMatchingKeys(
+    database,
+    query,
+    ['channel', 'movie', 'show'],
+    MAX_SUGGESTION_COUNT,
+  );
+  const contents = [
+    ...(await findChannelRows(database, contentKeys)),
+    ...(await findTitles(database, contentKeys)),
+  ];
+  return contentKeys.flatMap(
+    contentKey =>
+      contents.find(content => content.contentKey === contentKey) ?? [],
+  );
+}
+
+/** Matches word prefixes in any order. Each list has its best match first. */
+export async function searchLibrary(
+  database: Database,
+  query: string,
+): Promise<SearchResults> {
+  async function searchKind<Item extends ChannelRow | Title>(
+    kind: ItemKind,
+    findItems: (database: Database, contentKeys: string[]) => Promise<Item[]>,
+  ): Promise<Item[]> {
+    const contentKeys = await findMatchingKeys(
+      database,
+      query,
+      [kind],
+      MAX_RESULT_COUNT_PER_KIND,
+    );
+    const items = await findItems(database, contentKeys);
+    const ranks = new Map(contentKeys.map((key, rank) => [key, rank]));
+    const getRank = (item: Item): number => ranks.get(item.contentKey) ?? 0;
+    return items.sort((first, second) => getRank(first) - getRank(second));
+  }
+
+  return {
+    channels: await searchKind('channel', findChannelRows),
+    movies: await searchKind('movie', findTitles),
+    shows: await searchKind('show', findTitles),
+  };
+}
+
+/** Names that start with `query` precede names that contain its words. */
+async function findMatchingKeys(
+  database: Database,
+  query: string,
+  kinds: ItemKind[],
+  limit: number,
+): Promise<string[]> {
+  const foldedPrefix = foldSearchText(query);
+  if (foldedPrefix === '') {
+    return [];
+  }
+  const prefixMatches = await Promise.all(
+    kinds.map(kind => findItemsByPrefix(database, {kind, foldedPrefix, limit})),
+  );
+  const contentKeys = rankMatches(prefixMatches.flat());
+  if (contentKeys.length < limit) {
+    const phrases = query
+      .trim()
+      .split(/\s+/, MAX_QUERY_WORD_COUNT)
+      .map(foldSearchText);
+    const wordMatches = await findItemsByPhrases(database, {
+      kinds,
+      phrases,
+      limit: MAX_RESULT_COUNT_PER_KIND,
+    });
+    contentKeys.push(...rankMatches(wordMatches));
+  }
+  return [...new Set(contentKeys)].slice(0, limit);
+}
+
+/** The query covers more of a shorter name. */
+function rankMatches(matches: SearchMatch[]): string[] {
+  return matches
+    .sort((first, second) => first.foldedName.length - second.foldedName.length)
+    .map(match => match.contentKey);
+}
