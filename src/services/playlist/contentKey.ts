@@ -1,0 +1,86 @@
+/**
+ * A contentKey identifies what is watched, independent of URL, playlist and
+ * device. Keys are stored and synced, so a format change needs a new
+ * KEY_VERSION and a migration.
+ *
+ *   channel:1:GROUP:BASE_NAME
+ *   movie:1:TITLE:YEAR:GROUP       (GROUP is empty when YEAR is known)
+ *   show:1:TITLE:YEAR:LANGUAGE     (LANGUAGE is empty when YEAR is known)
+ *   episode:1:TITLE:YEAR:LANGUAGE:SEASON:EPISODE
+ *   episode:1:TITLE:YEAR:LANGUAGE::NAME
+ */
+import type {Content} from '../../types/library';
+import type {ClassifiedEntry} from './entryTypes';
+import {normalizeTitle} from './normalizeTitle';
+
+type ContentKind = Content['kind'];
+
+const KEY_VERSION = 1;
+const CONTENT_KINDS: ContentKind[] = ['channel', 'movie', 'show', 'episode'];
+const RESERVED_CHARACTER = /[%:]/g;
+
+function escapeField(text: string): string {
+  return text.replace(RESERVED_CHARACTER, encodeURIComponent);
+}
+
+function formatTitleField(text: string): string {
+  return escapeField(normalizeTitle(text));
+}
+
+/** Keeps punctuation: "Sport +1" and "Sport 1" are different channels. */
+function formatChannelField(text: string): string {
+  return escapeField(text.toLowerCase().replace(/\s+/g, ' ').trim());
+}
+
+/** Returns the key of the entry's channel or movie, or of an episode's show. */
+export function createItemKey({
+  kind,
+  baseName,
+  group,
+  year,
+  language,
+}: Pick<
+  ClassifiedEntry,
+  'kind' | 'baseName' | 'group' | 'year' | 'language'
+>): string {
+  if (kind === 'channel') {
+    const name = formatChannelField(baseName);
+    return [kind, KEY_VERSION, formatChannelField(group), name].join(':');
+  }
+  const qualifier = kind === 'movie' ? group : language ?? '';
+  return [
+    kind === 'movie' ? 'movie' : 'show',
+    KEY_VERSION,
+    formatTitleField(baseName),
+    year ?? '',
+    year === null ? formatTitleField(qualifier) : '',
+  ].join(':');
+}
+
+export function createEpisodeKey(
+  showKey: string,
+  {
+    season,
+    episode,
+    episodeTitle,
+  }: Pick<ClassifiedEntry, 'season' | 'episode' | 'episodeTitle'>,
+): string {
+  const prefix = `episode${showKey.slice('show'.length)}`;
+  return season === null || episode === null
+    ? `${prefix}::${formatTitleField(episodeTitle ?? '')}`
+    : `${prefix}:${season}:${episode}`;
+}
+
+export function getShowKey(episodeKey: string): string {
+  return ['show', ...episodeKey.split(':').slice(1, -2)].join(':');
+}
+
+export function getContentKind(contentKey: string): ContentKind {
+  const kind = CONTENT_KINDS.find(name => contentKey.startsWith(`${name}:`));
+  if (kind === undefined) {
+    throw new Error(
+      `contentKey must start with one of: ${CONTENT_KINDS.join(', ')}`,
+    );
+  }
+  return kind;
+}

@@ -1,0 +1,69 @@
+export interface EpisodeMarker {
+  season: number;
+  episode: number;
+  /** The text before the marker, which names the show. */
+  showText: string;
+  /** The text after the marker: the episode's own title and release tags. */
+  episodeText: string;
+}
+
+const SEASON_WORD =
+  '(?:season|series|saison|staffel|temporada|stagione|seizoen|sezon|сезон)';
+const EPISODE_WORD =
+  '(?:[eé]pisode|epis[oó]dio|cap[ií]tulo|folge|aflevering|odcinek|bölüm|серия|эпизод|ep?)';
+const GAP = '[ ._,:|–-]{0,3}';
+/** The rest of a multi-episode name: "E02", "-E02", "-02" or "x02". */
+const FURTHER_EPISODES =
+  '(?:(?:[-+& ]?(?:s\\d\\d?)?e|-(?:\\d\\d?x)?|x)\\d{1,4}){0,8}';
+/** Forms like "1x02" that mean something else; the last is "10x10 (2018)". */
+const NOT_AN_EPISODE =
+  '(?!7x24|24x365|4x[1248]00|\\d\\d?x26[45]|^\\d+x\\d+[ .(]+\\d{4}\\b)';
+
+/** Group 1 of each pattern is the season and group 2 the episode. */
+function compileMarker(pattern: string): RegExp {
+  return new RegExp(
+    `(?:\\b|_)${pattern}${FURTHER_EPISODES}(?:v\\d)?(?![a-z\\d])`,
+    'i',
+  );
+}
+
+/** Markers that make any entry an episode, most frequent first. */
+const EXPLICIT_MARKERS = [
+  `s(\\d{1,4})${GAP}x?${EPISODE_WORD}[ .]{0,2}(\\d{1,4})[ab]?`,
+  `${NOT_AN_EPISODE}(\\d\\d?)[x×](\\d{2,3})`,
+  `${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}${GAP}(\\d{1,4})`,
+  `(\\d\\d?)${GAP}${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}`,
+].map(compileMarker);
+
+/** Adds markers that could also be a channel ("E4") or a movie ("Episode 1"). */
+const SERIES_MARKERS = [
+  ...EXPLICIT_MARKERS,
+  ...[
+    `t(\\d\\d?)${GAP}${EPISODE_WORD}${GAP}(\\d{1,4})`,
+    `(?:s|${SEASON_WORD} )(\\d\\d?) - (\\d{1,4})`,
+    `()${EPISODE_WORD}[ .]{0,2}(\\d{1,4})`,
+    '(?!^)(\\d)x(\\d)',
+    '() - (\\d{2,3})(?= [-[(]|$|\\.)',
+  ].map(compileMarker),
+];
+
+const DEFAULT_SEASON = 1;
+
+/** `isSeries` is true when the URL already shows that the entry is an episode. */
+export function findEpisodeMarker(
+  name: string,
+  isSeries: boolean,
+): EpisodeMarker | null {
+  for (const marker of isSeries ? SERIES_MARKERS : EXPLICIT_MARKERS) {
+    const match = marker.exec(name);
+    if (match !== null) {
+      return {
+        season: match[1] ? Number(match[1]) : DEFAULT_SEASON,
+        episode: Number(match[2]),
+        showText: name.slice(0, match.index),
+        episodeText: name.slice(match.index + match[0].length),
+      };
+    }
+  }
+  return null;
+}

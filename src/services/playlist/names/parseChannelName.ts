@@ -1,0 +1,34 @@
+import type {Quality} from '../../../types/playlist';
+import {findQuality, QUALITY_PATTERN} from './quality';
+
+interface ChannelName {
+  baseName: string;
+  quality: Quality | null;
+}
+
+const LABEL = `(?:${QUALITY_PATTERN})`;
+const CODEC = '(?:hevc|[hx]\\.?26[45]|hdr|raw|\\d\\d ?fps)';
+const NOTE = '[[(][^[\\]()]{0,40}[\\])]';
+const SEPARATOR = '[\\s_|:–—-]';
+
+// Every repetition is bounded, which keeps the search linear in the name length.
+const BRACKETED_LABEL = `\\s?[[(] ?${LABEL}(?:[ /](?:${LABEL}|${CODEC})){0,2} ?[\\])]`;
+const TRAILING_LABEL = `${SEPARATOR}{1,4}${LABEL}\\|?(?=(?:${SEPARATOR}{1,4}(?:${LABEL}|${CODEC})|\\s{0,4}${NOTE}){0,4}$)`;
+const QUALITY_TAG = new RegExp(`${BRACKETED_LABEL}|${TRAILING_LABEL}`, 'gi');
+
+/**
+ * Removes bracketed and trailing quality labels. A codec or a bracketed note can
+ * follow a trailing label and stays in baseName.
+ */
+export function parseChannelName(rawName: string): ChannelName {
+  let tags = '';
+  const baseName = rawName
+    .replace(QUALITY_TAG, tag => {
+      tags += tag;
+      return '';
+    })
+    .trim();
+  return baseName === ''
+    ? {baseName: rawName, quality: null}
+    : {baseName, quality: findQuality(tags)};
+}

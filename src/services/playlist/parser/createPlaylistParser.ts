@@ -1,0 +1,194 @@
+import type {
+  EntryCounts,
+  HttpHeaders,
+  ParseReport,
+  SkipReason,
+} from '../../../types/playlist';
+import type {RawEntry} from '../entryTypes';
+import {MAX_ENTRY_COUNT} from '../limits';
+import {PlaylistError} from '../PlaylistError';
+import {getUrlType} from '../streamUrl';
+import {createLineSplitter} from './createLineSplitter';
+import {addJsonHeaders, addOptionHeader, splitUrlOptions} from './httpHeaders';
+import {parseExtinf} from './parseExtinf';
+
+const MAX_REPORTED_LINE_COUNT = 20;
+
+/**
+ * An HLS tag after this many entries is a stray line in a channel list. Entries
+ * are withheld until then, because those of a manifest are media segments.
+ */
+const HLS_DETECTION_ENTRY_COUNT = 100;
+
+const HEADER_TAG = /^#EXTM3U/i;
+const EXTINF_TAG = /^#EXTINF/i;
+const HLS_TAG = /^#EXT-X-(?:STREAM-INF|TARGETDURATION)/i;
+const TAG_WITH_VALUE = /^#(\w+)\s*:\s*/;
+
+type LineReport = Omit<ParseReport, keyof EntryCounts | 'invalidNameCount'>;
+
+type ParserResult =
+  | {type: 'playlist'; remainingEntries: RawEntry[]; lineReport: LineReport}
+  | {type: 'hlsManifest'};
+
+/** Both functions throw PlaylistError as soon as the failure is known. */
+interface PlaylistParser {
+  /** Takes the next decoded text, of any length; returns completed entries. */
+  push: (chunk: string) => RawEntry[];
+  finish: () => ParserResult;
+}
+
+export function createPlaylistParser({
+  allowsRelativeUrls,
+}: {
+  allowsRelativeUrls: boolean;
+}): PlaylistParser {
+  const lineReport: LineReport = {skippedLineCount: 0, firstSkippedLines: []};
+  const completedEntries: RawEntry[] = [];
+  let format: 'unknown' | ParserResult['type'] = 'unknown';
+  let lineNumber = 0;
+  let entryCount = 0;
+  let defaultGroup = '';
+  let pendingEntry: RawEntry | null = null;
+  let pendingLineNumber = 0;
+  let pendingHeaders: HttpHeaders | null = null;
+
+  function skipLine(reason: SkipReason, skippedLineNumber = lineNumber): void {
+    const lines = lineReport.firstSkippedLines;
+    lineReport.skippedLineCount += 1;
+    // A missing URL is detected after the lines that follow its #EXTINF.
+    const lastLine = lines[MAX_REPORTED_LINE_COUNT - 1];
+    if (lastLine === undefined || skippedLineNumber < lastLine.lineNumber) {
+      lines.push({lineNumber: skippedLineNumber, reason});
+      lines.sort((left, right) => left.lineNumber - right.lineNumber);
+      lines.splice(MAX_REPORTED_LINE_COUNT);
+    }
+  }
+
+  function skipPendingEntry(): void {
+    if (pendingEntry !== null) {
+      skipLine('missingUrl', pendingLineNumber);
+      pendingHeaders = null;
+    }
+  }
+
+  function completeEntry(entry: RawEntry, streamUrl: string): void {
+    entryCount += 1;
+    if (entryCount > MAX_ENTRY_COUNT) {
+      throw new PlaylistError(
+        {code: 'tooManyEntries'},
+        `entryCount ${entryCount} exceeds MAX_ENTRY_COUNT (${MAX_ENTRY_COUNT})`,
+      );
+    }
+    entry.streamUrl = streamUrl;
+    entry.group ||= defaultGroup;
+    // Never a part of the URL: names are sent to the metadata backend.
+    entry.rawName ||= entry.tvgId ?? `#${entryCount}`;
+    if (pendingHeaders !== null) {
+      entry.httpHeaders = {...entry.httpHeaders, ...pendingHeaders};
+    }
+    completedEntries.push(entry);
+  }
+
+  function parseUrlLine(line: string): void {
+    const {url, options} = splitUrlOptions(line);
+    const urlType = getUrlType(url);
+    if (urlType === 'invalid') {
+      skipLine('notUrl');
+      return;
+    }
+    if (pendingEntry === null) {
+      skipLine('missingExtinf');
+    } else if (urlType === 'blocked') {
+      skipLine('blockedScheme');
+    } else if (urlType === 'relative' && !allowsRelativeUrls) {
+      skipLine('relativeUrl');
+    } else {
+      pendingHeaders = options.reduce(addOptionHeader, pendingHeaders);
+      completeEntry(pendingEntry, url);
+    }
+    pendingEntry = null;
+    pendingHeaders = null;
+  }
+
+  function parseDirective(line: string): void {
+    const [prefix = '', tag = ''] = TAG_WITH_VALUE.exec(line) ?? [];
+    const value = line.slice(prefix.length);
+    switch (tag.toUpperCase()) {
+      case 'EXTGRP':
+        if (pendingEntry === null) {
+          defaultGroup = value;
+        } else {
+          pendingEntry.group ||= value;
+        }
+        break;
+      case 'EXTVLCOPT':
+        pendingHeaders = addOptionHeader(pendingHeaders, value);
+        break;
+      case 'EXTHTTP':
+        pendingHeaders = addJsonHeaders(pendingHeaders, value);
+        break;
+    }
+  }
+
+  function parseHeader(line: string): void {
+    if (!HEADER_TAG.test(line)) {
+      throw new PlaylistError(
+        {code: 'notM3u'},
+        'The text does not start with #EXTM3U',
+      );
+    }
+    format = 'playlist';
+  }
+
+  function parseLine(untrimmedLine: string): void {
+    lineNumber += 1;
+    // trim() also removes a byte order mark.
+    const line = untrimmedLine.trim();
+    if (line === '' || format === 'hlsManifest') {
+      return;
+    }
+    if (format === 'unknown') {
+      parseHeader(line);
+    } else if (line[0] !== '#') {
+      parseUrlLine(line);
+    } else if (EXTINF_TAG.test(line)) {
+      skipPendingEntry();
+      pendingEntry = parseExtinf(line);
+      pendingLineNumber = lineNumber;
+    } else if (entryCount < HLS_DETECTION_ENTRY_COUNT && HLS_TAG.test(line)) {
+      format = 'hlsManifest';
+    } else {
+      parseDirective(line);
+    }
+  }
+
+  const lineSplitter = createLineSplitter(parseLine);
+
+  function push(chunk: string): RawEntry[] {
+    lineSplitter.push(chunk);
+    return entryCount < HLS_DETECTION_ENTRY_COUNT
+      ? []
+      : completedEntries.splice(0);
+  }
+
+  function finish(): ParserResult {
+    lineSplitter.finish();
+    if (format === 'hlsManifest') {
+      return {type: format};
+    }
+    if (format === 'unknown') {
+      throw new PlaylistError({code: 'notM3u'}, 'The text is empty');
+    }
+    skipPendingEntry();
+    if (entryCount === 0) {
+      throw new PlaylistError(
+        {code: 'noEntries'},
+        `entryCount is 0 and skippedLineCount is ${lineReport.skippedLineCount}`,
+      );
+    }
+    return {type: format, remainingEntries: completedEntries, lineReport};
+  }
+
+  return {push, finish};
+}
