@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {
+  AccessibilitySettings,
   Clipboard,
   Clock,
   Connectivity,
@@ -22,6 +23,7 @@ export interface AppDependencies {
   clock: Clock;
   generateId: () => string;
   orientation: Orientation;
+  accessibility: AccessibilitySettings;
   imageCache: ImageCache;
   Gradient: ComponentType<GradientProps>;
   CachedImage: ComponentType<CachedImageProps>;

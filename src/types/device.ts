@@ -111,3 +111,13 @@ export interface Orientation {
 export interface ImageCache {
   clear: () => Promise<void>;
 }
+
+export interface SystemSetting {
+  isEnabled: () => boolean;
+  onChange: (listener: () => void) => Unsubscribe;
+}
+
+export interface AccessibilitySettings {
+  reducedMotion: SystemSetting;
+  screenReader: SystemSetting;
+}

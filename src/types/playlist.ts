@@ -13,6 +13,7 @@ export interface HttpHeaders {
 export type SkipReason =
   | 'missingUrl'
   | 'missingExtinf'
+  | 'notUrl'
   | 'blockedScheme'
   | 'relativeUrl';
 

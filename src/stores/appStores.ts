@@ -1,0 +1,84 @@
+import {selectExcessRecents} from '../services/records/recents';
+import {
+  favoriteSchema,
+  matchCorrectionSchema,
+  preferencesSchema,
+  progressSchema,
+  recentSchema,
+  searchHistorySchema,
+  variantChoiceSchema,
+} from '../storage/recordSchemas';
+import type {
+  Favorite,
+  MatchCorrection,
+  Progress,
+  Recent,
+  SearchHistory,
+  VariantChoice,
+} from '../types/records';
+import type {Preferences} from '../types/settings';
+import {loadRecordStore, type RecordStore} from './recordStore';
+import type {StoreContext} from './StoreContext';
+import {loadValueStore, type ValueStore} from './valueStore';
+
+const DEFAULT_PREFERENCES: Preferences = {
+  enrichEnabled: true,
+  movieSort: 'name',
+  showSort: 'name',
+  updatedAt: 0,
+};
+
+export interface AppStores {
+  favorites: RecordStore<Favorite>;
+  recents: RecordStore<Recent>;
+  progress: RecordStore<Progress>;
+  corrections: RecordStore<MatchCorrection>;
+  variantChoices: RecordStore<VariantChoice>;
+  preferences: ValueStore<Preferences>;
+  searchHistory: ValueStore<SearchHistory[]>;
+}
+
+/** The stores that are keyed on contentKey. */
+export const RECORD_STORE_NAMES = [
+  'favorites',
+  'recents',
+  'progress',
+  'corrections',
+  'variantChoices',
+] as const;
+
+export async function loadAppStores(context: StoreContext): Promise<AppStores> {
+  return {
+    favorites: await loadRecordStore(context, {
+      name: 'favorites',
+      valueSchema: favoriteSchema,
+    }),
+    recents: await loadRecordStore(context, {
+      name: 'recents',
+      valueSchema: recentSchema,
+      selectExcessRecords: selectExcessRecents,
+    }),
+    progress: await loadRecordStore(context, {
+      name: 'progress',
+      valueSchema: progressSchema,
+    }),
+    corrections: await loadRecordStore(context, {
+      name: 'corrections',
+      valueSchema: matchCorrectionSchema,
+    }),
+    variantChoices: await loadRecordStore(context, {
+      name: 'variantChoices',
+      valueSchema: variantChoiceSchema,
+    }),
+    preferences: await loadValueStore(context, {
+      name: 'preferences',
+      schema: preferencesSchema,
+      defaultValue: DEFAULT_PREFERENCES,
+    }),
+    searchHistory: await loadValueStore(context, {
+      name: 'searchHistory',
+      schema: searchHistorySchema,
+      defaultValue: [],
+    }),
+  };
+}

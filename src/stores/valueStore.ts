@@ -1,0 +1,40 @@
+import type {ZodType} from 'zod';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createCollection} from '../storage/createCollection';
+import type {StoreContext} from './StoreContext';
+
+interface ValueState<Value> {
+  value: Value;
+  setValue: (value: Value) => void;
+  /** Deletes the stored record, which restores the default value. */
+  eraseValue: () => Promise<void>;
+}
+
+/** A store that is persisted as one record. */
+export type ValueStore<Value> = StoreApi<ValueState<Value>>;
+
+interface ValueStoreOptions<Value> {
+  name: string;
+  schema: ZodType<Value>;
+  defaultValue: Value;
+}
+
+export async function loadValueStore<Value>(
+  {storage, onWriteError}: StoreContext,
+  {name, schema, defaultValue}: ValueStoreOptions<Value>,
+): Promise<ValueStore<Value>> {
+  const collection = createCollection(storage, 'settings', schema);
+  const storedValues = await collection.readMany([name]);
+
+  return createStore<ValueState<Value>>(set => ({
+    value: storedValues.get(name) ?? defaultValue,
+    setValue: value => {
+      set({value});
+      collection.writeMany([[name, value]]).catch(onWriteError);
+    },
+    eraseValue: async () => {
+      await collection.removeMany([name]);
+      set({value: defaultValue});
+    },
+  }));
+}
