@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePreference} from '../../hooks/usePreference';
+import {SwitchRow} from './SwitchRow';
+
+export function EnrichSwitchRow(): ReactElement {
+  const {t} = useTranslation('settings');
+  const [isEnabled, setEnabled] = usePreference('enrichEnabled');
+  return (
+    <SwitchRow
+      icon="auto-fix"
+      iconColor="orange"
+      label={t('enrich.label')}
+      description={t('enrich.description')}
+      isOn={isEnabled}
+      onChange={setEnabled}
+    />
+  );
+}

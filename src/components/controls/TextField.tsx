@@ -1,0 +1,82 @@
+import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAccessibility';
+import {colors, radii, spacing, typography} from '../../themes/theme';
+import {Icon, type IconName} from '../base/Icon';
+import {Text} from '../base/Text';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  label: string;
+  icon?: IconName;
+  errorMessage?: string | null;
+  accessory?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  icon,
+  errorMessage,
+  accessory,
+  ...inputProps
+}: Props): ReactElement {
+  const [isFocused, setFocused] = useState(false);
+  useAnnouncement(errorMessage);
+  return (
+    <View style={styles.field}>
+      <Text variant="smallLabel" color="secondary" aria-hidden>
+        {label}
+      </Text>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+        ]}>
+        {icon && <Icon name={icon} size={18} color="tertiary" />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.text.tertiary}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={styles.input}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
+      {errorMessage ? (
+        <Text variant="caption" color="error" role="alert">
+          {errorMessage}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.line.divider,
+    backgroundColor: colors.surface.subtle,
+  },
+  focused: {borderColor: colors.accent.primary},
+  invalid: {borderColor: colors.text.error},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingLeft: 0,
+    paddingRight: spacing.md,
+    fontSize: typography.body.fontSize,
+    color: colors.text.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

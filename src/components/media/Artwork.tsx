@@ -1,0 +1,40 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useDependencies} from '../../hooks/appContexts';
+import type {CachedImageProps} from '../../types/views';
+
+interface Props extends Pick<CachedImageProps, 'resizeMode' | 'isCacheOnly'> {
+  url: string | null;
+  /** Displayed until the image has loaded, and when there is none. */
+  placeholder: ReactNode;
+  style: StyleProp<ViewStyle>;
+}
+
+export function Artwork({
+  url,
+  placeholder,
+  style,
+  ...imageProps
+}: Props): ReactElement {
+  const {CachedImage} = useDependencies();
+  // A URL rather than a flag, because lists recycle this component.
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {loadedUrl !== url && placeholder}
+      {url !== null && (
+        <View style={StyleSheet.absoluteFill}>
+          <CachedImage
+            url={url}
+            onLoad={() => setLoadedUrl(url)}
+            {...imageProps}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {overflow: 'hidden'},
+});

@@ -1,0 +1,33 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {openDatabase} from '../database/openDatabase';
+import {loadAppStores} from '../stores/appStores';
+import {createToastStore} from '../stores/toastStore';
+import {useDependencies, type AppData} from './appContexts';
+
+/** Loads the stores and opens the database, once per launch. */
+export function useStartup(): UseQueryResult<AppData> {
+  const {sqlEngine, recordStorage, clock} = useDependencies();
+  const {t} = useTranslation();
+
+  async function openAppData(): Promise<AppData> {
+    const toastStore = createToastStore();
+    const stores = await loadAppStores({
+      storage: recordStorage,
+      clock,
+      onWriteError: () =>
+        toastStore
+          .getState()
+          .showToast({status: 'error', message: t('errors.saveFailed')}),
+    });
+    const database = await openDatabase(sqlEngine);
+    return {database, stores, toastStore};
+  }
+
+  return useQuery({
+    queryKey: ['startup'],
+    queryFn: openAppData,
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+}
