@@ -1,0 +1,55 @@
+import type {Episode} from '../../types/library';
+import type {Progress} from '../../types/records';
+import {canResume} from './progressRules';
+
+export const SPECIALS_SEASON = 0;
+
+const LAST_RANK = Number.MAX_SAFE_INTEGER;
+
+export interface NextEpisode {
+  episode: Episode;
+  /** 'play' and 'rewatch' start from the beginning. */
+  action: 'play' | 'resume' | 'rewatch';
+}
+
+function getSeasonRank({season}: Episode): number {
+  return season === SPECIALS_SEASON ? LAST_RANK : season ?? LAST_RANK - 1;
+}
+
+/** Returns numbered seasons, then unnumbered episodes as given, then specials. */
+export function sortEpisodes(episodes: readonly Episode[]): Episode[] {
+  return [...episodes].sort(
+    (first, second) =>
+      getSeasonRank(first) - getSeasonRank(second) ||
+      (first.episode ?? LAST_RANK) - (second.episode ?? LAST_RANK),
+  );
+}
+
+/** Selects the first unwatched episode. Returns null when episodes is empty. */
+export function selectNextEpisode(
+  episodes: readonly Episode[],
+  getProgress: (contentKey: string) => Progress | undefined,
+): NextEpisode | null {
+  const sortedEpisodes = sortEpisodes(episodes);
+  const episode = sortedEpisodes.find(
+    ({contentKey}) => !getProgress(contentKey)?.isWatched,
+  );
+  if (episode) {
+    const isResumable = canResume(getProgress(episode.contentKey));
+    return {episode, action: isResumable ? 'resume' : 'play'};
+  }
+  const [firstEpisode] = sortedEpisodes;
+  return firstEpisode ? {episode: firstEpisode, action: 'rewatch'} : null;
+}
+
+/** Selects the episode listed after contentKey, watched or not, for Up next. */
+export function selectFollowingEpisode(
+  episodes: readonly Episode[],
+  contentKey: string,
+): Episode | null {
+  const sortedEpisodes = sortEpisodes(episodes);
+  const index = sortedEpisodes.findIndex(
+    episode => episode.contentKey === contentKey,
+  );
+  return index === -1 ? null : sortedEpisodes[index + 1] ?? null;
+}
