@@ -31,6 +31,11 @@ interface PlaylistColumns
   lastFailure: string | null;
 }
 
+const PLAYLIST_COLUMNS = `id, name, import_id AS importId,
+  source_url AS sourceUrl, display_file_name AS fileName,
+  stored_file_name AS storedFileName, added_at AS addedAt,
+  refreshed_at AS refreshedAt, report, last_failure AS lastFailure`;
+
 const CONTENT_COLUMNS =
   'import_id, source_url, display_file_name, stored_file_name, refreshed_at, report';
 
@@ -43,11 +48,7 @@ export async function listStoredPlaylists(
   connection: SqlConnection,
 ): Promise<StoredPlaylist[]> {
   const rows = await connection.execute<PlaylistColumns>(
-    `SELECT id, name, import_id AS importId, source_url AS sourceUrl,
-      display_file_name AS fileName, stored_file_name AS storedFileName,
-      added_at AS addedAt, refreshed_at AS refreshedAt, report,
-      last_failure AS lastFailure
-    FROM playlists ORDER BY position`,
+    `SELECT ${PLAYLIST_COLUMNS} FROM playlists ORDER BY position`,
   );
   return rows.map(toStoredPlaylist);
 }
@@ -60,24 +61,26 @@ export async function findStoredPlaylist(
   return playlists.find(playlist => playlist.id === playlistId);
 }
 
-export async function insertPlaylist(
+export function insertPlaylist(
   transaction: SqlConnection,
   {id, name}: Pick<Playlist, 'id' | 'name'>,
   content: PlaylistContent,
-): Promise<void> {
-  await transaction.execute(
+): Promise<Playlist> {
+  return writePlaylist(
+    transaction,
     `INSERT INTO playlists (id, name, added_at, ${CONTENT_COLUMNS})
     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [id, name, content.refreshedAt, ...toContentValues(content)],
   );
 }
 
-export async function updatePlaylistContent(
+export function updatePlaylistContent(
   transaction: SqlConnection,
   playlistId: string,
   content: PlaylistContent,
-): Promise<void> {
-  await transaction.execute(
+): Promise<Playlist> {
+  return writePlaylist(
+    transaction,
     `UPDATE playlists
     SET (${CONTENT_COLUMNS}) = (?, ?, ?, ?, ?, ?), last_failure = NULL
     WHERE id = ?`,
@@ -116,6 +119,20 @@ export async function deletePlaylistRow(
   playlistId: string,
 ): Promise<void> {
   await transaction.execute('DELETE FROM playlists WHERE id = ?', [playlistId]);
+}
+
+/** `sql` must insert or update exactly one row. */
+async function writePlaylist(
+  transaction: SqlConnection,
+  sql: string,
+  parameters: SqlValue[],
+): Promise<Playlist> {
+  const rows = await transaction.execute<PlaylistColumns>(
+    `${sql} RETURNING ${PLAYLIST_COLUMNS}`,
+    parameters,
+  );
+  const [row] = rows as [PlaylistColumns];
+  return toStoredPlaylist(row);
 }
 
 function toContentValues(content: PlaylistContent): SqlValue[] {

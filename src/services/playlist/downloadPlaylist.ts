@@ -1,0 +1,122 @@
+import type {DownloadResponse, Unsubscribe} from '../../types/device';
+import type {PlaylistFailure} from '../../types/playlist';
+import {throwIfCanceled} from './importErrors';
+import {MAX_PLAYLIST_BYTES} from './limits';
+import type {ImportControls, PlaylistContext} from './playlistContext';
+import {PlaylistError} from './PlaylistError';
+import type {SourceUrl} from './sourceUrl';
+
+/** Providers build a large playlist on request, which delays the first byte. */
+export const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
+
+/** The wording of ENOSPC in Node, Android and Foundation. */
+const DISK_FULL_MESSAGE = /ENOSPC|no space left|out of space|enough space/i;
+const NO_ENTRIES = {channelCount: 0, movieCount: 0, episodeCount: 0};
+
+type AbortCode = 'canceled' | 'timeout' | 'tooManyBytes';
+
+interface TransferState {
+  abortCode: AbortCode | null;
+  hasReceivedBytes: boolean;
+}
+
+interface DownloadOptions extends ImportControls {
+  sourceUrl: SourceUrl;
+  fileName: string;
+}
+
+/** Rejects with a PlaylistError. The caller deletes a partial file. */
+export async function downloadPlaylist(
+  context: PlaylistContext,
+  options: DownloadOptions,
+): Promise<void> {
+  throwIfCanceled(options.signal);
+  const {statusCode, expectedBytes} = await transferFile(context, options);
+  if (statusCode < 200 || statusCode >= 300) {
+    throw new PlaylistError(
+      {code: 'httpStatus', statusCode},
+      `statusCode is ${statusCode}`,
+    );
+  }
+  const byteCount = await context.files.getSize(options.fileName);
+  if (expectedBytes !== null && byteCount < expectedBytes) {
+    throw new PlaylistError(
+      {code: 'truncated'},
+      `byteCount ${byteCount} is below expectedBytes (${expectedBytes})`,
+    );
+  }
+}
+
+/** Sends the request even when offline, since the server can be on the LAN. */
+async function transferFile(
+  {files, clock, connectivity}: PlaylistContext,
+  {sourceUrl, fileName, signal, onProgress}: DownloadOptions,
+): Promise<DownloadResponse> {
+  const controller = new AbortController();
+  const state: TransferState = {abortCode: null, hasReceivedBytes: false};
+
+  function abortTransfer(code: AbortCode): void {
+    state.abortCode ??= code;
+    controller.abort();
+  }
+  const cancelTransfer = (): void => abortTransfer('canceled');
+  const startIdleTimer = (): Unsubscribe =>
+    clock.startTimer(() => abortTransfer('timeout'), DOWNLOAD_IDLE_TIMEOUT_MS);
+  let stopIdleTimer = startIdleTimer();
+
+  function handleProgress(
+    byteCount: number,
+    expectedBytes: number | null,
+  ): void {
+    if (controller.signal.aborted) {
+      return;
+    }
+    stopIdleTimer();
+    stopIdleTimer = startIdleTimer();
+    state.hasReceivedBytes = byteCount > 0;
+    if (Math.max(byteCount, expectedBytes ?? 0) > MAX_PLAYLIST_BYTES) {
+      abortTransfer('tooManyBytes');
+      return;
+    }
+    const fraction = expectedBytes
+      ? Math.min(byteCount / expectedBytes, 1)
+      : null;
+    onProgress?.({...NO_ENTRIES, phase: 'download', fraction, byteCount});
+  }
+
+  signal?.addEventListener('abort', cancelTransfer);
+  try {
+    return await files.download({
+      url: sourceUrl.requestUrl,
+      headers: sourceUrl.headers,
+      fileName,
+      signal: controller.signal,
+      onProgress: handleProgress,
+    });
+  } catch (error) {
+    // The platform's message is dropped because it can contain the URL.
+    throw new PlaylistError(
+      classifyTransferError(error, state, connectivity.isConnected()),
+    );
+  } finally {
+    stopIdleTimer();
+    signal?.removeEventListener('abort', cancelTransfer);
+  }
+}
+
+function classifyTransferError(
+  error: unknown,
+  {abortCode, hasReceivedBytes}: TransferState,
+  isConnected: boolean,
+): PlaylistFailure {
+  if (abortCode === 'canceled' || abortCode === 'tooManyBytes') {
+    return {code: abortCode};
+  }
+  if (DISK_FULL_MESSAGE.test(String(error))) {
+    return {code: 'storage'};
+  }
+  if (!isConnected) {
+    return {code: 'offline'};
+  }
+  return {code: abortCode ?? (hasReceivedBytes ? 'truncated' : 'network')};
+}

@@ -1,0 +1,55 @@
+import {
+  findRekeyedEntries,
+  type RekeyedEntry,
+} from '../../database/findRekeyedEntries';
+import type {SqlConnection} from '../../types/device';
+import type {ContentKeyChange} from '../../types/records';
+import {getItemKey} from './getItemKey';
+
+interface ChangeQuery {
+  oldImportId: number;
+  newImportId: number;
+  /** The keys that have a favorite, recent, progress or other record. */
+  userContentKeys: string[];
+}
+
+/** Finds the userContentKeys whose content was renamed or moved to another group. */
+export async function findContentKeyChanges(
+  transaction: SqlConnection,
+  {userContentKeys, ...importIds}: ChangeQuery,
+): Promise<ContentKeyChange[]> {
+  const rekeyedEntries = await findRekeyedEntries(transaction, {
+    ...importIds,
+    itemKeys: [...new Set(userContentKeys.map(getItemKey))],
+  });
+  const userKeys = new Set(userContentKeys);
+  const changes = rekeyedEntries
+    .filter(entry => !isRenumbered(entry))
+    .flatMap(listKeyChanges)
+    .filter(({oldKey, newKey}) => oldKey !== newKey && userKeys.has(oldKey));
+  return [
+    ...new Map(
+      changes.map(change => [JSON.stringify(change), change]),
+    ).values(),
+  ];
+}
+
+/** A provider can reuse a URL for another episode, which is then unwatched. */
+function isRenumbered({before, after}: RekeyedEntry): boolean {
+  return (
+    before.episode !== null &&
+    after.episode !== null &&
+    (before.season !== after.season || before.episode !== after.episode)
+  );
+}
+
+/** A show has no URL of its own, so it follows its episodes. */
+function listKeyChanges({before, after}: RekeyedEntry): ContentKeyChange[] {
+  const entryChange = {
+    oldKey: before.episodeKey ?? before.itemKey,
+    newKey: after.episodeKey ?? after.itemKey,
+  };
+  return before.episodeKey !== null && after.episodeKey !== null
+    ? [entryChange, {oldKey: before.itemKey, newKey: after.itemKey}]
+    : [entryChange];
+}

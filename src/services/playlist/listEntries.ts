@@ -1,0 +1,75 @@
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+import {URL} from 'whatwg-url-minimum';
+import {listStoredEntries, type StoredEntry} from '../../database/entries';
+import type {Database} from '../../database/openDatabase';
+import type {BasicCredentials, Entry} from '../../types/library';
+import {QUALITIES} from '../../types/playlist';
+import {splitCredentials} from './credentials';
+import {getItemKey} from './getItemKey';
+import {resolveStreamUrl} from './streamUrl';
+
+const ENTRY_ID_LENGTH = 16;
+
+/**
+ * Lists the distinct streams of a channel, movie or episode, best quality first
+ * and then in playlist order. playlistId restricts them to one playlist.
+ */
+export async function listEntries(
+  database: Database,
+  {contentKey, playlistId}: {contentKey: string; playlistId?: string},
+): Promise<Entry[]> {
+  const itemKey = getItemKey(contentKey);
+  const storedEntries = await listStoredEntries(database, {
+    itemKey,
+    episodeKey: itemKey === contentKey ? null : contentKey,
+  });
+  const entries = storedEntries
+    .filter(
+      entry => playlistId === undefined || entry.playlistId === playlistId,
+    )
+    .map(toEntry)
+    .sort((first, second) => getQualityRank(first) - getQualityRank(second));
+  return removeDuplicateStreams(entries);
+}
+
+function toEntry({sourceUrl, ...entry}: StoredEntry): Entry {
+  const absoluteUrl = resolveStreamUrl(entry.streamUrl, sourceUrl);
+  const {url, credentials} = splitCredentials(absoluteUrl);
+  const digest = sha256(utf8ToBytes(entry.playlistId + absoluteUrl));
+  return {
+    ...entry,
+    id: bytesToHex(digest).slice(0, ENTRY_ID_LENGTH),
+    streamUrl: url,
+    credentials: credentials ?? getPlaylistCredentials(sourceUrl, url),
+  };
+}
+
+/** A playlist's credentials apply only to streams on its own origin. */
+function getPlaylistCredentials(
+  sourceUrl: string | null,
+  streamUrl: string,
+): BasicCredentials | null {
+  if (sourceUrl === null) {
+    return null;
+  }
+  const {url, credentials} = splitCredentials(sourceUrl);
+  return credentials && URL.parse(streamUrl)?.origin === new URL(url).origin
+    ? credentials
+    : null;
+}
+
+function getQualityRank({quality}: Entry): number {
+  return quality === null ? QUALITIES.length : QUALITIES.indexOf(quality);
+}
+
+function removeDuplicateStreams(entries: Entry[]): Entry[] {
+  const entriesByStream = new Map<string, Entry>();
+  for (const entry of entries) {
+    const streamKey = JSON.stringify([entry.streamUrl, entry.credentials]);
+    if (!entriesByStream.has(streamKey)) {
+      entriesByStream.set(streamKey, entry);
+    }
+  }
+  return [...entriesByStream.values()];
+}
