@@ -1,3 +1,6 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this variable, and Metro's cache key omits the environment.
+  cacheVersion: `backend-url=${process.env.CUESHELF_BACKEND_URL ?? ''}`,
+});

@@ -1,0 +1,28 @@
+import FastImage from '@d11/react-native-fast-image';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import type {CachedImageProps} from '../types/views';
+
+export function PhoneCachedImage({
+  url,
+  resizeMode,
+  isCacheOnly = false,
+  onLoad,
+  onError,
+}: CachedImageProps): ReactElement {
+  return (
+    <FastImage
+      source={{uri: url, cache: isCacheOnly ? 'cacheOnly' : 'immutable'}}
+      resizeMode={resizeMode}
+      onLoad={onLoad}
+      onError={onError}
+      accessible={false}
+      importantForAccessibility="no"
+      style={styles.image}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  image: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0},
+});

@@ -1,0 +1,31 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import CueshelfDevice from 'cueshelf-device';
+import {systemClock} from '../services/systemClock';
+import type {AppDependencies} from '../types/dependencies';
+import {createAccessibilitySettings} from './createAccessibilitySettings';
+import {createPhoneConnectivity} from './createPhoneConnectivity';
+import {phoneFiles} from './files/phoneFiles';
+import {PhoneCachedImage} from './PhoneCachedImage';
+import {phoneClipboard} from './phoneClipboard';
+import {PhoneGradient} from './PhoneGradient';
+import {phoneImageCache} from './phoneImageCache';
+import {phoneOrientation} from './phoneOrientation';
+import {phoneSqlEngine} from './phoneSqlEngine';
+
+export function createPhoneDependencies(): AppDependencies {
+  return {
+    sqlEngine: phoneSqlEngine,
+    recordStorage: createAsyncStorage('records'),
+    metadataCacheStorage: createAsyncStorage('metadata-cache'),
+    files: phoneFiles,
+    clipboard: phoneClipboard,
+    connectivity: createPhoneConnectivity(),
+    clock: systemClock,
+    generateId: () => CueshelfDevice.generateUuid(),
+    orientation: phoneOrientation,
+    accessibility: createAccessibilitySettings(),
+    imageCache: phoneImageCache,
+    Gradient: PhoneGradient,
+    CachedImage: PhoneCachedImage,
+  };
+}

@@ -1,0 +1,41 @@
+import {URL} from 'whatwg-url-minimum';
+import type {DownloadResponse} from '../../types/device';
+import {runDownloadJob, type DownloadJob} from './runDownloadJob';
+
+const MAX_REDIRECT_COUNT = 20;
+const REDIRECT_STATUS_CODES = [301, 302, 303, 307, 308];
+/** WHATWG serialization keeps these characters; NSURL on iOS 16 rejects them. */
+const NON_RFC_3986_CHARACTERS = /[\\^`{|}]|%(?![\da-f]{2})/gi;
+
+function serializeUrl(url: URL): string {
+  if (url.protocol !== 'http:' && url.protocol !== 'https:') {
+    throw new Error('The URL scheme must be http or https');
+  }
+  const requestTarget = (url.pathname + url.search).replace(
+    NON_RFC_3986_CHARACTERS,
+    encodeURIComponent,
+  );
+  return url.origin + requestTarget;
+}
+
+/** Follows redirects, and sends job.headers only to the origin of job.url. */
+export async function downloadWithRedirects(
+  job: DownloadJob,
+): Promise<DownloadResponse> {
+  let url = new URL(job.url);
+  const initialOrigin = url.origin;
+  for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
+    const {statusCode, expectedBytes, location} = await runDownloadJob({
+      ...job,
+      url: serializeUrl(url),
+      headers: url.origin === initialOrigin ? job.headers : {},
+    });
+    if (!REDIRECT_STATUS_CODES.includes(statusCode) || !location) {
+      return {statusCode, expectedBytes};
+    }
+    url = new URL(location, url.href);
+  }
+  throw new Error(
+    `The redirect count exceeds MAX_REDIRECT_COUNT (${MAX_REDIRECT_COUNT})`,
+  );
+}
