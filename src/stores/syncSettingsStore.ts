@@ -1,0 +1,25 @@
+import {z} from 'zod';
+import {timestampSchema} from '../storage/recordSchemas';
+import type {SyncSettings} from '../types/sync';
+import type {StoreContext} from './StoreContext';
+import {loadValueStore, type ValueStore} from './valueStore';
+
+export type SyncSettingsStore = ValueStore<SyncSettings>;
+
+const syncSettingsSchema = z.object({
+  syncEnabled: z.boolean(),
+  lastSyncAt: timestampSchema.nullable(),
+  lastFailure: z
+    .enum(['signedOut', 'accountChanged', 'quotaExceeded', 'unreachable'])
+    .nullable(),
+});
+
+export function loadSyncSettingsStore(
+  context: StoreContext,
+): Promise<SyncSettingsStore> {
+  return loadValueStore<SyncSettings>(context, {
+    name: 'sync',
+    schema: syncSettingsSchema,
+    defaultValue: {syncEnabled: false, lastSyncAt: null, lastFailure: null},
+  });
+}
