@@ -1,0 +1,47 @@
+import {useEffect} from 'react';
+import type {Enricher} from '../../services/metadata/createEnricher';
+import {useDependencies, useStores} from '../appContexts';
+import {usePlaylists} from '../playlists/usePlaylists';
+
+function listChangedKeys(
+  current: ReadonlyMap<string, unknown>,
+  previous: ReadonlyMap<string, unknown>,
+): string[] {
+  return [...new Set([...current.keys(), ...previous.keys()])].filter(
+    key => current.get(key) !== previous.get(key),
+  );
+}
+
+/** Passes library, preference, correction and network changes to `enricher`. */
+export function useEnrichmentTriggers(enricher: Enricher): void {
+  const {preferences, corrections} = useStores();
+  const {connectivity} = useDependencies();
+  const {isSuccess, dataUpdatedAt} = usePlaylists();
+
+  useEffect(() => {
+    if (isSuccess) {
+      enricher.restartScan();
+    }
+  }, [enricher, isSuccess, dataUpdatedAt]);
+
+  useEffect(() => {
+    // Store listeners run synchronously, so Enrich off aborts before a render.
+    const subscriptions = [
+      preferences.subscribe((state, previous) => {
+        if (state.value.enrichEnabled !== previous.value.enrichEnabled) {
+          enricher.restartScan();
+        }
+      }),
+      corrections.subscribe((state, previous) =>
+        enricher.applyCorrections(
+          listChangedKeys(state.activeRecords, previous.activeRecords),
+        ),
+      ),
+      connectivity.onChange(enricher.skipBackoff),
+    ];
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      enricher.stopEnrichment();
+    };
+  }, [enricher, preferences, corrections, connectivity]);
+}

@@ -1,0 +1,169 @@
+import {findTitles} from '../../database/titles';
+import {listTitlesToEnrich} from '../../database/titleSummaries';
+import type {Unsubscribe} from '../../types/device';
+import type {Page, PageCursor, Title} from '../../types/library';
+import type {TitleDetails} from '../../types/metadata';
+import {createRequestQueue, type QueuePosition} from './createRequestQueue';
+import {createSummaryWriter} from './createSummaryWriter';
+import type {EnrichmentOptions} from './EnrichmentOptions';
+import {createMetadataQuery} from './metadataQuery';
+import {readTitleDetails} from './readTitleDetails';
+
+/** The number of titles that a scan reads, and saves in one transaction. */
+const SCAN_BATCH_SIZE = 100;
+const STORAGE_RETRY_DELAY_MS = 60_000;
+
+export interface Enricher {
+  /** Call at launch, and after the library or isEnabled changes. */
+  restartScan: () => void;
+  /** Moves the titles of the visible grid page to the front, shuffled. */
+  prioritizeTitles: (contentKeys: string[]) => void;
+  /** Call after the match corrections of contentKeys change. */
+  applyCorrections: (contentKeys: string[]) => void;
+  /** Requests one title on the user's command. Resolves to false on failure. */
+  requestDetails: (title: Title) => Promise<boolean>;
+  readDetails: (contentKey: string) => Promise<TitleDetails | null>;
+  /** Call when the connection returns. */
+  skipBackoff: () => void;
+  clearCache: () => Promise<void>;
+  /** Aborts requests and cancels timers. */
+  stopEnrichment: () => void;
+}
+
+function shuffleTitles(titles: Title[]): Title[] {
+  return titles
+    .map(title => ({title, sortKey: Math.random()}))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({title}) => title);
+}
+
+/** Decides which titles are requested, and in which order. */
+export function createEnricher(options: EnrichmentOptions): Enricher {
+  const {database, clock, isEnabled, getCorrection, onStorageError} = options;
+  const queue = createRequestQueue(options);
+  const writer = createSummaryWriter(options);
+  let scanController = new AbortController();
+  let cancelStorageRetry: Unsubscribe | undefined;
+  let visibleKeys: string[] = [];
+
+  async function requestTitle(
+    title: Title,
+    position: QueuePosition,
+  ): Promise<boolean> {
+    const query = createMetadataQuery(title, getCorrection(title.contentKey));
+    return query === null || queue.enqueueQuery(query, position);
+  }
+
+  async function enrichWithPriority(title: Title): Promise<boolean> {
+    const isCached = await requestTitle(title, 'front');
+    if (isCached) {
+      await writer.copyFromCache([title]);
+    }
+    return isCached;
+  }
+
+  async function enrichVisibleTitles(signal: AbortSignal): Promise<void> {
+    const titles = await findTitles(database, visibleKeys);
+    await writer.copyFromCache(titles);
+    if (!signal.aborted) {
+      const pendingTitles = titles.filter(
+        title => title.metaStatus === 'pending',
+      );
+      await Promise.all(shuffleTitles(pendingTitles).map(enrichWithPriority));
+    }
+  }
+
+  /** Visits pending and expired titles in import order; returns their count. */
+  async function scanTitles(
+    signal: AbortSignal,
+    visitBatch: (titles: Title[]) => Promise<void>,
+  ): Promise<number> {
+    let titleCount = 0;
+    let cursor: PageCursor | null = null;
+    do {
+      const page: Page<Title> = await listTitlesToEnrich(database, {
+        now: clock.now(),
+        cursor,
+        limit: SCAN_BATCH_SIZE,
+      });
+      if (signal.aborted) {
+        return 0;
+      }
+      await visitBatch(page.items);
+      titleCount += page.items.length;
+      cursor = page.nextCursor;
+    } while (cursor);
+    return titleCount;
+  }
+
+  async function enrichLibrary(signal: AbortSignal): Promise<void> {
+    // A separate pass, so that cached records never wait for the network.
+    let titleCount = await scanTitles(signal, writer.copyFromCache);
+    // A title whose request fails stays pending, and the next pass retries it.
+    while (titleCount > 0 && isEnabled() && !signal.aborted) {
+      titleCount = await scanTitles(signal, async titles => {
+        await Promise.all(titles.map(title => requestTitle(title, 'back')));
+        await writer.copyFromCache(titles);
+      });
+    }
+  }
+
+  function cancelScan(): void {
+    scanController.abort();
+    cancelStorageRetry?.();
+    queue.cancelWaitingJobs();
+  }
+
+  function restartScan(): void {
+    cancelScan();
+    if (!isEnabled()) {
+      queue.abortRunningJobs();
+    }
+    scanController = new AbortController();
+    const {signal} = scanController;
+    enrichVisibleTitles(signal).catch(onStorageError);
+    enrichLibrary(signal).catch(() => {
+      if (!signal.aborted) {
+        onStorageError();
+        cancelStorageRetry = clock.startTimer(
+          restartScan,
+          STORAGE_RETRY_DELAY_MS,
+        );
+      }
+    });
+  }
+
+  return {
+    restartScan,
+    prioritizeTitles: contentKeys => {
+      visibleKeys = contentKeys;
+      enrichVisibleTitles(scanController.signal).catch(onStorageError);
+    },
+    applyCorrections: contentKeys => {
+      findTitles(database, contentKeys)
+        .then(writer.copyFromCache)
+        .then(() => {
+          if (!scanController.signal.aborted) {
+            restartScan();
+          }
+        }, onStorageError);
+    },
+    requestDetails: title => {
+      const result = enrichWithPriority(title);
+      queue.skipBackoff();
+      return result;
+    },
+    readDetails: contentKey => readTitleDetails(options, contentKey),
+    skipBackoff: queue.skipBackoff,
+    clearCache: () => {
+      cancelScan();
+      queue.abortRunningJobs();
+      return writer.clearCache().finally(restartScan);
+    },
+    stopEnrichment: () => {
+      cancelScan();
+      queue.abortRunningJobs();
+      queue.cancelTimers();
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import {
+  resetTitleSummaries,
+  saveTitleSummaries,
+} from '../../database/titleSummaries';
+import {createTaskQueue} from '../../storage/createTaskQueue';
+import type {Title, TitleSummaryUpdate} from '../../types/library';
+import type {EnrichmentOptions} from './EnrichmentOptions';
+import {createSummary, readCacheEntries} from './readTitleDetails';
+
+interface SummaryWriter {
+  copyFromCache: (titles: Title[]) => Promise<void>;
+  clearCache: () => Promise<void>;
+}
+
+/**
+ * Derives the database's grid columns from the cache. Calls run in order, so a
+ * copy never restores what a later correction or clearCache has removed.
+ */
+export function createSummaryWriter(options: EnrichmentOptions): SummaryWriter {
+  const {database, cache, onSummariesSaved, onSummariesCleared} = options;
+  const enqueueTask = createTaskQueue();
+
+  async function copyFromCache(titles: Title[]): Promise<void> {
+    const entries = await readCacheEntries(options, titles);
+    const updates = titles.flatMap<TitleSummaryUpdate>(
+      ({contentKey, metaStatus}, index) => {
+        const entry = entries[index];
+        if (!entry && metaStatus === 'pending') {
+          return [];
+        }
+        const expiresAt = entry?.expiresAt ?? 0;
+        return {contentKey, summary: createSummary(entry), expiresAt};
+      },
+    );
+    if (updates.length > 0) {
+      await saveTitleSummaries(database, updates);
+      onSummariesSaved(updates);
+    }
+  }
+
+  /** The cache is cleared last, so no summary outlives its record. */
+  async function clearCache(): Promise<void> {
+    await resetTitleSummaries(database);
+    onSummariesCleared();
+    await cache.removeAll();
+  }
+
+  return {
+    copyFromCache: titles => enqueueTask(() => copyFromCache(titles)),
+    clearCache: () => enqueueTask(clearCache),
+  };
+}

@@ -1,0 +1,27 @@
+import type {Title} from '../../types/library';
+import type {MetadataQuery} from '../../types/metadata';
+import type {MatchCorrection} from '../../types/records';
+import {normalizeTitle} from '../playlist/normalizeTitle';
+import {metadataQuerySchema} from './metadataRecord';
+
+/** Returns null for a title that must not be looked up. */
+export function createMetadataQuery(
+  {kind, displayTitle, year}: Title,
+  correction: MatchCorrection | undefined,
+): MetadataQuery | null {
+  if (correction?.type === 'removed') {
+    return null;
+  }
+  const match = correction ?? {title: displayTitle, year};
+  // Some playlists use the stream URL as the entry name.
+  if (match.title.includes('://')) {
+    return null;
+  }
+  const query = {title: match.title, year: match.year ?? undefined, kind};
+  return metadataQuerySchema.safeParse(query).data ?? null;
+}
+
+/** Queries with one key share a request and a cache entry. A stored format. */
+export function createCacheKey({kind, title, year}: MetadataQuery): string {
+  return `${kind}/${year ?? ''}/${normalizeTitle(title)}`;
+}
