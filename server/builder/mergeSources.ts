@@ -1,0 +1,97 @@
+import type {CatalogTitle} from '../catalog/catalogTitle';
+import type {CuratedRecord} from '../catalog/curatedRecord';
+import {convertCuratedRecord} from '../sources/curated';
+import {
+  MAX_CAST_COUNT,
+  type SourceName,
+  type SourceTitle,
+  type TitleFields,
+} from '../sources/sourceTitle';
+import {addCuratedTitles} from './addCuratedTitles';
+import {groupTitles} from './groupTitles';
+import {sumPopularity, type TitleGroup} from './titleGroup';
+
+const SOURCE_PRECEDENCE: SourceName[] = [
+  'curated',
+  'tvmaze',
+  'omdb',
+  'wikipedia',
+];
+/** Wikipedia's posters are larger than omdb.org's. */
+const POSTER_PRECEDENCE: SourceName[] = [
+  'curated',
+  'tvmaze',
+  'wikipedia',
+  'omdb',
+];
+
+export function hasValue(
+  value: TitleFields[keyof TitleFields] | undefined,
+): boolean {
+  return Array.isArray(value)
+    ? value.length > 0
+    : value !== null && value !== undefined;
+}
+
+/** A curated null or empty list is deliberate: it removes the open value. */
+function providesField(title: SourceTitle, field: keyof TitleFields): boolean {
+  return title.sourceName === 'curated'
+    ? title[field] !== undefined
+    : hasValue(title[field]);
+}
+
+function mergeGroup(group: TitleGroup): CatalogTitle {
+  const attributions = new Map<SourceName, SourceTitle['attribution']>();
+
+  function selectField<Field extends keyof TitleFields>(
+    field: Field,
+    precedence = SOURCE_PRECEDENCE,
+  ): SourceTitle[Field] | undefined {
+    const provider = precedence
+      .flatMap(name => group.filter(title => title.sourceName === name))
+      .find(title => providesField(title, field));
+    if (provider) {
+      attributions.set(provider.sourceName, provider.attribution);
+    }
+    return provider?.[field];
+  }
+
+  const fields: TitleFields = {
+    title: selectField('title') ?? group[0].title,
+    year: selectField('year') ?? null,
+    rating: selectField('rating') ?? null,
+    plot: selectField('plot') ?? null,
+    genres: selectField('genres') ?? [],
+    cast: [...new Set(selectField('cast'))].slice(0, MAX_CAST_COUNT),
+    posterUrl: selectField('posterUrl', POSTER_PRECEDENCE) ?? null,
+    trailerUrl: selectField('trailerUrl') ?? null,
+  };
+  return {
+    // Open ids come first because a curated id changes with its title or year.
+    publicIds: group.map(title => title.publicId).reverse(),
+    kind: group[0].kind,
+    names: group.map(({title}) => title),
+    aliases: group.flatMap(title => title.aliases),
+    popularity: sumPopularity(group),
+    record: {...fields, sources: [...attributions.values()]},
+  };
+}
+
+function isPublishable(group: TitleGroup): boolean {
+  return (
+    group[0].sourceName === 'curated' || !group.some(title => title.isAdult)
+  );
+}
+
+export function mergeSources(
+  curatedRecords: CuratedRecord[],
+  openTitles: SourceTitle[] = [],
+): CatalogTitle[] {
+  // Wikipedia has only movies and TVmaze only shows; omdb.org overlaps both.
+  const groups = groupTitles(
+    openTitles.filter(title => title.sourceName === 'omdb'),
+    openTitles.filter(title => title.sourceName !== 'omdb'),
+  );
+  addCuratedTitles(groups, curatedRecords.map(convertCuratedRecord));
+  return groups.filter(isPublishable).map(mergeGroup);
+}

@@ -1,0 +1,21 @@
+import type {MetadataRecord} from '../../src/services/metadata/metadataRecord';
+import type {TitleKind} from '../../src/types/library';
+
+/** Festival, cinema and foreign release dates often fall in adjacent years. */
+export const MAX_YEAR_DIFFERENCE = 1;
+
+export interface CatalogTitle {
+  /**
+   * One id per merged source. All of them resolve, so a URL that a phone cached
+   * stays valid when a later build merges the title with another source.
+   */
+  publicIds: string[];
+  kind: TitleKind;
+  /** The title according to each source. */
+  names: string[];
+  aliases: string[];
+  /** Positive, on the scale of an omdb.org vote count (up to about 100). */
+  popularity: number;
+  /** posterUrl and trailerUrl are the upstream addresses. */
+  record: MetadataRecord;
+}

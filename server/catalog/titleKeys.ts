@@ -1,0 +1,91 @@
+const ARTICLES = 'the a an le la les l el los las il der das'.split(' ');
+
+// German "die" is an article only after a comma: "Die Hard" is not "Hard".
+const TRAILING_ARTICLE = new RegExp(
+  `^(.+?)(?:, ?| \\(| (?=the$))(${ARTICLES.join('|')}|die)['’)]?(?=$|:| - )`,
+  'i',
+);
+
+/** Latin letters that Unicode does not decompose into a base and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+
+// Marks outside this range, such as Hindi vowel signs, distinguish words.
+const ACCENTS = /[\u0300-\u036f]/g;
+const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+const DOTTED_INITIALISM = /\b[a-z](?:\.[a-z]\b)+/g;
+
+const ROMAN_NUMERAL = /^(x{0,3})(ix|iv|v?i{0,3})$/;
+const ROMAN_UNITS = [
+  '',
+  'i',
+  'ii',
+  'iii',
+  'iv',
+  'v',
+  'vi',
+  'vii',
+  'viii',
+  'ix',
+];
+
+interface TitleKeys {
+  /** Ignores case, accents, punctuation, spacing and "&" against "and". */
+  strictKey: string;
+  /** Also ignores the article and roman against arabic numerals. */
+  looseKey: string;
+}
+
+/** Turns "Goonies, The" into "The Goonies". */
+export function moveArticleToFront(title: string): string {
+  return title.replace(TRAILING_ARTICLE, '$2 $1');
+}
+
+function splitWords(text: string): string[] {
+  const foldedText = text
+    .replaceAll('™', '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(/[ß-œ]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(DOTTED_INITIALISM, initialism => initialism.replaceAll('.', ''))
+    .replaceAll('&', ' and ');
+  return foldedText.match(WORD) ?? [];
+}
+
+function convertRomanNumeral(word: string): string {
+  const match = ROMAN_NUMERAL.exec(word);
+  if (!match) {
+    return word;
+  }
+  const [, tens = '', units = ''] = match;
+  return String(tens.length * 10 + ROMAN_UNITS.indexOf(units));
+}
+
+/** Both keys are empty for a title without letters or digits. */
+export function createTitleKeys(title: string): TitleKeys {
+  const words = splitWords(moveArticleToFront(title));
+  const strictKey = words.join('');
+  // A single word is a name rather than an article or numeral: "X" is not "10".
+  if (words.length < 2) {
+    return {strictKey, looseKey: strictKey};
+  }
+  const looseKey = words
+    .filter((word, index) => index > 0 || !ARTICLES.includes(word))
+    .map(convertRomanNumeral)
+    .join('');
+  return {strictKey, looseKey};
+}
+
+export function createStrictKey(text: string): string {
+  return createTitleKeys(text).strictKey;
+}

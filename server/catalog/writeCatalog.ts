@@ -1,0 +1,75 @@
+import type {Database} from 'better-sqlite3';
+import type {CatalogTitle} from './catalogTitle';
+import {createTitleKeys} from './titleKeys';
+
+/** Increase when the tables or the output of createTitleKeys change. */
+export const CATALOG_VERSION = 1;
+
+/**
+ * Scales popularity when only the loose keys agree. "The Batman" then selects
+ * that movie over the more popular "Batman", while "Godfather" still selects
+ * "The Godfather" over an obscure movie with exactly that name.
+ */
+export const LOOSE_KEY_WEIGHT = 0.1;
+const ALIAS_WEIGHT = 0.2;
+
+const SCHEMA = `
+  CREATE TABLE titles (
+    id INTEGER PRIMARY KEY,
+    public_id TEXT NOT NULL,
+    record TEXT NOT NULL
+  );
+  CREATE TABLE public_ids (
+    public_id TEXT PRIMARY KEY,
+    title_id INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  CREATE TABLE title_keys (
+    key TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    title_id INTEGER NOT NULL,
+    year INTEGER,
+    score REAL NOT NULL,
+    PRIMARY KEY (key, kind, title_id)
+  ) WITHOUT ROWID;
+  PRAGMA user_version = ${CATALOG_VERSION};
+`;
+
+function getKeyWeights({names, aliases}: CatalogTitle): Map<string, number> {
+  const weights = new Map<string, number>();
+  function addKey(key: string, weight: number): void {
+    if (key !== '' && weight > (weights.get(key) ?? 0)) {
+      weights.set(key, weight);
+    }
+  }
+  for (const name of new Set([...names, ...aliases])) {
+    const weight = names.includes(name) ? 1 : ALIAS_WEIGHT;
+    const {strictKey, looseKey} = createTitleKeys(name);
+    addKey(strictKey, weight);
+    addKey(looseKey, weight * LOOSE_KEY_WEIGHT);
+  }
+  return weights;
+}
+
+/** Creates and fills the catalog tables in an empty database. */
+export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
+  database.exec(SCHEMA);
+  const insertTitle = database.prepare('INSERT INTO titles VALUES (?, ?, ?)');
+  const insertPublicId = database.prepare(
+    'INSERT OR IGNORE INTO public_ids VALUES (?, ?)',
+  );
+  const insertKey = database.prepare(
+    'INSERT INTO title_keys VALUES (?, ?, ?, ?, ?)',
+  );
+  database.transaction(() => {
+    for (const [titleId, title] of titles.entries()) {
+      const {publicIds, kind, popularity, record} = title;
+      insertTitle.run(titleId, publicIds[0], JSON.stringify(record));
+      for (const publicId of publicIds) {
+        insertPublicId.run(publicId, titleId);
+      }
+      for (const [key, weight] of getKeyWeights(title)) {
+        insertKey.run(key, kind, titleId, record.year, popularity * weight);
+      }
+    }
+  })();
+}

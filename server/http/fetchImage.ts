@@ -1,0 +1,147 @@
+import {Readable} from 'node:stream';
+import {USER_AGENT} from '../userAgent';
+import {HttpError} from './httpError';
+import type {HttpSettings} from './httpSettings';
+
+const MAX_REDIRECT_COUNT = 3;
+const REDIRECT_STATUS_CODES = [301, 302, 303, 307, 308];
+/** SVG is absent because it can contain scripts and references to other hosts. */
+const RASTER_TYPES = [
+  'image/jpeg',
+  'image/png',
+  'image/webp',
+  'image/gif',
+  'image/avif',
+];
+
+interface Image {
+  contentType: string;
+  body: Readable;
+}
+
+export function isAllowedImageUrl(url: URL, imageHosts: string[]): boolean {
+  return /^https?:$/.test(url.protocol) && imageHosts.includes(url.host);
+}
+
+async function followRedirects(
+  imageUrl: string,
+  imageHosts: string[],
+  signal: AbortSignal,
+): Promise<Response> {
+  let url = new URL(imageUrl);
+  for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
+    if (!isAllowedImageUrl(url, imageHosts)) {
+      throw new HttpError(502, `Image host ${url.host} is not in IMAGE_HOSTS`);
+    }
+    const response = await fetch(url, {
+      headers: {'user-agent': USER_AGENT, accept: RASTER_TYPES.join(', ')},
+      redirect: 'manual',
+      signal,
+    });
+    const location = response.headers.get('location');
+    if (!location || !REDIRECT_STATUS_CODES.includes(response.status)) {
+      return response;
+    }
+    await response.body?.cancel();
+    url = new URL(location, url);
+  }
+  throw new HttpError(
+    502,
+    `Image host exceeded MAX_REDIRECT_COUNT (${MAX_REDIRECT_COUNT})`,
+  );
+}
+
+function checkByteCount(byteCount: number, maxImageBytes: number): void {
+  if (byteCount > maxImageBytes) {
+    throw new HttpError(
+      502,
+      `Image exceeds MAX_IMAGE_BYTES (${maxImageBytes})`,
+    );
+  }
+}
+
+function getRasterType({headers}: Response): string {
+  const mediaType = headers
+    .get('content-type')
+    ?.split(';')[0]
+    ?.trim()
+    .toLowerCase();
+  if (!mediaType || !RASTER_TYPES.includes(mediaType)) {
+    throw new HttpError(502, 'Content-Type is not a raster image type');
+  }
+  return mediaType;
+}
+
+/**
+ * Requests an image without any of the viewer's headers. The timeout covers the
+ * redirects and the body. The promise and the body fail only with HttpError.
+ */
+export async function fetchImage(
+  imageUrl: string,
+  {imageHosts, imageTimeoutMs, maxImageBytes}: HttpSettings,
+): Promise<Image> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => {
+    controller.abort(
+      new HttpError(
+        504,
+        `Image host exceeded IMAGE_TIMEOUT_MS (${imageTimeoutMs})`,
+      ),
+    );
+  }, imageTimeoutMs);
+
+  function releaseRequest(): void {
+    clearTimeout(timer);
+    controller.abort();
+  }
+
+  async function* readChunks(
+    chunks: AsyncIterable<Uint8Array>,
+  ): AsyncGenerator<Uint8Array> {
+    let byteCount = 0;
+    try {
+      for await (const chunk of chunks) {
+        byteCount += chunk.length;
+        checkByteCount(byteCount, maxImageBytes);
+        yield chunk;
+      }
+    } catch (error) {
+      throw convertError(error);
+    }
+  }
+
+  try {
+    const response = await followRedirects(
+      imageUrl,
+      imageHosts,
+      controller.signal,
+    );
+    if (response.status !== 200 || !response.body) {
+      throw new HttpError(
+        response.status === 404 ? 404 : 502,
+        `Image host returned status ${response.status}`,
+      );
+    }
+    checkByteCount(
+      Number(response.headers.get('content-length')),
+      maxImageBytes,
+    );
+    return {
+      contentType: getRasterType(response),
+      body: Readable.from(readChunks(response.body)).on(
+        'close',
+        releaseRequest,
+      ),
+    };
+  } catch (error) {
+    releaseRequest();
+    throw convertError(error);
+  }
+}
+
+/** Drops the message of a network error, which can contain the image URL. */
+function convertError(error: unknown): HttpError {
+  return error instanceof HttpError
+    ? error
+    : new HttpError(502, 'Connection to the image host failed');
+}

@@ -1,0 +1,54 @@
+import type {FastifyInstance} from 'fastify';
+import type {MetadataRecord} from '../../src/services/metadata/metadataRecord';
+import type {Catalog} from '../catalog/createCatalog';
+import {CACHE_CONTROL} from './cacheControl';
+import {fetchImage, isAllowedImageUrl} from './fetchImage';
+import {HttpError} from './httpError';
+import type {HttpSettings} from './httpSettings';
+
+interface MediaRoute {
+  Params: {id: string};
+}
+
+/** Returns null when the record has no poster or its host is not allowed. */
+export function getAllowedPosterUrl(
+  {posterUrl}: MetadataRecord,
+  imageHosts: string[],
+): string | null {
+  return posterUrl && isAllowedImageUrl(new URL(posterUrl), imageHosts)
+    ? posterUrl
+    : null;
+}
+
+export function addMediaRoutes(
+  app: FastifyInstance,
+  catalog: Catalog,
+  settings: HttpSettings,
+): void {
+  const config = {rateLimit: {max: settings.posterRateLimitPerMinute}};
+
+  app.get<MediaRoute>('/p/:id', {config}, async (request, reply) => {
+    const match = catalog.findById(request.params.id);
+    const posterUrl =
+      match && getAllowedPosterUrl(match.record, settings.imageHosts);
+    if (!posterUrl) {
+      throw new HttpError(404, 'No poster has this id');
+    }
+    const {contentType, body} = await fetchImage(posterUrl, settings);
+    return reply
+      .type(contentType)
+      .header('cache-control', CACHE_CONTROL.poster)
+      .send(body);
+  });
+
+  app.get<MediaRoute>('/t/:id', (request, reply) => {
+    const trailerUrl = catalog.findById(request.params.id)?.record.trailerUrl;
+    if (!trailerUrl) {
+      throw new HttpError(404, 'No trailer has this id');
+    }
+    // href percent-encodes the characters that a header cannot contain.
+    return reply
+      .header('cache-control', CACHE_CONTROL.record)
+      .redirect(new URL(trailerUrl).href);
+  });
+}

@@ -1,0 +1,65 @@
+import type {FastifyInstance} from 'fastify';
+import {
+  type MetadataQuery,
+  metadataQuerySchema,
+  type MetadataRecord,
+} from '../../src/services/metadata/metadataRecord';
+import type {Catalog} from '../catalog/createCatalog';
+import {CACHE_CONTROL} from './cacheControl';
+import {HttpError} from './httpError';
+import type {HttpSettings} from './httpSettings';
+import {getAllowedPosterUrl} from './mediaRoutes';
+
+type QueryParameters = Record<string, string | string[] | undefined>;
+
+/** Leaves anything but digits unchanged, for the schema to reject. */
+function parseYearParameter(year: QueryParameters[string]): unknown {
+  if (year === '') {
+    return undefined;
+  }
+  return typeof year === 'string' && /^\d+$/.test(year) ? Number(year) : year;
+}
+
+function parseQuery({title, year, kind}: QueryParameters): MetadataQuery {
+  const result = metadataQuerySchema.safeParse({
+    title,
+    year: parseYearParameter(year),
+    kind,
+  });
+  if (!result.success) {
+    const causes = result.error.issues.map(
+      issue => `${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new HttpError(400, causes.join('; '));
+  }
+  return result.data;
+}
+
+export function addMetaRoute(
+  app: FastifyInstance,
+  catalog: Catalog,
+  {publicUrl, imageHosts}: HttpSettings,
+): void {
+  // Without publicUrl the URLs repeat the Host header, which a client controls,
+  // so a shared cache must not pass the response on to other clients.
+  const cacheControl = publicUrl
+    ? CACHE_CONTROL.record
+    : CACHE_CONTROL.privateRecord;
+
+  app.get<{Querystring: QueryParameters}>('/meta', (request, reply) => {
+    const match = catalog.findByQuery(parseQuery(request.query));
+    if (!match) {
+      reply.code(404).header('cache-control', CACHE_CONTROL.noMatch);
+      return {message: 'No title matches'};
+    }
+    const {publicId, record} = match;
+    const baseUrl = publicUrl ?? `${request.protocol}://${request.host}`;
+    reply.header('cache-control', cacheControl);
+    return {
+      ...record,
+      posterUrl:
+        getAllowedPosterUrl(record, imageHosts) && `${baseUrl}/p/${publicId}`,
+      trailerUrl: record.trailerUrl && `${baseUrl}/t/${publicId}`,
+    } satisfies MetadataRecord;
+  });
+}

@@ -1,0 +1,104 @@
+import type {TitleKind} from '../../../src/types/library';
+import {mapGenres} from '../../catalog/genres';
+import {createStrictKey} from '../../catalog/titleKeys';
+import {collapseWhitespace, parseYear, type SourceTitle} from '../sourceTitle';
+import {removeDisambiguation} from '../wikipedia/articleName';
+import {readCasts} from './readCasts';
+import {type CategoryLabel, readCategories} from './readCategories';
+import {
+  type Alias,
+  readAliases,
+  readLinks,
+  readPlots,
+  readPosterUrls,
+  readTrailerUrls,
+  readVotes,
+} from './readDetails';
+import {readSeriesParts} from './readSeriesParts';
+import {readTable, type TableRow} from './readTable';
+
+const MIN_RATING_VOTE_COUNT = 2;
+const MIN_MAINSTREAM_VOTE_COUNT = 12;
+
+/**
+ * `originalName` is in the original language. Some official English aliases are
+ * vandalized, so a name that the Wikipedia article confirms comes first.
+ */
+function selectDisplayTitle(
+  originalName: string,
+  aliases: Alias[],
+  articleName = '',
+): string {
+  const articleTitle = removeDisambiguation(articleName);
+  const articleKey = createStrictKey(articleTitle);
+  const names = [originalName, ...aliases.map(alias => alias.name)];
+  if (articleKey && names.some(name => createStrictKey(name) === articleKey)) {
+    return articleTitle;
+  }
+  return aliases.find(alias => alias.isOfficialEnglish)?.name ?? originalName;
+}
+
+/** Mainstream movies such as "Fight Club" also have the sexualContent label. */
+function isAdultTitle(labels: CategoryLabel[], voteCount: number): boolean {
+  const isMainstream =
+    labels.includes('ageRated') || voteCount >= MIN_MAINSTREAM_VOTE_COUNT;
+  return (
+    labels.includes('pornographic') ||
+    (labels.includes('sexualContent') && !isMainstream)
+  );
+}
+
+export async function readOmdbTitles(
+  directory: string,
+): Promise<SourceTitle[]> {
+  const {seriesIds, premiereDates} = await readSeriesParts(directory);
+  const {articleNames, imdbIds} = await readLinks(directory);
+  const casts = await readCasts(directory, seriesIds);
+  const labelsById = await readCategories(directory);
+  const aliasesById = await readAliases(directory);
+  const votesById = await readVotes(directory);
+  const plots = await readPlots(directory);
+  const posterUrls = await readPosterUrls(directory);
+  const trailerUrls = await readTrailerUrls(directory);
+
+  function convertRow(
+    {id, name, date}: TableRow<'all_movies'>,
+    kind: TitleKind,
+  ): SourceTitle {
+    const originalName = collapseWhitespace(name);
+    const aliases = aliasesById.get(id) ?? [];
+    const labels = labelsById.get(id) ?? [];
+    const votes = votesById.get(id) ?? {average: 0, count: 0};
+    return {
+      sourceName: 'omdb',
+      attribution: {
+        name: 'omdb.org',
+        url: `https://www.omdb.org/movie/${id}`,
+        license: 'CC BY 2.0 DE',
+      },
+      publicId: `omdb-${id}`,
+      externalId: (kind === 'movie' ? articleNames : imdbIds).get(id) ?? null,
+      kind,
+      title: selectDisplayTitle(originalName, aliases, articleNames.get(id)),
+      year: parseYear(premiereDates.get(id) ?? date),
+      aliases: [originalName, ...aliases.map(alias => alias.name)],
+      popularity: 1 + votes.count,
+      isAdult: isAdultTitle(labels, votes.count),
+      rating: votes.count >= MIN_RATING_VOTE_COUNT ? votes.average : null,
+      plot: plots.get(id),
+      genres: mapGenres(labels),
+      cast: casts.get(id),
+      posterUrl: posterUrls.get(id),
+      trailerUrl: trailerUrls.get(id),
+    };
+  }
+
+  const titles: SourceTitle[] = [];
+  await readTable(directory, 'all_movies', row =>
+    titles.push(convertRow(row, 'movie')),
+  );
+  await readTable(directory, 'all_series', row =>
+    titles.push(convertRow(row, 'show')),
+  );
+  return titles;
+}

@@ -1,0 +1,46 @@
+import {createHash} from 'node:crypto';
+import type {MetadataRecord} from '../../src/services/metadata/metadataRecord';
+import type {TitleKind} from '../../src/types/library';
+
+/** The detail screens show the first 10 cast members. */
+export const MAX_CAST_COUNT = 10;
+
+const HASHED_ID_LENGTH = 16;
+
+export type SourceName = 'curated' | 'omdb' | 'tvmaze' | 'wikipedia';
+
+export type TitleFields = Omit<MetadataRecord, 'sources'>;
+
+/** One source's description of a title. */
+export interface SourceTitle extends Partial<TitleFields> {
+  sourceName: SourceName;
+  attribution: MetadataRecord['sources'][number];
+  /** URL-safe, and the same in every build. */
+  publicId: string;
+  /** An identifier that other sources also use: an article name or IMDb id. */
+  externalId: string | null;
+  kind: TitleKind;
+  title: string;
+  year: number | null;
+  aliases: string[];
+  /** This source's addend to CatalogTitle.popularity. */
+  popularity: number;
+  isAdult: boolean;
+}
+
+/** For sources whose records have no id of their own. */
+export function createHashedId(
+  sourceName: SourceName,
+  identity: string,
+): string {
+  const hash = createHash('sha256').update(identity).digest('hex');
+  return `${sourceName}-${hash.slice(0, HASHED_ID_LENGTH)}`;
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function parseYear(isoDate: string | null): number | null {
+  return Number(isoDate?.slice(0, 4)) || null;
+}

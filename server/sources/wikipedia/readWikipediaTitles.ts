@@ -1,0 +1,93 @@
+import {z} from 'zod';
+import {httpUrlSchema} from '../../../src/services/metadata/metadataRecord';
+import {mapGenres} from '../../catalog/genres';
+import {moveArticleToFront} from '../../catalog/titleKeys';
+import {readJsonFiles} from '../jsonFiles';
+import {
+  collapseWhitespace,
+  createHashedId,
+  type SourceTitle,
+} from '../sourceTitle';
+import {decodeArticleName, removeDisambiguation} from './articleName';
+import {classifyArticle} from './classifyArticle';
+
+// The files are scraped from tables, and cells keep some of their markup:
+// inline style sheets, footnote marks and notes such as "(voices)".
+const CELL_MARKUP = /\.mw-parser-output.*\}|\[\w{1,3}\]/g;
+const CAST_NOTE = /\([^()]*\)/g;
+const PERSON_NAME = /^[\p{Lu}\d][^():;]+$/u;
+
+const movieSchema = z.object({
+  title: z.string(),
+  year: z.int(),
+  cast: z.array(z.string()),
+  genres: z.array(z.string()),
+  href: z.string().nullish(),
+  extract: z.string().default(''),
+  thumbnail: httpUrlSchema.optional(),
+  thumbnail_width: z.number().default(0),
+  thumbnail_height: z.number().default(0),
+});
+
+type Movie = z.infer<typeof movieSchema>;
+
+function cleanCell(text: string): string {
+  return collapseWhitespace(text.replace(CELL_MARKUP, ''));
+}
+
+function convertMovie(movie: Movie): SourceTitle {
+  const title = moveArticleToFront(
+    removeDisambiguation(cleanCell(movie.title)),
+  );
+  const lead = collapseWhitespace(movie.extract);
+  const articleType = classifyArticle(lead, movie.year);
+  const href = articleType === 'unrelated' ? null : movie.href;
+  const articleName = href ? decodeArticleName(href) : null;
+  // A landscape thumbnail is a still, a lobby card or a logo.
+  const isPortrait = movie.thumbnail_height >= movie.thumbnail_width;
+  return {
+    sourceName: 'wikipedia',
+    attribution: {
+      name: 'Wikipedia',
+      url: `https://en.wikipedia.org/wiki/${
+        href ?? `List_of_American_films_of_${movie.year}`
+      }`,
+      license: 'CC BY-SA 4.0',
+    },
+    publicId: createHashedId(
+      'wikipedia',
+      articleName ?? `${title} ${movie.year}`,
+    ),
+    externalId: articleName,
+    kind: 'movie',
+    title,
+    year: movie.year,
+    aliases: [],
+    popularity: 1,
+    isAdult: articleType === 'adultMovie',
+    plot: href && !lead.includes('is an upcoming') ? lead : null,
+    genres: mapGenres(movie.genres),
+    cast: movie.cast
+      .map(name => cleanCell(name.replace(CAST_NOTE, '')))
+      .filter(name => PERSON_NAME.test(name)),
+    posterUrl: href && isPortrait ? movie.thumbnail : null,
+  };
+}
+
+export async function readWikipediaTitles(
+  directory: string,
+): Promise<SourceTitle[]> {
+  const files = await readJsonFiles(
+    directory,
+    /^movies-\d{4}s\.json$/,
+    z.array(movieSchema),
+  );
+  // A movie can be listed under two years; the earlier row is kept.
+  const titlesById = new Map<string, SourceTitle>();
+  for (const title of files.flat().map(convertMovie)) {
+    if (!titlesById.has(title.publicId)) {
+      titlesById.set(title.publicId, title);
+    }
+  }
+  return [...titlesById.values()];
+}

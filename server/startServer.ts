@@ -1,0 +1,90 @@
+import type {FastifyInstance} from 'fastify';
+import {mergeSources} from './builder/mergeSources';
+import {type Catalog, combineCatalogs} from './catalog/createCatalog';
+import {type CuratedRecord, curatedRecordSchema} from './catalog/curatedRecord';
+import {openCatalogFile, openMemoryCatalog} from './catalog/openCatalog';
+import {createApp} from './http/createApp';
+import {DEFAULT_HTTP_SETTINGS, type HttpSettings} from './http/httpSettings';
+import {CURATED_DIRECTORY} from './paths';
+import {readCuratedRecords} from './sources/curated';
+
+const IDLE_CHECK_INTERVAL_MS = 50;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface ServerOptions extends Partial<HttpSettings> {
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+  /** Null builds the small catalog of curated records in memory. */
+  catalogPath: string | null;
+  /** Searched before the catalog. */
+  extraRecords?: readonly CuratedRecord[];
+  /** Added to imageHosts. */
+  extraImageHosts?: readonly string[];
+}
+
+export interface RunningServer {
+  url: string;
+  titleCount: number;
+  /** Stops accepting connections and waits for the requests in flight. */
+  close: () => Promise<void>;
+}
+
+async function loadCatalog({
+  catalogPath,
+  extraRecords = [],
+}: ServerOptions): Promise<Catalog> {
+  const extraTitles = mergeSources(
+    curatedRecordSchema.array().parse(extraRecords),
+  );
+  const catalog =
+    catalogPath === null
+      ? openMemoryCatalog(
+          mergeSources(await readCuratedRecords(CURATED_DIRECTORY)),
+        )
+      : openCatalogFile(catalogPath);
+  return extraTitles.length > 0
+    ? combineCatalogs(openMemoryCatalog(extraTitles), catalog)
+    : catalog;
+}
+
+async function closeGracefully(app: FastifyInstance): Promise<void> {
+  // close() ends only the connections that are idle at that moment; the others
+  // would stay open after their response, until the keep-alive timeout.
+  const idleTimer = setInterval(
+    () => app.server.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
+  const shutdownTimer = setTimeout(
+    () => app.server.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  try {
+    await app.close();
+  } finally {
+    clearInterval(idleTimer);
+    clearTimeout(shutdownTimer);
+  }
+}
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const {host, port, extraImageHosts = []} = options;
+  const settings = {...DEFAULT_HTTP_SETTINGS, ...options};
+  const catalog = await loadCatalog(options);
+  try {
+    const app = await createApp(catalog, {
+      ...settings,
+      imageHosts: [...settings.imageHosts, ...extraImageHosts],
+    });
+    return {
+      url: await app.listen({host, port}),
+      titleCount: catalog.titleCount,
+      close: () => closeGracefully(app).finally(() => catalog.close()),
+    };
+  } catch (error) {
+    catalog.close();
+    throw error;
+  }
+}
