@@ -1,0 +1,77 @@
+import {readFileSync} from 'node:fs';
+import {dirname, join, relative} from 'node:path';
+import {z} from 'zod';
+import {PLATFORMS, runCommand, type Platform} from './project';
+
+const BACKEND_URL = 'https://backend.invalid';
+const EXCLUDED_SOURCE_PATTERN = /^(bench|dev|server|test)\/|^src\/.*\.test\./;
+const HERMESC_DIRECTORIES: Record<string, string> = {
+  'darwin-arm64': 'osx-bin',
+  'darwin-x64': 'osx-bin',
+  'linux-x64': 'linux64-bin',
+};
+
+const sourceMapSchema = z.object({sources: z.array(z.string()).nonempty()});
+
+/** Returns the project-relative paths that a release must not contain. */
+export function findExcludedSources(sourcePaths: string[]): string[] {
+  return sourcePaths
+    .map(path => relative('.', path))
+    .filter(path => EXCLUDED_SOURCE_PATTERN.test(path));
+}
+
+async function compileBytecode(bundlePath: string): Promise<void> {
+  const host = `${process.platform}-${process.arch}`;
+  const binaryDirectory = HERMESC_DIRECTORIES[host];
+  if (!binaryDirectory) {
+    console.warn(`hermesc was not run: hermes-compiler has no ${host} binary`);
+    return;
+  }
+  const packageDirectory = dirname(require.resolve('hermes-compiler'));
+  await runCommand(
+    join(packageDirectory, 'hermesc', binaryDirectory, 'hermesc'),
+    ['-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath],
+  );
+}
+
+async function checkBundle(
+  platform: Platform,
+  outputDirectory: string,
+): Promise<string[]> {
+  const bundlePath = join(outputDirectory, `${platform}.bundle`);
+  const sourceMapPath = `${bundlePath}.map`;
+  await runCommand(
+    'react-native',
+    [
+      'bundle',
+      '--entry-file=index.js',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${sourceMapPath}`,
+    ],
+    {CUESHELF_BACKEND_URL: BACKEND_URL},
+  );
+  await compileBytecode(bundlePath);
+
+  const {sources} = sourceMapSchema.parse(
+    JSON.parse(readFileSync(sourceMapPath, 'utf8')),
+  );
+  const errors = findExcludedSources(sources).map(
+    path => `The ${platform} bundle contains ${path}`,
+  );
+  if (!readFileSync(bundlePath, 'utf8').includes(BACKEND_URL)) {
+    errors.push(`The ${platform} bundle lacks CUESHELF_BACKEND_URL`);
+  }
+  return errors;
+}
+
+export async function checkBundles(outputDirectory: string): Promise<string[]> {
+  const errors: string[] = [];
+  // Sequential, because Metro already uses every core.
+  for (const platform of PLATFORMS) {
+    errors.push(...(await checkBundle(platform, outputDirectory)));
+  }
+  return errors;
+}
