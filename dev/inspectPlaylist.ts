@@ -5,13 +5,11 @@
 import {open, type FileHandle} from 'node:fs/promises';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
+import {resolveLogoUrl} from '../src/database/resolveLogoUrl';
 import type {ClassifiedEntry} from '../src/services/playlist/entryTypes';
 import {readPlaylist} from '../src/services/playlist/parser/readPlaylist';
 import {PlaylistError} from '../src/services/playlist/PlaylistError';
-import {
-  resolveLogoUrl,
-  resolveStreamUrl,
-} from '../src/services/playlist/streamUrl';
+import {resolveStreamUrl} from '../src/services/playlist/streamUrl';
 
 const USAGE = 'Usage: npm run playlist:inspect -- FILE [--source-url URL]';
 

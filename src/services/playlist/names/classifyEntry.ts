@@ -1,42 +1,18 @@
-import type {EntryKind} from '../../../types/playlist';
 import type {ClassifiedEntry, RawEntry} from '../entryTypes';
-import {getUrlPath, VIDEO_EXTENSION} from '../streamUrl';
-import {findEpisodeMarker, type EpisodeMarker} from './episodeMarker';
+import {getUrlPath, hasVideoExtension} from '../urlSyntax';
+import {createClassifiedEntry, truncateLabel} from './createClassifiedEntry';
+import {createMarkerFinder, type EpisodeMarker} from './episodeMarker';
 import {parseChannelName} from './parseChannelName';
 import {parseEpisodeTitle} from './parseEpisodeTitle';
+import {parseShowTitle} from './parseShowTitle';
 import {BRACKETED_YEAR, parseTitle, type ParsedTitle} from './parseTitle';
 import {findQuality} from './quality';
-import {trimSeparators} from './trimSeparators';
 
-const MOVIE_DIRECTORY = /(?:^|\/)(?:movies|films)\//i;
-
-function createEntry(
-  entry: RawEntry,
-  kind: EntryKind,
-  name: ParsedTitle,
-): ClassifiedEntry {
-  // Fields are listed because object spread is several times slower on Hermes.
-  return {
-    kind,
-    rawName: entry.rawName,
-    group: entry.group,
-    streamUrl: entry.streamUrl,
-    logoUrl: entry.logoUrl,
-    tvgId: entry.tvgId,
-    httpHeaders: entry.httpHeaders,
-    baseName: name.baseName,
-    quality: name.quality,
-    year: name.year,
-    language: name.language,
-    season: null,
-    episode: null,
-    episodeTitle: null,
-  };
-}
+const MOVIE_DIRECTORY = /\/(?:movies|films)\//i;
 
 export function classifyChannel(entry: RawEntry): ClassifiedEntry {
-  const {baseName, quality} = parseChannelName(entry.rawName);
-  return createEntry(entry, 'channel', {
+  const {baseName, quality} = parseChannelName(truncateLabel(entry.rawName));
+  return createClassifiedEntry(entry, 'channel', {
     baseName,
     quality,
     year: null,
@@ -44,58 +20,66 @@ export function classifyChannel(entry: RawEntry): ClassifiedEntry {
   });
 }
 
-/** Returns a function that classifies the entries of one playlist. */
+/**
+ * Returns a function that classifies the entries of one playlist by the rules in
+ * docs/playlist-formats.md.
+ */
 export function createEntryClassifier(
   sourceUrl: string | null,
 ): (entry: RawEntry) => ClassifiedEntry {
-  void sourceUrl;
+  const basePath = getUrlPath(sourceUrl ?? '/');
+  const findEpisodeMarker = createMarkerFinder();
   // Consecutive episodes usually share their show, which is then parsed once.
-  let lastShow: {text: string; title: ParsedTitle} | null = null;
+  let lastShowText = '';
+  let lastShow: ParsedTitle | null = null;
 
   function classifyEpisode(
     entry: RawEntry,
-    marker: EpisodeMarker,
+    name: string,
+    marker: EpisodeMarker | null,
   ): ClassifiedEntry {
-    const text =
-      trimSeparators(marker.showText) === ''
-        ? entry.group || entry.rawName
-        : marker.showText;
-    if (lastShow?.text !== text) {
-      lastShow = {text, title: parseTitle(text)};
+    const showText = marker?.showText ?? name;
+    if (showText !== lastShowText) {
+      lastShowText = showText;
+      lastShow = parseShowTitle(showText);
     }
-    const result = createEntry(entry, 'episode', lastShow.title);
+    // In "S01E02 - Pilot", only the group names the show.
+    const show =
+      lastShow ??
+      parseShowTitle(truncateLabel(entry.group)) ??
+      parseTitle(name);
+    const result = createClassifiedEntry(entry, 'episode', show);
+    if (marker === null) {
+      result.episodeTitle = name;
+      return result;
+    }
     result.season = marker.season;
     result.episode = marker.episode;
     if (marker.episodeText !== '') {
       result.episodeTitle = parseEpisodeTitle(marker.episodeText);
-      result.quality = findQuality(marker.episodeText) ?? result.quality;
+      result.quality = findQuality(marker.episodeText) ?? show.quality;
     }
     return result;
   }
 
   return function classifyEntry(entry) {
-    const {rawName, hasDuration} = entry;
-    const path = getUrlPath(entry.streamUrl);
+    const name = truncateLabel(entry.rawName);
+    const path = getUrlPath(entry.streamUrl, basePath);
     if (path.includes('/movie/')) {
-      return createEntry(entry, 'movie', parseTitle(rawName));
+      return createClassifiedEntry(entry, 'movie', parseTitle(name));
     }
     const isSeries = path.includes('/series/');
-    const marker = findEpisodeMarker(rawName, isSeries);
-    if (marker !== null) {
-      return classifyEpisode(entry, marker);
+    const marker = findEpisodeMarker(name, isSeries);
+    if (isSeries || marker !== null) {
+      return classifyEpisode(entry, name, marker);
     }
-    if (isSeries) {
-      const result = createEntry(entry, 'episode', parseTitle(rawName));
-      result.episodeTitle = rawName;
-      return result;
-    }
-    if (VIDEO_EXTENSION.test(path)) {
-      const title = parseTitle(rawName);
-      if (title.year !== null || hasDuration || MOVIE_DIRECTORY.test(path)) {
-        return createEntry(entry, 'movie', title);
+    if (hasVideoExtension(path)) {
+      const title = parseTitle(name);
+      if (title.year || entry.hasDuration || MOVIE_DIRECTORY.test(path)) {
+        return createClassifiedEntry(entry, 'movie', title);
       }
-    } else if (hasDuration && BRACKETED_YEAR.test(rawName)) {
-      return createEntry(entry, 'movie', parseTitle(rawName));
+    } else if (entry.hasDuration && BRACKETED_YEAR.test(name)) {
+      return createClassifiedEntry(entry, 'movie', parseTitle(name));
     }
     return classifyChannel(entry);
   };

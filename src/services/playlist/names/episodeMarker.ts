@@ -10,7 +10,7 @@ export interface EpisodeMarker {
 const SEASON_WORD =
   '(?:season|series|saison|staffel|temporada|stagione|seizoen|sezon|сезон)';
 const EPISODE_WORD =
-  '(?:[eé]pisode|epis[oó]dio|cap[ií]tulo|folge|aflevering|odcinek|bölüm|серия|эпизод|ep?)';
+  '(?:ep?|[eé]pisode|epis[oó]dio|cap[ií]tulo|folge|aflevering|odcinek|bölüm|серия|эпизод)';
 const GAP = '[ ._,:|–-]{0,3}';
 /** The rest of a multi-episode name: "E02", "-E02", "-02" or "x02". */
 const FURTHER_EPISODES =
@@ -22,7 +22,7 @@ const NOT_AN_EPISODE =
 /** Group 1 of each pattern is the season and group 2 the episode. */
 function compileMarker(pattern: string): RegExp {
   return new RegExp(
-    `(?:\\b|_)${pattern}${FURTHER_EPISODES}(?:v\\d)?(?![a-z\\d])`,
+    `(?<![a-z\\d])${pattern}${FURTHER_EPISODES}(?:v\\d)?(?![a-z\\d])`,
     'i',
   );
 }
@@ -43,19 +43,24 @@ const SERIES_MARKERS = [
     `(?:s|${SEASON_WORD} )(\\d\\d?) - (\\d{1,4})`,
     `()${EPISODE_WORD}[ .]{0,2}(\\d{1,4})`,
     '(?!^)(\\d)x(\\d)',
-    '() - (\\d{2,3})(?= [-[(]|$|\\.)',
+    `()(\\d{1,4})[ .]{1,2}${EPISODE_WORD}`,
+    '()(?<= - )(\\d{2,3})(?= [-[(]|$|\\.)',
   ].map(compileMarker),
 ];
 
+const HAS_DIGIT = /^\D*\d/;
 const DEFAULT_SEASON = 1;
 
 /** `isSeries` is true when the URL already shows that the entry is an episode. */
-export function findEpisodeMarker(
+function findEpisodeMarker(
   name: string,
   isSeries: boolean,
 ): EpisodeMarker | null {
-  for (const marker of isSeries ? SERIES_MARKERS : EXPLICIT_MARKERS) {
-    const match = marker.exec(name);
+  if (!HAS_DIGIT.test(name)) {
+    return null;
+  }
+  for (const pattern of isSeries ? SERIES_MARKERS : EXPLICIT_MARKERS) {
+    const match = pattern.exec(name);
     if (match !== null) {
       return {
         season: match[1] ? Number(match[1]) : DEFAULT_SEASON,
@@ -66,4 +71,44 @@ export function findEpisodeMarker(
     }
   }
   return null;
+}
+
+/**
+ * Returns findEpisodeMarker with a cache. Most names in a provider's list are
+ * the previous show followed by a marker that was seen before.
+ */
+export function createMarkerFinder(): typeof findEpisodeMarker {
+  const markersByText = new Map<
+    string,
+    Pick<EpisodeMarker, 'season' | 'episode'>
+  >();
+  let showText = '';
+
+  return (name, isSeries) => {
+    const cached =
+      isSeries &&
+      name.startsWith(showText) &&
+      markersByText.get(name.slice(showText.length));
+    if (cached) {
+      return {
+        season: cached.season,
+        episode: cached.episode,
+        showText,
+        episodeText: '',
+      };
+    }
+    const marker = findEpisodeMarker(name, isSeries);
+    if (marker?.episodeText === '') {
+      showText = marker.showText;
+      const markerText = name.slice(showText.length);
+      // A marker that starts with a digit depends on the text before it.
+      if (markerText.startsWith('S')) {
+        markersByText.set(markerText, {
+          season: marker.season,
+          episode: marker.episode,
+        });
+      }
+    }
+    return marker;
+  };
 }

@@ -1,3 +1,4 @@
+import type {Quality} from '../../../types/playlist';
 import {findQuality} from './quality';
 
 /**
@@ -21,12 +22,16 @@ const CATALOG_CODES = new Set(
   ),
 );
 
-const CODES = '[A-Z\\d+]{2,7}(?:[-/ ][A-Z\\d+]{2,7}){0,2}';
-const PREFIX = new RegExp(
-  `^(?:[[(|┃] ?(${CODES}|[a-z]{2}) ?[\\])|┃](?: ?[-:] )?|(${CODES})(?:\\s{0,2}[:|┃•★]|\\s{0,2}[-–—]\\s))\\s*(?=\\S)`,
-);
+const CODES = '([A-Z\\d+]{2,7}(?:[-/ ][A-Z\\d+]{2,7}){0,2})';
+const PREFIX_FORMS = [
+  `${CODES}\\s{0,2}(?:[:|┃•★]|[-–—]\\s)`,
+  `[[(|┃] ?${CODES} ?[\\])|┃](?: ?[-:] )?`,
+  // A release group, which "[REC] 2" is not.
+  '\\[[A-Za-z][\\w.-]{3,30}\\](?= ?[A-Za-z])',
+].join('|');
 /** "It" and "Us" are titles as well as codes. */
-const TITLE_LIKE_PREFIX = /^(?:IT|US)\W+(?:20\d\d\W*$|Chapter )/;
+const NOT_A_TITLE = '(?!(?:IT|US)\\W{1,3}(?:20\\d\\d$|Chapter ))';
+const PREFIX = new RegExp(`^${NOT_A_TITLE}(?:${PREFIX_FORMS})\\s*(?=\\S)`);
 const BRACKETED_CODE = /[[(]([A-Z]{2,6})[\])]/;
 const MAX_PREFIX_COUNT = 3;
 
@@ -34,6 +39,7 @@ interface NamePrefix {
   /** Zero when the name has no prefix. */
   length: number;
   language: string | null;
+  quality: Quality | null;
 }
 
 function isLanguageCode(code: string): boolean {
@@ -50,19 +56,24 @@ function isPrefixCode(code: string): boolean {
 
 /** Finds prefixes such as "EN - ", "|FR| ", "[IT] " and "4K-DE: ". */
 export function findNamePrefix(name: string): NamePrefix {
-  const prefix: NamePrefix = {length: 0, language: null};
+  const prefix: NamePrefix = {length: 0, language: null, quality: null};
   for (let count = 0; count < MAX_PREFIX_COUNT; count += 1) {
-    const text = name.slice(prefix.length);
-    const match = PREFIX.exec(text);
-    if (match === null || TITLE_LIKE_PREFIX.test(text)) {
+    const match = PREFIX.exec(name.slice(prefix.length));
+    if (match === null) {
       break;
     }
-    const codes = (match[1] ?? match[2] ?? '').split(/[-/ ]/);
-    if (!codes.every(isPrefixCode)) {
-      break;
+    const label = match[1] ?? match[2] ?? '';
+    if (isLanguageCode(label)) {
+      prefix.language ??= label;
+    } else if (label !== '') {
+      const codes = label.split(/[-/ ]/);
+      if (!codes.every(isPrefixCode)) {
+        break;
+      }
+      prefix.language ??= codes.find(isLanguageCode) ?? null;
+      prefix.quality ??= findQuality(label);
     }
     prefix.length += match[0].length;
-    prefix.language ??= codes.find(isLanguageCode) ?? null;
   }
   return prefix;
 }

@@ -7,17 +7,22 @@ interface ChannelName {
 }
 
 const LABEL = `(?:${QUALITY_PATTERN})`;
-const CODEC = '(?:hevc|[hx]\\.?26[45]|hdr|raw|\\d\\d ?fps)';
+/** A codec, frame rate or time shift. */
+const MODIFIER = '(?:hevc|[hx]\\.?26[45]|hdr|raw|\\d\\d ?fps|\\+\\d)';
 const NOTE = '[[(][^[\\]()]{0,40}[\\])]';
-const SEPARATOR = '[\\s_|:–—-]';
+const SEPARATORS = '\\s_|:–—-';
 
 // Every repetition is bounded, which keeps the search linear in the name length.
-const BRACKETED_LABEL = `\\s?[[(] ?${LABEL}(?:[ /](?:${LABEL}|${CODEC})){0,2} ?[\\])]`;
-const TRAILING_LABEL = `${SEPARATOR}{1,4}${LABEL}\\|?(?=(?:${SEPARATOR}{1,4}(?:${LABEL}|${CODEC})|\\s{0,4}${NOTE}){0,4}$)`;
-const QUALITY_TAG = new RegExp(`${BRACKETED_LABEL}|${TRAILING_LABEL}`, 'gi');
+const BRACKETED_LABEL = `(?: [-|])?\\s?[[(] ?${LABEL}(?:[ /](?:${LABEL}|${MODIFIER})){0,2} ?[\\])]`;
+const TRAILING_LABEL = `[${SEPARATORS}]{1,4}${LABEL}\\|?(?=(?:[${SEPARATORS}]{1,4}(?:${LABEL}|${MODIFIER})|\\s{0,4}${NOTE}){0,4}$)`;
+// The lookahead rejects most positions before any alternative is tried.
+const QUALITY_TAG = new RegExp(
+  `(?=[[(${SEPARATORS}])(?:${BRACKETED_LABEL}|${TRAILING_LABEL})`,
+  'gi',
+);
 
 /**
- * Removes bracketed and trailing quality labels. A codec or a bracketed note can
+ * Removes bracketed and trailing quality labels. A modifier or a bracketed note can
  * follow a trailing label and stays in baseName.
  */
 export function parseChannelName(rawName: string): ChannelName {

@@ -1,10 +1,10 @@
-import {VIDEO_EXTENSION} from '../streamUrl';
-import {findTagIndex, isDottedName, restoreSpaces} from './releaseTags';
+import {removeVideoExtension} from '../urlSyntax';
+import {isDottedName, removeReleaseTags, restoreSpaces} from './releaseTags';
 import {trimSeparators} from './trimSeparators';
 
 /** Returns the episode's own title from the text after its marker. */
 export function parseEpisodeTitle(episodeText: string): string | null {
-  const name = episodeText.replace(VIDEO_EXTENSION, '');
+  const name = removeVideoExtension(episodeText);
   const text = isDottedName(name) ? restoreSpaces(name) : name;
-  return trimSeparators(text.slice(0, findTagIndex(text))) || null;
+  return trimSeparators(removeReleaseTags(text)) || null;
 }

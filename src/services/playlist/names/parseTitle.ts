@@ -1,8 +1,13 @@
 import type {Quality} from '../../../types/playlist';
-import {VIDEO_EXTENSION} from '../streamUrl';
+import {removeVideoExtension} from '../urlSyntax';
 import {findLanguageTag, findNamePrefix} from './namePrefix';
 import {findQuality} from './quality';
-import {findTagIndex, isDottedName, restoreSpaces} from './releaseTags';
+import {
+  isDottedName,
+  removeReleaseTags,
+  removeTrailingTags,
+  restoreSpaces,
+} from './releaseTags';
 import {trimSeparators} from './trimSeparators';
 
 export interface ParsedTitle {
@@ -18,58 +23,80 @@ const YEAR = '(?:18[89]|19\\d|20[0-3])\\d';
 export const BRACKETED_YEAR = new RegExp(
   `[[(（] ?(${YEAR})(?: ?[-–] ?(?:${YEAR})?|, [^()]{1,30})? ?[\\])）]`,
 );
-const BARE_YEAR = new RegExp(` ${YEAR}(?= |$|-[a-z])`, 'gi');
+const LAST_BARE_YEAR = new RegExp(
+  `^(.*(?:.\\s|[a-z]-))(${YEAR})(?=\\s|$|-[a-z])`,
+  'i',
+);
 /** The end of a phrase that a number completes: "Class of 1999", "Space: 1999". */
-const INCOMPLETE_PHRASE = /(?::| of| in| since)$/i;
-const FIELD_END = /^ ?(?:$|[-–—|([])/;
+const INCOMPLETE_PHRASE = /(?::| of) $/i;
+const FIELD_END = /^\s*(?:$|[-–—|([])/;
 
-/**
- * Returns the index of the space before an unbracketed release year, or -1. Only
- * in a release name can words follow the year: "Lola rennt 1998 German".
- */
-function findBareYearIndex(text: string, isReleaseName: boolean): number {
-  const year = text.match(BARE_YEAR)?.pop();
-  if (year === undefined) {
-    return -1;
+interface TitleParts {
+  title: string;
+  year: number | null;
+  /** The text after the title, without the year. */
+  tags: string;
+}
+
+function splitAtTags(text: string, year: number | null): TitleParts {
+  const title = removeReleaseTags(text) || text;
+  return {title, year, tags: text.slice(title.length)};
+}
+
+function splitAtYear(before: string, year: number, after: string): TitleParts {
+  const title = removeTrailingTags(before) || before;
+  return {title, year, tags: before.slice(title.length) + after};
+}
+
+function splitAtBracketedYear(text: string): TitleParts | null {
+  const match = BRACKETED_YEAR.exec(text);
+  if (match === null) {
+    return null;
   }
-  const index = text.lastIndexOf(year);
-  const isYear =
-    !INCOMPLETE_PHRASE.test(text.slice(0, index)) &&
-    (isReleaseName || FIELD_END.test(text.slice(index + year.length)));
-  return isYear ? index : -1;
+  const year = Number(match[1]);
+  const after = text.slice(match.index + match[0].length);
+  return match.index === 0
+    ? splitAtTags(after, year)
+    : splitAtYear(text.slice(0, match.index).trimEnd(), year, after);
+}
+
+/** Words can follow the year only in a release name: "Lola 1998 German 720p". */
+function splitAtBareYear(text: string, isDotted: boolean): TitleParts | null {
+  const [match, before = '', year] = LAST_BARE_YEAR.exec(text) ?? [];
+  if (match === undefined || INCOMPLETE_PHRASE.test(before)) {
+    return null;
+  }
+  const after = text.slice(match.length);
+  return isDotted || FIELD_END.test(after) || removeReleaseTags(after) !== after
+    ? splitAtYear(before, Number(year), after)
+    : null;
+}
+
+function splitTitle(name: string): TitleParts {
+  const isDotted = isDottedName(name);
+  const text = isDotted ? restoreSpaces(name) : name;
+  return (
+    splitAtBracketedYear(text) ??
+    splitAtBareYear(text, isDotted) ??
+    splitAtTags(text, null)
+  );
 }
 
 /** Parses the name of a movie or show: `[prefix] title [year] [tags]`. */
 export function parseTitle(name: string): ParsedTitle {
   const prefix = findNamePrefix(name);
-  let text = name.slice(prefix.length).replace(VIDEO_EXTENSION, '');
-  const isDotted = isDottedName(text);
-  if (isDotted) {
-    text = restoreSpaces(text);
-  }
-
-  const bracketedYear = BRACKETED_YEAR.exec(text);
-  let year = bracketedYear && Number(bracketedYear[1]);
-  let titleEnd = bracketedYear?.index ?? text.length;
-  if (bracketedYear?.index === 0) {
-    text = text.slice(bracketedYear[0].length);
-    titleEnd = text.length;
-  }
-  titleEnd = findTagIndex(text.slice(0, titleEnd));
-  if (year === null) {
-    const isReleaseName = isDotted || titleEnd < text.length;
-    const yearIndex = findBareYearIndex(text.slice(0, titleEnd), isReleaseName);
-    if (yearIndex > 0) {
-      year = parseInt(text.slice(yearIndex), 10);
-      titleEnd = yearIndex;
-    }
-  }
-
-  const tags = name.slice(0, prefix.length) + text.slice(titleEnd);
-  return {
-    baseName: trimSeparators(text.slice(0, titleEnd)) || name.trim(),
+  const {title, year, tags} = splitTitle(
+    removeVideoExtension(name.slice(prefix.length)),
+  );
+  const result = {
+    baseName: trimSeparators(title) || name.trim(),
     year,
-    language: prefix.language ?? findLanguageTag(tags),
-    quality: findQuality(tags),
+    language: prefix.language,
+    quality: prefix.quality,
   };
+  if (tags !== '') {
+    result.language ??= findLanguageTag(tags);
+    result.quality = findQuality(tags) ?? prefix.quality;
+  }
+  return result;
 }

@@ -26,8 +26,9 @@ export const QUALITY_PATTERN = [
   '\\d{3,4}(?:[pi](?:\\d\\d)?|x\\d{3,4})',
 ].join('|');
 
+// DTS-HD is an audio codec.
 const QUALITY_LABEL = new RegExp(
-  `(?:^|[^a-z\\d])(${QUALITY_PATTERN})(?![a-z\\d])`,
+  `(?:^|[^a-z\\d])(${QUALITY_PATTERN})(?![a-z\\d])(?<!dts.hd)`,
   'i',
 );
 const HEIGHT = /(\d{3,4})[pi](?![a-z])|\d{3}x(\d{3,4})/i;

@@ -39,31 +39,49 @@ const AMBIGUOUS_TAGS = [
   'extended(?: cut| edition)?',
 ].join('|');
 
-const FIRST_TAG = new RegExp(
-  [
-    `[ ([-](?:${TECHNICAL_TAGS})(?![a-z\\d])`,
-    `[([](?:${AMBIGUOUS_TAGS}|3d|subs?|dub)[ ,)\\]]`,
-    `(?: (?:${AMBIGUOUS_TAGS})){1,4}(?= ?$| [[({]| (?:${TECHNICAL_TAGS}))`,
-    ' [[{]',
-  ].join('|'),
+/** Tags only in uppercase before a technical tag, unlike "Charlotte's Web 720p". */
+const RELEASE_WORDS =
+  /(?: (?:PROPER|INTERNAL|GERMAN|FRENCH|ITALIAN|SPANISH|DL|WEB|AMZN|NF)){1,4}$/;
+
+const FIRST_TECHNICAL_TAG = new RegExp(
+  `[ ([-](?:${TECHNICAL_TAGS})(?![a-z\\d])`,
   'i',
 );
 
-const DOTTED_NAME = /^\S*$|^[^\s._]+[._][^\s._]{2,}[._][^\s._]/;
-const NUMERIC_NAME = /^[\d.]{1,8}$/;
+const ANY_TAG = `${AMBIGUOUS_TAGS}|${TECHNICAL_TAGS}`;
+const TAG_FORMS = [
+  `\\s(?:${ANY_TAG})`,
+  `\\((?:${ANY_TAG}|3d|subs?|dub)(?:[ ,][^()]{0,30})?\\)`,
+  '[[{][^[{]{0,40}[\\]}]',
+].join('|');
+// A lookbehind at the end of the text matches backward, so the title before the
+// tags is never searched.
+const TRAILING_TAGS = new RegExp(
+  `(?<=((?:(?:${TAG_FORMS})[\\s|–-]{0,3}){1,6}))`,
+  'iy',
+);
+
+const DOTTED_NAME = /^\S*$|^(?![\d.]+\s)[^\s._]+[._][^\s._]{2,}[._][^\s._]/;
+const NUMERIC_NAME = /^[\d.]{0,7}\d$/;
 const ACRONYM_OR_SEPARATOR = /\b((?:[A-Z]\.){2,8})|[._]/g;
 
-/** Returns the index at which release tags start, or the length of `text`. */
-export function findTagIndex(text: string): number {
-  const index = text.search(FIRST_TAG);
-  return index === -1 ? text.length : index;
+export function removeTrailingTags(text: string): string {
+  TRAILING_TAGS.lastIndex = text.length;
+  const tags = TRAILING_TAGS.exec(text)?.[1];
+  return tags === undefined ? text : text.slice(0, -tags.length);
+}
+
+/** Also removes whatever follows a technical tag, such as the release group. */
+export function removeReleaseTags(text: string): string {
+  const index = text.search(FIRST_TECHNICAL_TAG);
+  return removeTrailingTags(
+    index === -1 ? text : text.slice(0, index).replace(RELEASE_WORDS, ''),
+  );
 }
 
 /** True for a file name whose words are joined by dots or underscores. */
 export function isDottedName(text: string): boolean {
-  return (
-    DOTTED_NAME.test(text) && (text.endsWith('.') || !NUMERIC_NAME.test(text))
-  );
+  return DOTTED_NAME.test(text) && !NUMERIC_NAME.test(text);
 }
 
 /** Replaces dots and underscores with spaces, except in "S.W.A.T.". */

@@ -7,9 +7,14 @@ import type {
 import type {RawEntry} from '../entryTypes';
 import {MAX_ENTRY_COUNT} from '../limits';
 import {PlaylistError} from '../PlaylistError';
-import {getUrlType} from '../streamUrl';
+import {getUrlType} from '../urlSyntax';
 import {createLineSplitter} from './createLineSplitter';
-import {addJsonHeaders, addOptionHeader, splitUrlOptions} from './httpHeaders';
+import {
+  addJsonHeaders,
+  addOptionHeader,
+  addSuffixHeaders,
+  removeHeaderSuffix,
+} from './httpHeaders';
 import {parseExtinf} from './parseExtinf';
 
 const MAX_REPORTED_LINE_COUNT = 20;
@@ -21,9 +26,7 @@ const MAX_REPORTED_LINE_COUNT = 20;
 const HLS_DETECTION_ENTRY_COUNT = 100;
 
 const HEADER_TAG = /^#EXTM3U/i;
-const EXTINF_TAG = /^#EXTINF/i;
-const HLS_TAG = /^#EXT-X-(?:STREAM-INF|TARGETDURATION)/i;
-const TAG_WITH_VALUE = /^#(\w+)\s*:\s*/;
+const TAG = /^#([a-z-]*[a-z])[\s:]*/i;
 
 type LineReport = Omit<ParseReport, keyof EntryCounts | 'invalidNameCount'>;
 
@@ -72,6 +75,12 @@ export function createPlaylistParser({
     }
   }
 
+  function startEntry(line: string): void {
+    skipPendingEntry();
+    pendingEntry = parseExtinf(line);
+    pendingLineNumber = lineNumber;
+  }
+
   function completeEntry(entry: RawEntry, streamUrl: string): void {
     entryCount += 1;
     if (entryCount > MAX_ENTRY_COUNT) {
@@ -91,7 +100,7 @@ export function createPlaylistParser({
   }
 
   function parseUrlLine(line: string): void {
-    const {url, options} = splitUrlOptions(line);
+    const url = removeHeaderSuffix(line);
     const urlType = getUrlType(url);
     if (urlType === 'invalid') {
       skipLine('notUrl');
@@ -104,7 +113,12 @@ export function createPlaylistParser({
     } else if (urlType === 'relative' && !allowsRelativeUrls) {
       skipLine('relativeUrl');
     } else {
-      pendingHeaders = options.reduce(addOptionHeader, pendingHeaders);
+      if (url !== line) {
+        pendingHeaders = addSuffixHeaders(
+          pendingHeaders,
+          line.slice(url.length),
+        );
+      }
       completeEntry(pendingEntry, url);
     }
     pendingEntry = null;
@@ -112,9 +126,18 @@ export function createPlaylistParser({
   }
 
   function parseDirective(line: string): void {
-    const [prefix = '', tag = ''] = TAG_WITH_VALUE.exec(line) ?? [];
+    const [prefix = '', tag = ''] = TAG.exec(line) ?? [];
     const value = line.slice(prefix.length);
     switch (tag.toUpperCase()) {
+      case 'EXTINF':
+        startEntry(line);
+        break;
+      case 'EXT-X-STREAM-INF':
+      case 'EXT-X-TARGETDURATION':
+        if (entryCount < HLS_DETECTION_ENTRY_COUNT) {
+          format = 'hlsManifest';
+        }
+        break;
       case 'EXTGRP':
         if (pendingEntry === null) {
           defaultGroup = value;
@@ -152,12 +175,9 @@ export function createPlaylistParser({
       parseHeader(line);
     } else if (line[0] !== '#') {
       parseUrlLine(line);
-    } else if (EXTINF_TAG.test(line)) {
-      skipPendingEntry();
-      pendingEntry = parseExtinf(line);
-      pendingLineNumber = lineNumber;
-    } else if (entryCount < HLS_DETECTION_ENTRY_COUNT && HLS_TAG.test(line)) {
-      format = 'hlsManifest';
+    } else if (line.startsWith('#EXTINF:')) {
+      // The usual spelling bypasses the regular expression in parseDirective.
+      startEntry(line);
     } else {
       parseDirective(line);
     }

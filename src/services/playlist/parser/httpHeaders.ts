@@ -76,20 +76,19 @@ function decodeOption(option: string): string {
   }
 }
 
-/** Splits `URL|Key=value&Key=value` into the URL and its decoded options. */
-export function splitUrlOptions(line: string): {
-  url: string;
-  options: string[];
-} {
+/** Adds the headers in `|Key=value&Key=value`. */
+export function addSuffixHeaders(
+  headers: HttpHeaders | null,
+  suffix: string,
+): HttpHeaders | null {
+  return suffix
+    .split(/[&|]/)
+    .map(decodeOption)
+    .reduce(addOptionHeader, headers);
+}
+
+/** Returns the URL in `URL|Key=value`. */
+export function removeHeaderSuffix(line: string): string {
   const index = line.includes('|') ? line.search(HEADER_SUFFIX) : -1;
-  if (index === -1) {
-    return {url: line, options: []};
-  }
-  return {
-    url: line.slice(0, index).trimEnd(),
-    options: line
-      .slice(index + 1)
-      .split(/[&|]/)
-      .map(decodeOption),
-  };
+  return index === -1 ? line : line.slice(0, index).trimEnd();
 }

@@ -1,14 +1,72 @@
 import type {RawEntry} from '../entryTypes';
+import {
+  findQuotedValueEnd,
+  findUnquotedValueEnd,
+  isQuote,
+  readKey,
+} from './attributeSyntax';
 import {addHeader} from './httpHeaders';
 
-const TAG_AND_DURATION = /#EXTINF[\s:]*([-+]?[\d.]*)/iy;
-const ATTRIBUTE_KEY =
-  /[^,=]*=\s*|[\s,]*[\w-]+=(?=["'])|[\s,]*(?:tvg|group)-\w+=/iy;
-const VALUE_END = /\s*(?:,|$|[\w-]+\s*=)/y;
-const UNQUOTED = /[^\s,]*/y;
+const USUAL_LAYOUT =
+  /^#EXTINF:-1(?: tvg-id="([^"]*)")?(?: tvg-name="[^"]*")?(?: tvg-logo="([^"]*)")?(?: group-title="([^"]*)")?,([^=]+)$/;
+const TAG_AND_DURATION = /^#EXTINF[\s:]*([-+]?[\d.]*)/i;
+/** Text editors substitute these quotes during typing. */
+const CURLY_QUOTED_VALUE = /=“([^“”"]*)[“”"]/g;
 
-export function parseExtinf(line: string): RawEntry {
-  TAG_AND_DURATION.lastIndex = 0;
+function setAttribute(entry: RawEntry, key: string, value: string): void {
+  switch (key) {
+    case 'tvg-id':
+      entry.tvgId = value || null;
+      break;
+    case 'tvg-name':
+      entry.rawName = value;
+      break;
+    case 'tvg-logo':
+      entry.logoUrl = value || null;
+      break;
+    case 'group-title':
+      entry.group = value;
+      break;
+    default:
+      entry.httpHeaders = addHeader(entry.httpHeaders, key, value);
+  }
+}
+
+/** Sets the attributes that follow `start`; returns the index after the last. */
+function readAttributes(entry: RawEntry, line: string, start: number): number {
+  let index = start;
+  for (;;) {
+    const equalsIndex = line.indexOf('=', index);
+    const key = equalsIndex === -1 ? null : readKey(line, index, equalsIndex);
+    if (key === null) {
+      return index;
+    }
+    let valueStart = equalsIndex + 1;
+    let firstCharacter: string | undefined;
+    do {
+      firstCharacter = line[valueStart++];
+    } while (firstCharacter === ' ');
+
+    let valueEnd: number;
+    if (isQuote(firstCharacter)) {
+      valueEnd = findQuotedValueEnd(line, valueStart, firstCharacter);
+      index = line[valueEnd] === firstCharacter ? valueEnd + 1 : valueEnd;
+    } else {
+      valueStart = equalsIndex + 1;
+      valueEnd = findUnquotedValueEnd(line, valueStart);
+      index = valueEnd;
+    }
+    if (valueEnd > valueStart) {
+      setAttribute(entry, key, line.slice(valueStart, valueEnd).trim());
+    }
+  }
+}
+
+function parseAnyLayout(text: string): RawEntry {
+  const line = text.includes('=“')
+    ? text.replace(CURLY_QUOTED_VALUE, '="$1"')
+    : text;
+  const [prefix = '', duration] = TAG_AND_DURATION.exec(line) ?? [];
   const entry: RawEntry = {
     rawName: '',
     group: '',
@@ -16,53 +74,34 @@ export function parseExtinf(line: string): RawEntry {
     logoUrl: null,
     tvgId: null,
     httpHeaders: null,
-    hasDuration: Number(TAG_AND_DURATION.exec(line)?.[1]) > 0,
+    hasDuration: Number(duration) > 0,
   };
-  let index = TAG_AND_DURATION.lastIndex;
-  for (;;) {
-    ATTRIBUTE_KEY.lastIndex = index;
-    if (!ATTRIBUTE_KEY.test(line)) {
-      break;
-    }
-    let start = ATTRIBUTE_KEY.lastIndex;
-    const key =
-      line
-        .slice(index, start)
-        .replace('=', '')
-        .trim()
-        .split(/[\s,]/)
-        .pop()
-        ?.toLowerCase() ?? '';
-    const quote = line[start];
-    let end = -1;
-    if (quote === '"' || quote === "'") {
-      end = start++;
-      do {
-        end = line.indexOf(quote, end + 1);
-        VALUE_END.lastIndex = index = end + 1;
-      } while (end !== -1 && !VALUE_END.test(line));
-    }
-    if (end === -1) {
-      UNQUOTED.lastIndex = start;
-      UNQUOTED.test(line);
-      index = end = UNQUOTED.lastIndex;
-    }
-    const value = line.slice(start, end).trim();
-    if (key === 'tvg-id') {
-      entry.tvgId = value || null;
-    } else if (key === 'tvg-name') {
-      entry.rawName = value;
-    } else if (key === 'tvg-logo') {
-      entry.logoUrl = value || null;
-    } else if (key === 'group-title') {
-      entry.group = value;
-    } else {
-      entry.httpHeaders = addHeader(entry.httpHeaders, key, value);
-    }
-  }
-  const commaIndex = line.indexOf(',', index);
-  if (commaIndex !== -1) {
-    entry.rawName = line.slice(commaIndex + 1).trim() || entry.rawName;
-  }
+  const remainder = line.slice(readAttributes(entry, line, prefix.length));
+  const commaIndex = remainder.indexOf(',');
+  const name = remainder.slice(commaIndex + 1).trim();
+  // Without a comma, tvg-name is more reliable than the remaining text.
+  entry.rawName =
+    commaIndex === -1 ? entry.rawName || name : name || entry.rawName;
   return entry;
+}
+
+/**
+ * Parses a trimmed `#EXTINF:duration key="value",name` line. The result has no
+ * streamUrl yet.
+ */
+export function parseExtinf(line: string): RawEntry {
+  // Large playlists mostly have this layout; one match halves their parse time.
+  const match = USUAL_LAYOUT.exec(line);
+  if (match === null) {
+    return parseAnyLayout(line);
+  }
+  return {
+    rawName: match[4]?.trim() ?? '',
+    group: match[3]?.trim() ?? '',
+    streamUrl: '',
+    logoUrl: match[2]?.trim() || null,
+    tvgId: match[1]?.trim() || null,
+    httpHeaders: null,
+    hasDuration: false,
+  };
 }

@@ -1,0 +1,142 @@
+import {parseTitle} from './parseTitle';
+
+function expectTitle(name: string, baseName: string, year: number | null) {
+  expect(parseTitle(name)).toMatchObject({baseName, year});
+}
+
+describe('parseTitle', () => {
+  it.each([
+    'Paper Lanterns (2016)',
+    'Paper Lanterns(2016)',
+    'Paper Lanterns [2016]',
+    'Paper Lanterns ( 2016 )',
+    'Paper Lanterns（2016）',
+    'Paper Lanterns 2016',
+    'Paper Lanterns - 2016',
+    'Paper Lanterns – 2016',
+    'Paper Lanterns, 2016',
+    'Paper Lanterns | 2016 | Drama',
+    'Paper Lanterns - 2016 - Drama',
+    'Paper Lanterns\u00a02016',
+    'Paper Lanterns-2016',
+    '(2016) Paper Lanterns',
+    'Paper Lanterns (2016, Drama)',
+    'Paper Lanterns (2016).MKV',
+  ])('reads the year in %s', name => {
+    expectTitle(name, 'Paper Lanterns', 2016);
+  });
+
+  it.each([
+    'Paper Lanterns (2016) 4K HDR',
+    'Paper Lanterns 4K (2016)',
+    'Paper Lanterns [4K] (2016)',
+    'Paper Lanterns - FHD (2016)',
+    'Paper Lanterns 4K 2016',
+    'Paper Lanterns HD - 2016',
+    'Paper Lanterns [MULTI-SUB] - 2016',
+    'Paper Lanterns 2016 HD',
+    'Paper Lanterns 2016 (Dual Audio)',
+    "Paper Lanterns (Director's Cut) (2016)",
+    'Paper Lanterns (2016) {tmdb-2019}',
+    'Paper Lanterns 2016 {edition-Final Cut}',
+    'Paper Lanterns 2016 1080p WEB-DL DDP5.1 H.264-GRP',
+    'Paper Lanterns 2016 FRENCH BDRip',
+    'Paper Lanterns (2016) [1080p] [BluRay] [5.1]',
+    'Paper.Lanterns.2016.REPACK.2160p.AMZN.WEB-DL.DDP5.1.HDR.H.265-GRP.mkv',
+    'Paper.Lanterns.EXTENDED.2016.720p',
+    'Paper.Lanterns.1080p.2016',
+    'Paper.Lanterns.2016.1080p.BluRay [GRP]',
+    'Paper.Lanterns.(2016).mp4',
+    'Paper_Lanterns_(2016)_720p',
+    'Paper.Lanterns.2016-GRP',
+    '[SomeGroup] Paper Lanterns (2016) [BD 1080p]',
+  ])('removes the release tags in %s', name => {
+    expectTitle(name, 'Paper Lanterns', 2016);
+  });
+
+  it.each([
+    ['EN - Heat', 'EN'],
+    ['EN- Heat', 'EN'],
+    ['EN| Heat', 'EN'],
+    ['DE:Heat', 'DE'],
+    ['GER: Heat', 'GER'],
+    ['| FR | Heat', 'FR'],
+    ['┃NL┃ Heat', 'NL'],
+    ['[PT-BR] Heat', 'PT'],
+    ['(ES) Heat', 'ES'],
+    ['[IT] - Heat', 'IT'],
+    ['4K-EN - Heat', 'EN'],
+    ['FR 4K | Heat', 'FR'],
+    ['VOD | TR | Heat', 'TR'],
+    ['AR-SUBS - Heat', 'AR'],
+    ['NF - Heat', null],
+    ['D+ - Heat', null],
+    ['[4K] Heat', null],
+    ['Heat [DE]', 'DE'],
+    ['Heat (1995) (FR)', 'FR'],
+  ])('separates the language from %s', (name, language) => {
+    expect(parseTitle(name)).toMatchObject({baseName: 'Heat', language});
+  });
+
+  it.each([
+    '1917',
+    '2046',
+    '300',
+    '2.0',
+    'Blade Runner 2049',
+    'Class of 1999',
+    '2001: A Space Odyssey',
+    'The 1975 Live',
+    'The War 1939-1945',
+    'THX 1138',
+    'AI: Artificial Intelligence',
+    'IT: Chapter Two',
+    'TRON: Legacy',
+    'RRR - Rise Roar Revolt',
+    'MI-5',
+    '[REC] 2',
+    '(500) Days of Summer',
+    'E.T.',
+    'R.I.P.D.',
+    'L.A. Confidential',
+    'G.I. Joe',
+    'Monsters, Inc.',
+    'Dr. No',
+    "Charlotte's Web",
+    'The Extended Family',
+    'Birdman (or The Virtue of Ignorance)',
+    'HD',
+    '-',
+  ])('leaves the title %s whole', name => {
+    expectTitle(name, name, null);
+  });
+
+  it.each([
+    ['1917 2019', '1917', 2019],
+    ['EN - 1917', '1917', null],
+    ['US - 2019', 'US', 2019],
+    ['EN - IT (2017)', 'IT', 2017],
+    ['[REC] (2007)', '[REC]', 2007],
+    ['2001.A.Space.Odyssey.1968.1080p', '2001 A Space Odyssey', 1968],
+    ['Wonder.Woman.1984.2020.WEBRip', 'Wonder Woman 1984', 2020],
+    ['Let.the.Right.One.In.2008.720p', 'Let the Right One In', 2008],
+    ['Let Me In 2010', 'Let Me In', 2010],
+    ['L.A.Confidential.1997.720p', 'L.A. Confidential', 1997],
+    ["Charlotte's Web 720p", "Charlotte's Web", null],
+    ['Up.2009.mkv', 'Up', 2009],
+    ['M.1931.mkv', 'M', 1931],
+  ])('tells the title from the year in %s', expectTitle);
+
+  it.each([
+    ['Heat (1995) 4K', 'UHD'],
+    ['4K-EN - Heat', 'UHD'],
+    ['Heat.1995.1080p.BluRay', 'FHD'],
+    ['Heat (1995) 1280x720', 'HD'],
+    ['Heat [SD] (1995)', 'SD'],
+    ['Heat.1995.HDTV', null],
+    ['Heat.1995.BluRay.DTS-HD.MA', null],
+    ['Heat (1995)', null],
+  ])('reads the quality of %s', (name, quality) => {
+    expect(parseTitle(name).quality).toBe(quality);
+  });
+});

@@ -1,0 +1,30 @@
+import {normalizeTitle} from './normalizeTitle';
+
+describe('normalizeTitle', () => {
+  it.each([
+    ['  Spider-Man:  Homecoming! ', 'spider man homecoming'],
+    ["Grey's Anatomy", 'greys anatomy'],
+    ['Grey’s Anatomy', 'greys anatomy'],
+    ['Les Misérables', 'les miserables'],
+    ['Les Mise\u0301rables', 'les miserables'],
+    ['Straße, Cœur, Łódź, Ørn', 'strasse coeur lodz orn'],
+    ['İSTANBUL Işık', 'istanbul isik'],
+    ['Bố Già', 'bo gia'],
+    ['«БРАТ» — 2', 'брат 2'],
+    ['ＡＫＩＲＡ', 'akira'],
+    ['🎬 Heat ★', 'heat'],
+  ])('folds %s to %s', (title, expected) => {
+    expect(normalizeTitle(title)).toBe(expected);
+  });
+
+  it.each(['ガラス', 'мой', '기생충', 'दंगल', 'الأخير'])(
+    'keeps the marks in %s',
+    title => {
+      expect(normalizeTitle(title.normalize('NFD'))).toBe(title);
+    },
+  );
+
+  it('returns a title that has no word unchanged', () => {
+    expect(normalizeTitle('?!')).toBe('?!');
+  });
+});

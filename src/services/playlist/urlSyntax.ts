@@ -1,0 +1,71 @@
+/** URL checks that run for each entry, where a URL parser would be too slow. */
+
+const VIDEO_EXTENSION = /^\.(?:mp4|mkv|avi|mov|m4v|webm)$/i;
+
+// Windows drive and UNC paths are local files, like the file scheme.
+const BLOCKED_PREFIX = /^(?:(?:file|content|data|javascript):|[a-z]:\S|\\\\)/i;
+// "Alien: Covenant.mkv" has no scheme.
+const SCHEME = /^[a-z][a-z\d+.-]*:\S/i;
+const SLASH_OR_EXTENSION = /\/|\S\.(?:[a-z][a-z\d]{1,4}|3gp)(?:$|[?#])/i;
+// A URL parser drops tabs and leading control characters, so it finds a scheme
+// in "fi\tle:/a".
+const CONTROL_CHARACTER = /[^ -\uffff]/;
+
+export function getUrlType(
+  text: string,
+): 'absolute' | 'relative' | 'blocked' | 'invalid' {
+  if (text.startsWith('http://') || text.startsWith('https://')) {
+    return 'absolute';
+  }
+  if (BLOCKED_PREFIX.test(text)) {
+    return 'blocked';
+  }
+  if (SCHEME.test(text)) {
+    return 'absolute';
+  }
+  return SLASH_OR_EXTENSION.test(text) && !CONTROL_CHARACTER.test(text)
+    ? 'relative'
+    : 'invalid';
+}
+
+/** Returns the index of the dot before a final video extension, or -1. */
+function findVideoExtension(text: string): number {
+  const index = text.lastIndexOf('.');
+  return index !== -1 && VIDEO_EXTENSION.test(text.slice(index)) ? index : -1;
+}
+
+export function hasVideoExtension(path: string): boolean {
+  return findVideoExtension(path) !== -1;
+}
+
+export function removeVideoExtension(name: string): string {
+  const index = findVideoExtension(name);
+  return index === -1 ? name : name.slice(0, index);
+}
+
+function sliceBefore(text: string, delimiter: string): string {
+  const index = text.indexOf(delimiter);
+  return index === -1 ? text : text.slice(0, index);
+}
+
+/** Returns the URL's path. A relative path is resolved against `basePath`. */
+export function getUrlPath(url: string, basePath = '/'): string {
+  const text = sliceBefore(sliceBefore(url, '?'), '#');
+  const slashIndex = text.indexOf('/');
+  if (slashIndex !== -1 && text[slashIndex + 1] === '/') {
+    const pathIndex = text.indexOf('/', slashIndex + 2);
+    return pathIndex === -1 ? '/' : text.slice(pathIndex);
+  }
+  if (slashIndex === 0) {
+    return text;
+  }
+  const segments = basePath.split('/').slice(1, -1);
+  for (const segment of text.split(/[/\\]/)) {
+    if (segment === '..') {
+      segments.pop();
+    } else {
+      segments.push(segment);
+    }
+  }
+  return `/${segments.join('/')}`;
+}
