@@ -77,9 +77,11 @@ function mergeGroup(group: TitleGroup): CatalogTitle {
   };
 }
 
-function isPublishable(group: TitleGroup): boolean {
+function isAdultTitle(group: TitleGroup): boolean {
+  const assessments = group.map(title => title.adultContent);
   return (
-    group[0].sourceName === 'curated' || !group.some(title => title.isAdult)
+    assessments.includes('confirmed') ||
+    (assessments.includes('suspected') && !assessments.includes('refuted'))
   );
 }
 
@@ -93,5 +95,7 @@ export function mergeSources(
     openTitles.filter(title => title.sourceName !== 'omdb'),
   );
   addCuratedTitles(groups, curatedRecords.map(convertCuratedRecord));
-  return groups.filter(isPublishable).map(mergeGroup);
+  return groups
+    .filter(group => group[0].sourceName === 'curated' || !isAdultTitle(group))
+    .map(mergeGroup);
 }

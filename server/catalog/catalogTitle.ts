@@ -1,4 +1,4 @@
-import type {MetadataRecord} from '../../src/services/metadata/metadataRecord';
+import type {MetadataRecord} from '../../src/types/metadata';
 import type {TitleKind} from '../../src/types/library';
 
 /** Festival, cinema and foreign release dates often fall in adjacent years. */

@@ -1,8 +1,5 @@
 import type {Database} from 'better-sqlite3';
-import type {
-  MetadataQuery,
-  MetadataRecord,
-} from '../../src/services/metadata/metadataRecord';
+import type {MetadataQuery, MetadataRecord} from '../../src/types/metadata';
 import {MAX_YEAR_DIFFERENCE} from './catalogTitle';
 import {createTitleKeys} from './titleKeys';
 import {LOOSE_KEY_WEIGHT} from './writeCatalog';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import type {MetadataRecord} from '../../src/services/metadata/metadataRecord';
+import type {MetadataRecord} from '../../src/types/metadata';
 import type {Catalog} from '../catalog/createCatalog';
 import {CACHE_CONTROL} from './cacheControl';
 import {fetchImage, isAllowedImageUrl} from './fetchImage';

@@ -1,9 +1,6 @@
 import type {FastifyInstance} from 'fastify';
-import {
-  type MetadataQuery,
-  metadataQuerySchema,
-  type MetadataRecord,
-} from '../../src/services/metadata/metadataRecord';
+import {metadataQuerySchema} from '../../src/services/metadata/metadataRecord';
+import type {MetadataQuery, MetadataRecord} from '../../src/types/metadata';
 import type {Catalog} from '../catalog/createCatalog';
 import {CACHE_CONTROL} from './cacheControl';
 import {HttpError} from './httpError';

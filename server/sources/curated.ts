@@ -30,6 +30,6 @@ export function convertCuratedRecord(record: CuratedRecord): SourceTitle {
     externalId: null,
     aliases,
     popularity: CURATED_POPULARITY,
-    isAdult: false,
+    adultContent: 'refuted',
   };
 }

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import type {MetadataRecord} from '../../src/services/metadata/metadataRecord';
+import type {MetadataRecord, MetadataSource} from '../../src/types/metadata';
 import type {TitleKind} from '../../src/types/library';
 
 /** The detail screens show the first 10 cast members. */
@@ -14,7 +14,7 @@ export type TitleFields = Omit<MetadataRecord, 'sources'>;
 /** One source's description of a title. */
 export interface SourceTitle extends Partial<TitleFields> {
   sourceName: SourceName;
-  attribution: MetadataRecord['sources'][number];
+  attribution: MetadataSource;
   /** URL-safe, and the same in every build. */
   publicId: string;
   /** An identifier that other sources also use: an article name or IMDb id. */
@@ -25,7 +25,8 @@ export interface SourceTitle extends Partial<TitleFields> {
   aliases: string[];
   /** This source's addend to CatalogTitle.popularity. */
   popularity: number;
-  isAdult: boolean;
+  /** 'suspected' drops the title unless another source has 'refuted'. */
+  adultContent: 'confirmed' | 'suspected' | 'refuted' | 'unknown';
 }
 
 /** For sources whose records have no id of their own. */

@@ -53,7 +53,7 @@ function convertShow(show: Show, cast: string[] | undefined): SourceTitle {
     // weight is a rank from 0 to 100; the reciprocal gives it the long-tailed
     // distribution of a vote count.
     popularity: MAX_WEIGHT / (MAX_WEIGHT + 1 - show.weight),
-    isAdult: show.genres.includes('Adult'),
+    adultContent: show.genres.includes('Adult') ? 'confirmed' : 'unknown',
     rating: show.rating.average,
     plot: convertHtmlToText(show.summary ?? '') || null,
     genres: mapGenres([show.type ?? '', ...show.genres]),

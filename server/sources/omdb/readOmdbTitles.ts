@@ -39,13 +39,18 @@ function selectDisplayTitle(
 }
 
 /** Mainstream movies such as "Fight Club" also have the sexualContent label. */
-function isAdultTitle(labels: CategoryLabel[], voteCount: number): boolean {
+function assessAdultContent(
+  labels: CategoryLabel[],
+  voteCount: number,
+): SourceTitle['adultContent'] {
+  if (labels.includes('pornographic')) {
+    return 'confirmed';
+  }
   const isMainstream =
     labels.includes('ageRated') || voteCount >= MIN_MAINSTREAM_VOTE_COUNT;
-  return (
-    labels.includes('pornographic') ||
-    (labels.includes('sexualContent') && !isMainstream)
-  );
+  return labels.includes('sexualContent') && !isMainstream
+    ? 'suspected'
+    : 'unknown';
 }
 
 export async function readOmdbTitles(
@@ -83,7 +88,7 @@ export async function readOmdbTitles(
       year: parseYear(premiereDates.get(id) ?? date),
       aliases: [originalName, ...aliases.map(alias => alias.name)],
       popularity: 1 + votes.count,
-      isAdult: isAdultTitle(labels, votes.count),
+      adultContent: assessAdultContent(labels, votes.count),
       rating: votes.count >= MIN_RATING_VOTE_COUNT ? votes.average : null,
       plot: plots.get(id),
       genres: mapGenres(labels),

@@ -14,14 +14,13 @@ const DEFINITION = new RegExp(
 const ADULT_MODIFIER =
   /porn|sexploitation|(?:soft|hard)-?core|nudie|\b(?:adult|sex) $/i;
 
+export type ArticleType = 'movie' | 'adultMovie' | 'unrelated';
+
 /**
  * Classifies an article by its lead. Many list rows link to a disambiguation
  * page, the source novel or an earlier movie of the same name.
  */
-export function classifyArticle(
-  lead: string,
-  listedYear: number,
-): 'movie' | 'adultMovie' | 'unrelated' {
+export function classifyArticle(lead: string, listedYear: number): ArticleType {
   const [, modifiers = '', movieNoun] = DEFINITION.exec(lead) ?? [];
   const articleYear = Number(/\b\d{4}\b/.exec(modifiers)?.[0] ?? listedYear);
   if (

@@ -9,7 +9,7 @@ import {
   type SourceTitle,
 } from '../sourceTitle';
 import {decodeArticleName, removeDisambiguation} from './articleName';
-import {classifyArticle} from './classifyArticle';
+import {type ArticleType, classifyArticle} from './classifyArticle';
 
 // The files are scraped from tables, and cells keep some of their markup:
 // inline style sheets, footnote marks and notes such as "(voices)".
@@ -33,6 +33,16 @@ type Movie = z.infer<typeof movieSchema>;
 
 function cleanCell(text: string): string {
   return collapseWhitespace(text.replace(CELL_MARKUP, ''));
+}
+
+function assessAdultContent(
+  articleType: ArticleType,
+  genres: string[],
+): SourceTitle['adultContent'] {
+  if (articleType === 'unrelated') {
+    return genres.includes('Erotic') ? 'suspected' : 'unknown';
+  }
+  return articleType === 'adultMovie' ? 'confirmed' : 'refuted';
 }
 
 function convertMovie(movie: Movie): SourceTitle {
@@ -64,7 +74,7 @@ function convertMovie(movie: Movie): SourceTitle {
     year: movie.year,
     aliases: [],
     popularity: 1,
-    isAdult: articleType === 'adultMovie',
+    adultContent: assessAdultContent(articleType, movie.genres),
     plot: href && !lead.includes('is an upcoming') ? lead : null,
     genres: mapGenres(movie.genres),
     cast: movie.cast

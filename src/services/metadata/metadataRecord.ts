@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {MetadataQuery, MetadataRecord} from '../../types/metadata';
 
 export const MAX_TITLE_LENGTH = 300;
 export const MIN_YEAR = 1800;
@@ -11,11 +12,9 @@ export const metadataQuerySchema = z.object({
   title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
   year: z.int().min(MIN_YEAR).max(MAX_YEAR).optional(),
   kind: z.enum(['movie', 'show']),
-});
+}) satisfies z.ZodType<MetadataQuery>;
 
-export type MetadataQuery = z.infer<typeof metadataQuerySchema>;
-
-/** The response of `GET /meta`. An unknown value is null or an empty list. */
+/** The response of `GET /meta`. */
 export const metadataRecordSchema = z.object({
   title: z.string(),
   year: z.int().nullable(),
@@ -25,7 +24,6 @@ export const metadataRecordSchema = z.object({
   cast: z.array(z.string()),
   posterUrl: httpUrlSchema.nullable(),
   trailerUrl: httpUrlSchema.nullable(),
-  /** The sources that contributed a value, for attribution. */
   sources: z.array(
     z.object({
       name: z.string(),
@@ -33,6 +31,4 @@ export const metadataRecordSchema = z.object({
       license: z.string().nullable(),
     }),
   ),
-});
-
-export type MetadataRecord = z.infer<typeof metadataRecordSchema>;
+}) satisfies z.ZodType<MetadataRecord>;
