@@ -1,0 +1,132 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {Clock} from '../../types/device';
+import type {Timeline} from '../../types/playback';
+import type {Progress} from '../../types/records';
+import {
+  applyPosition,
+  getResumePositionSec,
+  isErrorClip,
+} from './progressRules';
+
+const SAVE_INTERVAL_MS = 10_000;
+/** A decoder can land on a key frame this far before the requested position. */
+const SEEK_TOLERANCE_SEC = 15;
+/** Events from before a seek report at most this much past its origin. */
+const STALE_EVENT_RANGE_SEC = 3;
+/** The last reported position of a complete stream is this close to its end. */
+const END_TOLERANCE_SEC = 15;
+
+interface Seek {
+  originSec: number;
+  targetSec: number;
+}
+
+interface ProgressTrackerOptions {
+  clock: Clock;
+  startOver: boolean;
+  readProgress: () => Progress | undefined;
+  writeProgress: (progress: Progress) => void;
+}
+
+export interface ProgressTracker {
+  /** The values for the seek bar. They change with every progress event. */
+  timelineStore: StoreApi<Timeline>;
+  /** Returns the start position of a new stream, and awaits its resume seek. */
+  beginStream: () => number;
+  beginSeek: (targetSec: number) => void;
+  reportTimeline: (timeline: Timeline) => void;
+  /** True when a stream that ends now has not delivered all of its content. */
+  hasRemainingContent: () => boolean;
+  saveProgress: () => void;
+}
+
+function hasSeekLanded(
+  {originSec, targetSec}: Seek,
+  positionSec: number,
+): boolean {
+  const midpointSec = (originSec + targetSec) / 2;
+  return targetSec < originSec
+    ? positionSec <= midpointSec
+    : positionSec >= Math.max(midpointSec, targetSec - SEEK_TOLERANCE_SEC);
+}
+
+/** Keeps the position of one movie or episode across its streams, and saves it. */
+export function createProgressTracker({
+  clock,
+  startOver,
+  readProgress,
+  writeProgress,
+}: ProgressTrackerOptions): ProgressTracker {
+  /** Excludes error clips and positions from before a seek has landed. */
+  let resumePoint: Timeline = {
+    positionSec: startOver ? 0 : getResumePositionSec(readProgress()),
+    durationSec: readProgress()?.durationSec ?? 0,
+  };
+  let savedResumePoint = resumePoint;
+  let savedAt = clock.now();
+  let pendingSeek: Seek | null = null;
+  const timelineStore = createStore(() => resumePoint);
+
+  function updateResumePoint({positionSec, durationSec}: Timeline): void {
+    if (!isErrorClip(durationSec, resumePoint.durationSec)) {
+      resumePoint = {
+        positionSec,
+        durationSec: durationSec || resumePoint.durationSec,
+      };
+    }
+  }
+
+  function saveProgress(): void {
+    // Rewriting an unchanged position would override a newer synced record.
+    if (resumePoint === savedResumePoint) {
+      return;
+    }
+    savedResumePoint = resumePoint;
+    savedAt = clock.now();
+    const progress = applyPosition(readProgress(), resumePoint);
+    if (progress) {
+      writeProgress(progress);
+    }
+  }
+
+  function reportTimeline(timeline: Timeline): void {
+    if (pendingSeek && !hasSeekLanded(pendingSeek, timeline.positionSec)) {
+      // A stream that cannot seek plays on, and the seek bar follows it.
+      if (
+        timeline.positionSec >
+        pendingSeek.originSec + STALE_EVENT_RANGE_SEC
+      ) {
+        timelineStore.setState(timeline);
+      }
+      return;
+    }
+    pendingSeek = null;
+    timelineStore.setState(timeline);
+    updateResumePoint(timeline);
+    // Events drive saving, because timers stop in Android Picture in Picture.
+    if (Math.abs(clock.now() - savedAt) >= SAVE_INTERVAL_MS) {
+      saveProgress();
+    }
+  }
+
+  return {
+    timelineStore,
+    beginStream: () => {
+      pendingSeek = {originSec: 0, targetSec: resumePoint.positionSec};
+      timelineStore.setState(resumePoint);
+      return resumePoint.positionSec;
+    },
+    beginSeek: targetSec => {
+      pendingSeek = {
+        originSec: timelineStore.getState().positionSec,
+        targetSec,
+      };
+      timelineStore.setState({positionSec: targetSec});
+      updateResumePoint(timelineStore.getState());
+    },
+    reportTimeline,
+    hasRemainingContent: () =>
+      resumePoint.positionSec < resumePoint.durationSec - END_TOLERANCE_SEC,
+    saveProgress,
+  };
+}
