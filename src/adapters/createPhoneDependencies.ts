@@ -14,6 +14,7 @@ import {PhoneGradient} from './PhoneGradient';
 import {phoneImageCache} from './phoneImageCache';
 import {phoneOrientation} from './phoneOrientation';
 import {phoneSqlEngine} from './phoneSqlEngine';
+import {createPhonePlayback} from './playback/createPhonePlayback';
 import {createPhoneSyncStore} from './sync/createPhoneSyncStore';
 
 export function createPhoneDependencies(): AppDependencies {
@@ -32,6 +33,7 @@ export function createPhoneDependencies(): AppDependencies {
     metadataClient: createHttpMetadataClient(getBackendUrl()),
     billing: createPhoneBilling(),
     syncStore: createPhoneSyncStore(),
+    playback: createPhonePlayback(),
     Gradient: PhoneGradient,
     CachedImage: PhoneCachedImage,
   };
