@@ -38,8 +38,7 @@ export function checkPlaybackAccess(context: BillingContext): boolean {
   return computeEntitlement(record, context.clock.now()).status !== 'expired';
 }
 
-/** Rejects, and keeps the last known facts, when the app store is unreachable. */
-export async function refreshEntitlement(
+async function refreshEntitlement(
   context: BillingContext,
 ): Promise<EntitlementRecord> {
   const recordAtRequest = updateRecord(context);
@@ -56,15 +55,21 @@ export async function refreshEntitlement(
   });
 }
 
+/** A slow or unreachable app store leaves the last known record in effect. */
+export function refreshEntitlementInBackground(context: BillingContext): void {
+  refreshEntitlement(context).catch(() => undefined);
+}
+
 export async function purchaseSubscription(
   context: BillingContext,
 ): Promise<PurchaseOutcome> {
   const outcome = await context.billing.purchaseYearly();
   if (outcome === 'purchased') {
-    // Access must not depend on a second request. A refresh adds expiresAt.
+    // Access does not wait for the second request, which adds expiresAt.
     updateRecord(context, {
       subscription: {expiresAt: null, familyShared: false},
     });
+    refreshEntitlementInBackground(context);
   }
   return outcome;
 }

@@ -1,0 +1,77 @@
+import {format} from 'date-fns/format';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Icon} from '../../components/base/Icon';
+import {ListRow} from '../../components/controls/ListRow';
+import {ListCard} from '../../components/layout/Card';
+import {Section} from '../../components/layout/Section';
+import {useDependencies} from '../../hooks/appContexts';
+import {useEntitlement} from '../../hooks/billing/useEntitlement';
+import {useRestorePurchases} from '../../hooks/billing/useRestorePurchases';
+import {useOpenLink} from '../../hooks/useOpenLink';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import type {Subscription} from '../../types/billing';
+import {STORE_LINKS} from './storeLinks';
+
+function ActiveStatusRow({
+  expiresAt,
+  familyShared,
+}: Subscription): ReactElement {
+  const {t} = useTranslation('subscription');
+  const {billing, clock} = useDependencies();
+  const openLink = useOpenLink();
+  const ownDescription =
+    expiresAt !== null && expiresAt > clock.now()
+      ? t('status.paidUntil', {date: format(expiresAt, 'PP')})
+      : t('status.yearlyPlan');
+  return (
+    <ListRow
+      icon="star-four-points"
+      iconColor="violet"
+      label={t('status.active')}
+      description={familyShared ? t('status.familyShared') : ownDescription}
+      role="link"
+      accessibilityHint={t('status.manageHint')}
+      accessory={<Icon name="open-in-new" size={18} color="tertiary" />}
+      onPress={() => openLink(STORE_LINKS[billing.provider].subscriptionsUrl)}
+    />
+  );
+}
+
+export function SubscriptionSection(): ReactElement {
+  const {t} = useTranslation('subscription');
+  const navigation = useRootNavigation();
+  const {status, trialDaysLeft, expiresAt, familyShared} = useEntitlement();
+  const {startRestore, isRestoring} = useRestorePurchases();
+  return (
+    <Section title={t('title')}>
+      <ListCard>
+        {status === 'active' ? (
+          <ActiveStatusRow expiresAt={expiresAt} familyShared={familyShared} />
+        ) : (
+          <ListRow
+            icon="star-four-points"
+            iconColor="violet"
+            label={t(`status.${status}`)}
+            description={
+              status === 'trial'
+                ? t('status.daysLeft', {count: trialDaysLeft})
+                : t('status.expiredHint')
+            }
+            value={t('subscribe')}
+            onPress={() => navigation.navigate('Paywall', {})}
+          />
+        )}
+        <ListRow
+          icon="history"
+          iconColor="violet"
+          label={t('restore')}
+          description={isRestoring ? t('restoring') : undefined}
+          accessory={null}
+          disabled={isRestoring}
+          onPress={startRestore}
+        />
+      </ListCard>
+    </Section>
+  );
+}
