@@ -12,6 +12,9 @@ const syncSettingsSchema = z.object({
   lastFailure: z
     .enum(['signedOut', 'accountChanged', 'quotaExceeded', 'unreachable'])
     .nullable(),
+  lastSearch: z
+    .object({libraryVersion: z.string(), missingKeys: z.array(z.string())})
+    .nullable(),
 });
 
 export function loadSyncSettingsStore(
@@ -20,6 +23,11 @@ export function loadSyncSettingsStore(
   return loadValueStore<SyncSettings>(context, {
     name: 'sync',
     schema: syncSettingsSchema,
-    defaultValue: {syncEnabled: false, lastSyncAt: null, lastFailure: null},
+    defaultValue: {
+      syncEnabled: false,
+      lastSyncAt: null,
+      lastFailure: null,
+      lastSearch: null,
+    },
   });
 }

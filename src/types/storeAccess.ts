@@ -1,4 +1,13 @@
-import type {RecordMap, UserRecord} from './records';
+import type {Unsubscribe} from './device';
+import type {
+  Favorite,
+  MatchCorrection,
+  Progress,
+  Recent,
+  RecordMap,
+  UserRecord,
+} from './records';
+import type {Preferences} from './settings';
 
 /** The part of a ValueStore that services use. */
 export interface ValueAccess<Value> {
@@ -11,5 +20,16 @@ export interface RecordAccess<Value> {
     records: RecordMap<Value>;
     importRecords: (records: UserRecord<Value>[]) => Promise<void>;
   };
-  subscribe: (listener: () => void) => () => void;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export interface SyncedStores {
+  favorites: RecordAccess<Favorite>;
+  recents: RecordAccess<Recent>;
+  progress: RecordAccess<Progress>;
+}
+
+export interface BackupStores extends SyncedStores {
+  corrections: RecordAccess<MatchCorrection>;
+  preferences: ValueAccess<Preferences>;
 }

@@ -33,4 +33,6 @@ export interface SyncSettings {
   lastSyncAt: number | null;
   /** Null when the last attempt succeeded. */
   lastFailure: SyncFailure | null;
+  /** The hashedKeys of synced records whose content the library lacks. */
+  lastSearch: {libraryVersion: string; missingKeys: string[]} | null;
 }

@@ -1,0 +1,24 @@
+import {useMutation} from '@tanstack/react-query';
+import {useStore} from 'zustand';
+import {disableSync, enableSync} from '../../services/sync/syncSettings';
+import type {SyncSettings} from '../../types/sync';
+import {useDependencies, useStores} from '../appContexts';
+
+interface SyncToggle extends SyncSettings {
+  isConnecting: boolean;
+  setSyncEnabled: (isEnabled: boolean) => void;
+}
+
+export function useSyncToggle(): SyncToggle {
+  const {syncStore} = useDependencies();
+  const {syncSettings} = useStores();
+  const {mutate, isPending} = useMutation({
+    mutationFn: () => enableSync(syncSettings, syncStore),
+  });
+  return {
+    ...useStore(syncSettings, state => state.value),
+    isConnecting: isPending,
+    setSyncEnabled: isEnabled =>
+      isEnabled ? mutate() : disableSync(syncSettings),
+  };
+}

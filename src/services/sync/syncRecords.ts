@@ -1,0 +1,125 @@
+import type {Clock} from '../../types/device';
+import type {SyncedStores} from '../../types/storeAccess';
+import type {SyncStore} from '../../types/sync';
+import {
+  getLatestUpdatedAt,
+  parseSnapshot,
+  serializeSnapshot,
+  type Snapshot,
+} from './snapshot';
+import {SyncError} from './SyncError';
+
+export const SYNC_TIMEOUT_MS = 60_000;
+
+/** Each reinstall leaves a snapshot behind; this many fit in the iCloud quota. */
+export const MAX_SNAPSHOT_COUNT = 6;
+
+interface SyncOptions {
+  syncStore: SyncStore;
+  stores: SyncedStores;
+  clock: Clock;
+  installationId: string;
+  /** Once it returns true, nothing more is merged or sent. */
+  isCanceled: () => boolean;
+}
+
+interface CloudSnapshot extends Snapshot {
+  installationId: string;
+  text: string;
+}
+
+async function sendRequest<Result>(
+  {clock, isCanceled}: SyncOptions,
+  startRequest: () => Promise<Result>,
+): Promise<Result> {
+  function throwIfCanceled(): void {
+    if (isCanceled()) {
+      throw new Error('Sync was canceled');
+    }
+  }
+
+  throwIfCanceled();
+  const result = await new Promise<Result>((resolve, reject) => {
+    const cancelTimer = clock.startTimer(
+      () =>
+        reject(
+          new SyncError(
+            'unreachable',
+            `No response within ${SYNC_TIMEOUT_MS} ms`,
+          ),
+        ),
+      SYNC_TIMEOUT_MS,
+    );
+    void startRequest().then(resolve, reject).finally(cancelTimer);
+  });
+  throwIfCanceled();
+  return result;
+}
+
+async function readSnapshots(options: SyncOptions): Promise<CloudSnapshot[]> {
+  const texts = await sendRequest(options, options.syncStore.readSnapshots);
+  return [...texts].flatMap(([installationId, text]) => {
+    const snapshot = parseSnapshot(text);
+    return snapshot ? [{...snapshot, installationId, text}] : [];
+  });
+}
+
+async function mergeSnapshots(
+  {favorites, recents, progress}: SyncedStores,
+  snapshots: Snapshot[],
+): Promise<void> {
+  await Promise.all([
+    favorites
+      .getState()
+      .importRecords(snapshots.flatMap(snapshot => snapshot.favorites)),
+    recents
+      .getState()
+      .importRecords(snapshots.flatMap(snapshot => snapshot.recents)),
+    progress
+      .getState()
+      .importRecords(snapshots.flatMap(snapshot => snapshot.progress)),
+  ]);
+}
+
+/**
+ * Selects the stalest snapshots beyond the limit. An up-to-date one is kept, or
+ * devices in use would delete and republish each other's snapshots forever.
+ */
+function selectExcessSnapshots(
+  otherSnapshots: CloudSnapshot[],
+  ownText: string,
+): CloudSnapshot[] {
+  return [...otherSnapshots]
+    .sort(
+      (first, second) => getLatestUpdatedAt(second) - getLatestUpdatedAt(first),
+    )
+    .slice(MAX_SNAPSHOT_COUNT - 1)
+    .filter(({text}) => text !== ownText);
+}
+
+/**
+ * Merges every snapshot into the stores, then publishes this installation's
+ * snapshot and returns its text. After a failure, the stores are the retry queue.
+ */
+export async function syncRecords(options: SyncOptions): Promise<string> {
+  const {syncStore, stores, installationId} = options;
+  const snapshots = await readSnapshots(options);
+  await mergeSnapshots(stores, snapshots);
+
+  const text = serializeSnapshot(stores);
+  const ownSnapshot = snapshots.find(
+    snapshot => snapshot.installationId === installationId,
+  );
+  const otherSnapshots = snapshots.filter(snapshot => snapshot !== ownSnapshot);
+  for (const excess of selectExcessSnapshots(otherSnapshots, text)) {
+    await sendRequest(options, () =>
+      syncStore.deleteSnapshot(excess.installationId),
+    );
+  }
+  if (text !== ownSnapshot?.text) {
+    await sendRequest(options, () =>
+      syncStore.writeSnapshot(installationId, text),
+    );
+  }
+  return text;
+}
