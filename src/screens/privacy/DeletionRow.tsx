@@ -1,0 +1,45 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../components/controls/ListRow';
+import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {
+  useDataDeletion,
+  type DeletionScope,
+} from '../../hooks/privacy/useDataDeletion';
+
+const ICONS = {history: 'history', allData: 'delete-forever'} as const;
+
+export function DeletionRow({scope}: {scope: DeletionScope}): ReactElement {
+  const {t} = useTranslation('privacy');
+  const [isConfirming, setConfirming] = useState(false);
+  const {startDeletion, isDeleting} = useDataDeletion(scope);
+  return (
+    <>
+      <ListRow
+        icon={ICONS[scope]}
+        label={t(`deletion.${scope}.label`)}
+        labelColor={scope === 'allData' ? 'error' : 'primary'}
+        description={
+          isDeleting
+            ? t('deletion.inProgress')
+            : t(`deletion.${scope}.description`)
+        }
+        accessory={null}
+        disabled={isDeleting}
+        onPress={() => setConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        onClose={() => setConfirming(false)}
+        icon={ICONS[scope]}
+        title={t(`deletion.${scope}.title`)}
+        message={t(`deletion.${scope}.message`)}
+        confirmLabel={t(`deletion.${scope}.confirm`)}
+        onConfirm={() => {
+          setConfirming(false);
+          startDeletion();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import {RECORD_STORE_NAMES, type AppStores} from './appStores';
+
+/** Writes tombstones, so that sync and older backups do not bring it back. */
+export async function clearWatchHistory(stores: AppStores): Promise<void> {
+  await stores.recents.getState().removeAllValues();
+  await stores.progress.getState().removeAllValues();
+  await stores.variantChoices.getState().eraseRecords();
+  await stores.searchHistory.getState().eraseValue();
+}
+
+/**
+ * Writes no tombstones, so other devices keep their records. The entitlement
+ * stays, because erasing must not restart the trial.
+ */
+export async function eraseUserData(stores: AppStores): Promise<void> {
+  for (const name of RECORD_STORE_NAMES) {
+    await stores[name].getState().eraseRecords();
+  }
+  await stores.searchHistory.getState().eraseValue();
+  await stores.preferences.getState().eraseValue();
+  await stores.syncSettings.getState().eraseValue();
+}
