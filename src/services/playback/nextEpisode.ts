@@ -1,9 +1,11 @@
 import type {Episode} from '../../types/library';
+import type {Timeline} from '../../types/playback';
 import type {Progress} from '../../types/records';
-import {canResume} from './progressRules';
+import {canResume, hasReachedWatchedPosition} from './progressRules';
 
 export const SPECIALS_SEASON = 0;
 
+const UP_NEXT_REMAINING_SEC = 20;
 const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
 export interface NextEpisode {
@@ -52,4 +54,12 @@ export function selectFollowingEpisode(
     episode => episode.contentKey === contentKey,
   );
   return index === -1 ? null : sortedEpisodes[index + 1] ?? null;
+}
+
+/** Up next appears only once leaving the episode marks it watched. */
+export function isUpNextDue({positionSec, durationSec}: Timeline): boolean {
+  return (
+    hasReachedWatchedPosition(positionSec, durationSec) &&
+    durationSec - positionSec <= UP_NEXT_REMAINING_SEC
+  );
 }

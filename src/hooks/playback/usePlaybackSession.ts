@@ -1,0 +1,82 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
+import type {Playable} from '../../services/playback/loadPlayable';
+import {
+  createPlaybackSession,
+  type PlaybackSession,
+} from '../../services/playback/playbackSession';
+import {createProgressTracker} from '../../services/playback/progressTracker';
+import {listRecentChanges} from '../../services/playback/recentChanges';
+import {useDependencies, useShowToast, useStores} from '../appContexts';
+import {usePlaybackGate} from '../billing/usePlaybackGate';
+import {useCastStatus} from './useCastStatus';
+
+/** Creates one session, which plays while its screen has the focus. */
+export function usePlaybackSession(
+  {content, initialEntry}: Playable,
+  startOver: boolean,
+): PlaybackSession {
+  const {t} = useTranslation('player');
+  const {clock, playback} = useDependencies();
+  const {progress, recents} = useStores();
+  const showToast = useShowToast();
+  const authorizePlayback = usePlaybackGate();
+  const isCastConnected = useCastStatus().state === 'connected';
+  const {contentKey} = content;
+
+  const [session] = useState(() =>
+    createPlaybackSession({
+      contentKind: content.kind,
+      entry: initialEntry,
+      isCasting: isCastConnected,
+      platform: playback.platform,
+      clock,
+      progress: createProgressTracker({
+        clock,
+        startOver,
+        readProgress: () =>
+          progress.getState().activeRecords.get(contentKey)?.value,
+        writeProgress: value => progress.getState().setValue(contentKey, value),
+      }),
+      onCastFailure: failure => {
+        playback.cast.endSession();
+        if (failure !== 'interrupted') {
+          showToast({status: 'error', message: t('receivers.castFailed')});
+        }
+      },
+      onDecoderRejected: () =>
+        showToast({status: 'info', message: t('decoder.vlcOnly')}),
+    }),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      session.open();
+      const subscription = AppState.addEventListener(
+        'change',
+        session.saveProgress,
+      );
+      return () => {
+        subscription.remove();
+        session.close();
+      };
+    }, [session]),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isCastConnected || authorizePlayback({contentKey})) {
+        session.setCasting(isCastConnected);
+      }
+    }, [session, isCastConnected, authorizePlayback, contentKey]),
+  );
+
+  useEffect(() => {
+    const {activeRecords, setValues} = recents.getState();
+    setValues(listRecentChanges(activeRecords.keys(), contentKey, clock.now()));
+  }, [recents, contentKey, clock]);
+
+  return session;
+}

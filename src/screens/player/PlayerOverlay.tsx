@@ -1,0 +1,98 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {Touchable} from '../../components/controls/Touchable';
+import {useControlsVisibility} from '../../hooks/playback/useControlsVisibility';
+import type {Playable} from '../../services/playback/loadPlayable';
+import type {PlaybackSession} from '../../services/playback/playbackSession';
+import {isPlaybackSuspended} from '../../services/playback/playbackState';
+import {spacing} from '../../themes/theme';
+import {CastBanner} from './CastBanner';
+import {ControlsFade} from './ControlsFade';
+import {ReconnectBanner} from './ReconnectBanner';
+import {Scrim} from './Scrim';
+import {SeekBar} from './SeekBar';
+import {TopBar} from './TopBar';
+import {TransportControls} from './TransportControls';
+import {UnavailablePanel} from './UnavailablePanel';
+import {UpNextPrompt} from './UpNextPrompt';
+
+interface Props {
+  session: PlaybackSession;
+  playable: Playable;
+  isSheetOpen: boolean;
+  optionsBar: ReactNode;
+}
+
+/** Lays out the controls, which hide, and the messages, which do not. */
+export function PlayerOverlay({
+  session,
+  playable: {content, followingEpisode},
+  isSheetOpen,
+  optionsBar,
+}: Props): ReactElement {
+  const {t} = useTranslation('player');
+  const state = useStore(session.store);
+  const isUnavailable = useStore(
+    session.retryStore,
+    retry => retry.phase === 'unavailable',
+  );
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  const {isVisible, toggleVisibility, restartHideTimer} = useControlsVisibility(
+    isPlaybackSuspended(state) || isUnavailable || isScrubbing || isSheetOpen,
+  );
+  const fadeProps = {isVisible, onInteraction: restartHideTimer};
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      {toggleVisibility && (
+        <Touchable
+          aria-label={t(isVisible ? 'controls.hide' : 'controls.show')}
+          onPress={toggleVisibility}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <ControlsFade {...fadeProps}>
+        <Scrim edge="top">
+          <TopBar session={session} content={content} />
+        </Scrim>
+      </ControlsFade>
+      {isUnavailable ? (
+        <UnavailablePanel session={session} />
+      ) : (
+        <View style={styles.center}>
+          <ControlsFade {...fadeProps}>
+            <TransportControls session={session} />
+          </ControlsFade>
+          <ReconnectBanner session={session} />
+          {state.isCasting && !state.hasEnded && <CastBanner />}
+          {followingEpisode && (
+            <UpNextPrompt session={session} episode={followingEpisode} />
+          )}
+        </View>
+      )}
+      <ControlsFade {...fadeProps}>
+        <Scrim edge="bottom">
+          {!state.isLive && !isUnavailable && (
+            <SeekBar session={session} onScrubbingChange={setIsScrubbing} />
+          )}
+          {optionsBar}
+        </Scrim>
+      </ControlsFade>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+    // On a short screen its content overflows, and must stay above the scrims.
+    zIndex: 1,
+  },
+});

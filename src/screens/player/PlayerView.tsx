@@ -1,0 +1,70 @@
+import {useState, type ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {VariantSheet} from '../../components/overlays/VariantSheet';
+import {useContentHeading} from '../../hooks/playback/useContentHeading';
+import {usePlaybackSession} from '../../hooks/playback/usePlaybackSession';
+import {useVariantChoices} from '../../hooks/playback/useVariantChoices';
+import type {Playable} from '../../services/playback/loadPlayable';
+import type {Entry} from '../../types/library';
+import {OptionsBar} from './OptionsBar';
+import {PlayerOverlay} from './PlayerOverlay';
+import {TracksSheet} from './TracksSheet';
+import {VideoOutput} from './VideoOutput';
+
+interface Props {
+  playable: Playable;
+  startOver: boolean;
+  onRotate: () => void;
+}
+
+export function PlayerView({
+  playable,
+  startOver,
+  onRotate,
+}: Props): ReactElement {
+  const session = usePlaybackSession(playable, startOver);
+  const entryId = useStore(session.store, state => state.entry.id);
+  const {title} = useContentHeading(playable.content);
+  const {saveVariantChoice} = useVariantChoices();
+  const [openSheet, setOpenSheet] = useState<'quality' | 'tracks' | null>(null);
+
+  function switchVariant(entry: Entry): void {
+    saveVariantChoice(playable.content.contentKey, entry);
+    if (entry.id !== entryId) {
+      session.selectEntry(entry);
+    }
+  }
+
+  return (
+    <>
+      <VideoOutput session={session} title={title} />
+      <PlayerOverlay
+        session={session}
+        playable={playable}
+        isSheetOpen={openSheet !== null}
+        optionsBar={
+          <OptionsBar
+            session={session}
+            playable={playable}
+            onOpenQuality={() => setOpenSheet('quality')}
+            onOpenTracks={() => setOpenSheet('tracks')}
+            onRotate={onRotate}
+          />
+        }
+      />
+      <VariantSheet
+        isVisible={openSheet === 'quality'}
+        onClose={() => setOpenSheet(null)}
+        title={title}
+        entries={playable.entries}
+        selectedEntryId={entryId}
+        onSelect={switchVariant}
+      />
+      <TracksSheet
+        isVisible={openSheet === 'tracks'}
+        onClose={() => setOpenSheet(null)}
+        session={session}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {IconButton} from '../../components/controls/IconButton';
+import type {PlaybackSession} from '../../services/playback/playbackSession';
+import {spacing} from '../../themes/theme';
+import {PlayPauseButton} from './PlayPauseButton';
+
+const SKIP_INTERVAL_SEC = 10;
+const SKIP_BUTTON_SIZE = 56;
+
+export function TransportControls({
+  session,
+}: {
+  session: PlaybackSession;
+}): ReactElement {
+  const {t} = useTranslation('player');
+  const isLive = useStore(session.store, state => state.isLive);
+  const hasDuration = useStore(
+    session.timelineStore,
+    timeline => timeline.durationSec > 0,
+  );
+  const canSkip = hasDuration && !isLive;
+
+  function seekBy(offsetSec: number): void {
+    session.seek(session.timelineStore.getState().positionSec + offsetSec);
+  }
+
+  return (
+    <View style={styles.row}>
+      {canSkip && (
+        <IconButton
+          icon="rewind-10"
+          label={t('controls.skipBack')}
+          background="overlay"
+          size={SKIP_BUTTON_SIZE}
+          onPress={() => seekBy(-SKIP_INTERVAL_SEC)}
+        />
+      )}
+      <PlayPauseButton session={session} />
+      {canSkip && (
+        <IconButton
+          icon="fast-forward-10"
+          label={t('controls.skipForward')}
+          background="overlay"
+          size={SKIP_BUTTON_SIZE}
+          onPress={() => seekBy(SKIP_INTERVAL_SEC)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xxl},
+});

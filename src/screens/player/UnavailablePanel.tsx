@@ -1,0 +1,81 @@
+import {useSyncExternalStore, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {Text} from '../../components/base/Text';
+import {Button} from '../../components/controls/Button';
+import {useDependencies} from '../../hooks/appContexts';
+import {useAnnouncement} from '../../hooks/useAccessibility';
+import {joinLabels} from '../../i18n/formatText';
+import {canUseSystemDecoder} from '../../services/playback/decoderChoice';
+import type {PlaybackSession} from '../../services/playback/playbackSession';
+import {colors, spacing} from '../../themes/theme';
+
+export function UnavailablePanel({
+  session,
+}: {
+  session: PlaybackSession;
+}): ReactElement {
+  const {t} = useTranslation('player');
+  const {connectivity, playback} = useDependencies();
+  const isConnected = useSyncExternalStore(
+    connectivity.onChange,
+    connectivity.isConnected,
+  );
+  const {entry, decoder} = useStore(session.store);
+  const failure = useStore(session.retryStore, retry => retry.failure);
+  const cause = t(`retry.causes.${isConnected ? failure : 'offline'}`);
+  const otherDecoder = decoder === 'system' ? 'vlc' : 'system';
+  useAnnouncement(joinLabels(t('retry.unavailable'), cause));
+
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+      <Text variant="title" role="heading" isCentered>
+        {t('retry.unavailable')}
+      </Text>
+      <Text
+        variant="smallBody"
+        color="secondary"
+        isCentered
+        style={styles.cause}>
+        {cause}
+      </Text>
+      <View style={styles.actions}>
+        <Button
+          icon="refresh"
+          label={t('retry.action')}
+          onPress={session.open}
+        />
+        {canUseSystemDecoder(entry, playback.platform) && (
+          <Button
+            variant="secondary"
+            label={t(`decoder.${otherDecoder}.try`)}
+            onPress={() => session.selectDecoder(otherDecoder)}
+            style={styles.decoderButton}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flex: 1, backgroundColor: colors.player.button},
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  cause: {maxWidth: 420},
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+  },
+  decoderButton: {maxWidth: '100%'},
+});
