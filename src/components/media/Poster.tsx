@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
 import {usePosterSource} from '../../hooks/metadata/usePosterSource';
-import {colors, radii, spacing, tiles} from '../../themes/theme';
+import {colors, gradients, radii, spacing, tiles} from '../../themes/theme';
 import type {Title} from '../../types/library';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
@@ -25,29 +25,6 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function PosterPlaceholder({title, isThumbnail}: Props): ReactElement {
-  const {Gradient} = useDependencies();
-  return (
-    <Gradient colors={tiles.violet.gradient} style={styles.placeholder}>
-      {isThumbnail ? (
-        <Icon name={TITLE_ICONS[title.kind]} size={20} />
-      ) : (
-        <>
-          <Text
-            variant="label"
-            isCentered
-            numberOfLines={4}
-            allowFontScaling={false}
-            style={styles.name}>
-            {title.displayTitle}
-          </Text>
-          <View style={styles.underline} />
-        </>
-      )}
-    </Gradient>
-  );
-}
-
 /** Decorative: the enclosing control or a nearby text names the title. */
 export function Poster({
   title,
@@ -55,16 +32,47 @@ export function Poster({
   isCacheOnly = false,
   style,
 }: Props): ReactElement {
-  const source = usePosterSource(title, isCacheOnly);
+  const {Gradient} = useDependencies();
+  const {isLogo, ...source} = usePosterSource(title, isCacheOnly);
+  const name = (
+    <Text
+      variant="smallLabel"
+      isCentered
+      numberOfLines={4}
+      allowFontScaling={false}
+      style={styles.name}>
+      {title.displayTitle}
+    </Text>
+  );
+  const placeholder = (
+    <Gradient colors={tiles.violet.gradient} style={styles.placeholder}>
+      {isThumbnail || isLogo ? (
+        <Icon name={TITLE_ICONS[title.kind]} />
+      ) : (
+        <>
+          {name}
+          <View style={styles.underline} />
+        </>
+      )}
+    </Gradient>
+  );
   return (
-    <Artwork
-      {...source}
-      resizeMode="cover"
-      placeholder={
-        <PosterPlaceholder title={title} isThumbnail={isThumbnail} />
-      }
-      style={[styles.poster, isThumbnail && styles.thumbnail, style]}
-    />
+    <View
+      aria-hidden
+      style={[styles.poster, isThumbnail && styles.thumbnail, style]}>
+      <Artwork
+        {...source}
+        resizeMode="cover"
+        placeholder={placeholder}
+        style={StyleSheet.absoluteFill}
+      />
+      {isLogo && !isThumbnail && (
+        <View style={styles.caption}>
+          <Gradient colors={gradients.bottomScrim} style={styles.scrim} />
+          {name}
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -72,7 +80,9 @@ const styles = StyleSheet.create({
   poster: {
     width: '100%',
     aspectRatio: POSTER_ASPECT_RATIO,
+    justifyContent: 'flex-end',
     borderRadius: radii.sm,
+    overflow: 'hidden',
   },
   thumbnail: {width: 40, borderRadius: 6},
   placeholder: {
@@ -81,11 +91,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  name: {width: '100%', paddingHorizontal: 6},
+  name: {width: '100%', paddingHorizontal: 6, fontWeight: '700'},
   underline: {
     width: 24,
     height: 3,
     borderRadius: 2,
     backgroundColor: colors.accent.shelf,
   },
+  caption: {paddingBottom: spacing.sm},
+  scrim: {position: 'absolute', top: -64, right: 0, bottom: 0, left: 0},
 });

@@ -34,8 +34,7 @@ export function EnrichmentProvider({children}: Props): ReactElement {
       clock,
       connectivity,
       isEnabled: () => preferences.getState().value.enrichEnabled,
-      getCorrection: contentKey =>
-        corrections.getState().activeRecords.get(contentKey)?.value,
+      getCorrections: () => corrections.getState().activeRecords,
       onSummariesSaved: summaryStore.publishUpdates,
       onSummariesCleared: summaryStore.clearSummaries,
       // Once per launch, because every retry on a full disk fails again.

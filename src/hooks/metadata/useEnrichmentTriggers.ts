@@ -3,15 +3,6 @@ import type {Enricher} from '../../services/metadata/createEnricher';
 import {useDependencies, useStores} from '../appContexts';
 import {usePlaylists} from '../playlists/usePlaylists';
 
-function listChangedKeys(
-  current: ReadonlyMap<string, unknown>,
-  previous: ReadonlyMap<string, unknown>,
-): string[] {
-  return [...new Set([...current.keys(), ...previous.keys()])].filter(
-    key => current.get(key) !== previous.get(key),
-  );
-}
-
 /** Passes library, preference, correction and network changes to `enricher`. */
 export function useEnrichmentTriggers(enricher: Enricher): void {
   const {preferences, corrections} = useStores();
@@ -32,11 +23,7 @@ export function useEnrichmentTriggers(enricher: Enricher): void {
           enricher.restartScan();
         }
       }),
-      corrections.subscribe((state, previous) =>
-        enricher.applyCorrections(
-          listChangedKeys(state.activeRecords, previous.activeRecords),
-        ),
-      ),
+      corrections.subscribe(enricher.restartScan),
       connectivity.onChange(enricher.skipBackoff),
     ];
     return () => {

@@ -5,6 +5,8 @@ import {useLiveTitle} from './useLiveTitle';
 interface PosterSource {
   url: string | null;
   isCacheOnly: boolean;
+  /** `url` is the entry's own tvg-logo, which may not name the title. */
+  isLogo: boolean;
 }
 
 /** A poster request identifies its title, so none is sent while Enrich is off. */
@@ -14,7 +16,9 @@ export function usePosterSource(
 ): PosterSource {
   const {posterUrl, logoUrl} = useLiveTitle(title);
   const [isEnrichEnabled] = usePreference('enrichEnabled');
-  return isEnrichEnabled
-    ? {url: posterUrl ?? logoUrl, isCacheOnly}
-    : {url: posterUrl, isCacheOnly: true};
+  if (!isEnrichEnabled) {
+    return {url: posterUrl, isCacheOnly: true, isLogo: false};
+  }
+  const url = posterUrl ?? logoUrl;
+  return {url, isCacheOnly, isLogo: url !== posterUrl};
 }

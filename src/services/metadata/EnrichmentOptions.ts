@@ -2,8 +2,8 @@ import type {Database} from '../../database/openDatabase';
 import type {Clock, Connectivity} from '../../types/device';
 import type {TitleSummaryUpdate} from '../../types/library';
 import type {MetadataClient} from '../../types/metadata';
-import type {MatchCorrection} from '../../types/records';
 import type {MetadataCache} from './metadataCache';
+import type {CorrectionMap} from './metadataQuery';
 
 export interface EnrichmentOptions {
   database: Database;
@@ -13,7 +13,7 @@ export interface EnrichmentOptions {
   connectivity: Connectivity;
   /** The "Enrich Movies and Shows" preference. */
   isEnabled: () => boolean;
-  getCorrection: (contentKey: string) => MatchCorrection | undefined;
+  getCorrections: () => CorrectionMap;
   onSummariesSaved: (updates: TitleSummaryUpdate[]) => void;
   onSummariesCleared: () => void;
   /** Reports a failure of the cache or the database that no caller awaits. */

@@ -14,12 +14,10 @@ const SCAN_BATCH_SIZE = 100;
 const STORAGE_RETRY_DELAY_MS = 60_000;
 
 export interface Enricher {
-  /** Call at launch, and after the library or isEnabled changes. */
+  /** Call at launch, and after the library, a correction or isEnabled changes. */
   restartScan: () => void;
   /** Moves the titles of the visible grid page to the front, shuffled. */
   prioritizeTitles: (contentKeys: string[]) => void;
-  /** Call after the match corrections of contentKeys change. */
-  applyCorrections: (contentKeys: string[]) => void;
   /** Requests one title on the user's command. Resolves to false on failure. */
   requestDetails: (title: Title) => Promise<boolean>;
   readDetails: (contentKey: string) => Promise<TitleDetails | null>;
@@ -39,9 +37,11 @@ function shuffleTitles(titles: Title[]): Title[] {
 
 /** Decides which titles are requested, and in which order. */
 export function createEnricher(options: EnrichmentOptions): Enricher {
-  const {database, clock, isEnabled, getCorrection, onStorageError} = options;
+  const {database, clock, isEnabled, getCorrections, onStorageError} = options;
   const queue = createRequestQueue(options);
   const writer = createSummaryWriter(options);
+  /** Retains the key of a removed correction, whose title must revert. */
+  const correctedKeys = new Set<string>();
   let scanController = new AbortController();
   let cancelStorageRetry: Unsubscribe | undefined;
   let visibleKeys: string[] = [];
@@ -50,7 +50,7 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
     title: Title,
     position: QueuePosition,
   ): Promise<boolean> {
-    const query = createMetadataQuery(title, getCorrection(title.contentKey));
+    const query = createMetadataQuery(title, getCorrections());
     return query === null || queue.enqueueQuery(query, position);
   }
 
@@ -73,12 +73,11 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
     }
   }
 
-  /** Visits pending and expired titles in import order; returns their count. */
+  /** Visits pending and expired titles in import order. */
   async function scanTitles(
     signal: AbortSignal,
     visitBatch: (titles: Title[]) => Promise<void>,
-  ): Promise<number> {
-    let titleCount = 0;
+  ): Promise<void> {
     let cursor: PageCursor | null = null;
     do {
       const page: Page<Title> = await listTitlesToEnrich(database, {
@@ -87,24 +86,35 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
         limit: SCAN_BATCH_SIZE,
       });
       if (signal.aborted) {
-        return 0;
+        return;
       }
       await visitBatch(page.items);
-      titleCount += page.items.length;
       cursor = page.nextCursor;
     } while (cursor);
-    return titleCount;
+  }
+
+  /** Returns the number of failed requests. */
+  async function requestLibraryTitles(signal: AbortSignal): Promise<number> {
+    let failureCount = 0;
+    await scanTitles(signal, async titles => {
+      const results = await Promise.all(
+        titles.map(title => requestTitle(title, 'back')),
+      );
+      failureCount += results.filter(isCached => !isCached).length;
+      await writer.copyFromCache(titles);
+    });
+    return failureCount;
   }
 
   async function enrichLibrary(signal: AbortSignal): Promise<void> {
+    getCorrections().forEach(({contentKey}) => correctedKeys.add(contentKey));
+    await writer.copyFromCache(await findTitles(database, [...correctedKeys]));
     // A separate pass, so that cached records never wait for the network.
-    let titleCount = await scanTitles(signal, writer.copyFromCache);
-    // A title whose request fails stays pending, and the next pass retries it.
-    while (titleCount > 0 && isEnabled() && !signal.aborted) {
-      titleCount = await scanTitles(signal, async titles => {
-        await Promise.all(titles.map(title => requestTitle(title, 'back')));
-        await writer.copyFromCache(titles);
-      });
+    await scanTitles(signal, writer.copyFromCache);
+    // The backoff of the queue delays each repeated pass.
+    let isComplete = false;
+    while (!isComplete && isEnabled() && !signal.aborted) {
+      isComplete = (await requestLibraryTitles(signal)) === 0;
     }
   }
 
@@ -138,15 +148,6 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
     prioritizeTitles: contentKeys => {
       visibleKeys = contentKeys;
       enrichVisibleTitles(scanController.signal).catch(onStorageError);
-    },
-    applyCorrections: contentKeys => {
-      findTitles(database, contentKeys)
-        .then(writer.copyFromCache)
-        .then(() => {
-          if (!scanController.signal.aborted) {
-            restartScan();
-          }
-        }, onStorageError);
     },
     requestDetails: title => {
       const result = enrichWithPriority(title);

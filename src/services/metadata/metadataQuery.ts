@@ -1,14 +1,18 @@
 import type {Title} from '../../types/library';
 import type {MetadataQuery} from '../../types/metadata';
-import type {MatchCorrection} from '../../types/records';
+import type {ActiveRecord, MatchCorrection} from '../../types/records';
 import {normalizeTitle} from '../playlist/normalizeTitle';
 import {metadataQuerySchema} from './metadataRecord';
 
+/** Match corrections by contentKey. */
+export type CorrectionMap = ReadonlyMap<string, ActiveRecord<MatchCorrection>>;
+
 /** Returns null for a title that must not be looked up. */
 export function createMetadataQuery(
-  {kind, displayTitle, year}: Title,
-  correction: MatchCorrection | undefined,
+  {contentKey, kind, displayTitle, year}: Title,
+  corrections: CorrectionMap,
 ): MetadataQuery | null {
+  const correction = corrections.get(contentKey)?.value;
   if (correction?.type === 'removed') {
     return null;
   }

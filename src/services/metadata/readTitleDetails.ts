@@ -27,11 +27,11 @@ export function createSummary(entry: CacheEntry | undefined): TitleSummary {
 
 /** Returns one element per title, with match corrections applied. */
 export async function readCacheEntries(
-  {cache, getCorrection}: EnrichmentOptions,
+  {cache, getCorrections}: EnrichmentOptions,
   titles: Title[],
 ): Promise<(CacheEntry | undefined)[]> {
   const cacheKeys = titles.map(title => {
-    const query = createMetadataQuery(title, getCorrection(title.contentKey));
+    const query = createMetadataQuery(title, getCorrections());
     return query && createCacheKey(query);
   });
   const entries = await cache.readMany(cacheKeys.filter(key => key !== null));

@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import {TitleBrowser} from './grid/TitleBrowser';
+
+export function ShowsScreen(): ReactElement {
+  return <TitleBrowser kind="show" />;
+}

@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Icon} from '../../../components/base/Icon';
+import {Text} from '../../../components/base/Text';
+import {Touchable} from '../../../components/controls/Touchable';
+import {useOpenLink} from '../../../hooks/useOpenLink';
+import {joinDetails} from '../../../i18n/formatText';
+import {spacing} from '../../../themes/theme';
+import type {MetadataSource} from '../../../types/metadata';
+
+interface Props {
+  source: MetadataSource;
+}
+
+export function SourceCredit({
+  source: {name, license, url},
+}: Props): ReactElement {
+  const {t} = useTranslation('titles');
+  const openLink = useOpenLink();
+  const label = t('metadata.source', {source: joinDetails(name, license)});
+  const text = (
+    <Text variant="caption" color="tertiary" style={styles.text}>
+      {label}
+    </Text>
+  );
+  if (url === null) {
+    return text;
+  }
+  return (
+    <Touchable
+      role="link"
+      aria-label={label}
+      onPress={() => openLink(url)}
+      style={styles.link}>
+      {text}
+      <Icon name="open-in-new" size={14} color="tertiary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  text: {flexShrink: 1},
+});
