@@ -8,6 +8,9 @@ import {formatTimecode} from '../../i18n/formatText';
 import type {PlaybackSession} from '../../services/playback/playbackSession';
 import {colors, sizes, spacing} from '../../themes/theme';
 
+/** The native slider reports no completed slide for a screen reader's gesture. */
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
 interface Props {
   session: PlaybackSession;
   onScrubbingChange: (isScrubbing: boolean) => void;
@@ -42,15 +45,22 @@ export function SeekBar({
   });
 
   return (
-    <View style={styles.row}>
+    <View
+      accessible
+      role="slider"
+      aria-label={t('controls.seekBar')}
+      aria-valuetext={positionText}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({nativeEvent: {actionName}}) =>
+        session.skip(actionName === 'increment' ? 'forward' : 'back')
+      }
+      style={styles.row}>
       <Text variant="smallLabel" style={styles.time}>
         {formatTimecode(displayedSec)}
       </Text>
       <Slider
-        role="slider"
-        aria-label={t('controls.seekBar')}
-        accessibilityLabel={t('controls.seekBar')}
-        accessibilityValue={{text: positionText}}
+        testID="seek-slider"
+        importantForAccessibility="no-hide-descendants"
         value={scrub?.startSec ?? positionSec}
         maximumValue={durationSec}
         tapToSeek

@@ -7,7 +7,6 @@ import type {PlaybackSession} from '../../services/playback/playbackSession';
 import {spacing} from '../../themes/theme';
 import {PlayPauseButton} from './PlayPauseButton';
 
-const SKIP_INTERVAL_SEC = 10;
 const SKIP_BUTTON_SIZE = 56;
 
 export function TransportControls({
@@ -23,10 +22,6 @@ export function TransportControls({
   );
   const canSkip = hasDuration && !isLive;
 
-  function seekBy(offsetSec: number): void {
-    session.seek(session.timelineStore.getState().positionSec + offsetSec);
-  }
-
   return (
     <View style={styles.row}>
       {canSkip && (
@@ -35,7 +30,7 @@ export function TransportControls({
           label={t('controls.skipBack')}
           background="overlay"
           size={SKIP_BUTTON_SIZE}
-          onPress={() => seekBy(-SKIP_INTERVAL_SEC)}
+          onPress={() => session.skip('back')}
         />
       )}
       <PlayPauseButton session={session} />
@@ -45,7 +40,7 @@ export function TransportControls({
           label={t('controls.skipForward')}
           background="overlay"
           size={SKIP_BUTTON_SIZE}
-          onPress={() => seekBy(SKIP_INTERVAL_SEC)}
+          onPress={() => session.skip('forward')}
         />
       )}
     </View>

@@ -18,6 +18,7 @@ import type {RetryState} from './retryMachine';
 import {createStreamConnection} from './streamConnection';
 import {isLiveEntry} from './streamFormat';
 
+const SKIP_OFFSETS_SEC = {back: -10, forward: 10};
 /** A stream that opens at its very end plays nothing, which counts as a failure. */
 const SEEK_END_MARGIN_SEC = 1;
 
@@ -46,6 +47,7 @@ export interface PlaybackSession {
   handleEvent: PlayerEventListener;
   setPaused: (isPaused: boolean) => void;
   seek: (positionSec: number) => void;
+  skip: (direction: keyof typeof SKIP_OFFSETS_SEC) => void;
   selectEntry: (entry: Entry) => void;
   selectDecoder: (decoder: Decoder) => void;
   selectTracks: (selection: TrackSelection) => void;
@@ -188,6 +190,11 @@ export function createPlaybackSession(
     handleEvent,
     setPaused,
     seek,
+    skip: direction =>
+      seek(
+        progress.timelineStore.getState().positionSec +
+          SKIP_OFFSETS_SEC[direction],
+      ),
     selectEntry: entry => reopen(createEntryState(entry)),
     selectDecoder: decoder => {
       requestedDecoder = decoder;
