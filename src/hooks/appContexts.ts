@@ -1,6 +1,7 @@
 import {createContext, useContext, type Context} from 'react';
 import type {Database} from '../database/openDatabase';
 import type {AppStores} from '../stores/appStores';
+import type {ImportStore} from '../stores/importStore';
 import type {Toast, ToastStore} from '../stores/toastStore';
 import type {AppDependencies} from '../types/dependencies';
 
@@ -9,6 +10,7 @@ export interface AppData {
   database: Database;
   stores: AppStores;
   toastStore: ToastStore;
+  importStore: ImportStore;
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);
@@ -39,6 +41,10 @@ export function useDatabase(): Database {
 
 export function useStores(): AppStores {
   return useAppData().stores;
+}
+
+export function useImportStore(): ImportStore {
+  return useAppData().importStore;
 }
 
 export function useToastStore(): ToastStore {

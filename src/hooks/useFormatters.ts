@@ -1,6 +1,8 @@
+import {formatRelative} from 'date-fns/formatRelative';
 import {useTranslation} from 'react-i18next';
 import type {Episode} from '../types/library';
 import type {Progress} from '../types/records';
+import {useDependencies} from './appContexts';
 
 interface Formatters {
   /** For example "1 h 12 min"; at least "1 min". */
@@ -10,10 +12,14 @@ interface Formatters {
   /** For example "S1 E3"; null for an episode without numbers. */
   formatEpisodeNumber: (episode: Episode) => string | null;
   formatGroupName: (group: string) => string;
+  formatNumber: (value: number) => string;
+  /** For example "today at 7:52 AM", or a date after a week. */
+  formatTimestamp: (timestamp: number) => string;
 }
 
 export function useFormatters(): Formatters {
   const {t} = useTranslation();
+  const {clock} = useDependencies();
 
   function formatDuration(durationSec: number): string {
     const totalMinutes = Math.max(1, Math.round(durationSec / 60));
@@ -42,5 +48,7 @@ export function useFormatters(): Formatters {
         : t('episode.number', {season, episode});
     },
     formatGroupName: group => group || t('ungrouped'),
+    formatNumber: value => t('number', {value}),
+    formatTimestamp: timestamp => formatRelative(timestamp, clock.now()),
   };
 }

@@ -1,13 +1,16 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {openDatabase} from '../database/openDatabase';
+import {deleteUnreferencedFiles} from '../services/playlist/managePlaylists';
 import {loadAppStores} from '../stores/appStores';
+import {createImportStore} from '../stores/importStore';
 import {createToastStore} from '../stores/toastStore';
 import {useDependencies, type AppData} from './appContexts';
 
 /** Loads the stores and opens the database, once per launch. */
 export function useStartup(): UseQueryResult<AppData> {
-  const {sqlEngine, recordStorage, clock} = useDependencies();
+  const dependencies = useDependencies();
+  const {sqlEngine, recordStorage, clock} = dependencies;
   const {t} = useTranslation();
 
   async function openAppData(): Promise<AppData> {
@@ -21,7 +24,8 @@ export function useStartup(): UseQueryResult<AppData> {
           .showToast({status: 'error', message: t('errors.saveFailed')}),
     });
     const database = await openDatabase(sqlEngine);
-    return {database, stores, toastStore};
+    await deleteUnreferencedFiles({...dependencies, database});
+    return {database, stores, toastStore, importStore: createImportStore()};
   }
 
   return useQuery({

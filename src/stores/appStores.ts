@@ -9,6 +9,7 @@ import {
   variantChoiceSchema,
 } from '../storage/recordSchemas';
 import type {
+  ContentKeyChange,
   Favorite,
   MatchCorrection,
   Progress,
@@ -17,8 +18,13 @@ import type {
   VariantChoice,
 } from '../types/records';
 import type {Preferences} from '../types/settings';
+import {loadEntitlementStore, type EntitlementStore} from './entitlementStore';
 import {loadRecordStore, type RecordStore} from './recordStore';
 import type {StoreContext} from './StoreContext';
+import {
+  loadSyncSettingsStore,
+  type SyncSettingsStore,
+} from './syncSettingsStore';
 import {loadValueStore, type ValueStore} from './valueStore';
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -36,6 +42,8 @@ export interface AppStores {
   variantChoices: RecordStore<VariantChoice>;
   preferences: ValueStore<Preferences>;
   searchHistory: ValueStore<SearchHistory[]>;
+  entitlement: EntitlementStore;
+  syncSettings: SyncSettingsStore;
 }
 
 /** The stores that are keyed on contentKey. */
@@ -80,5 +88,22 @@ export async function loadAppStores(context: StoreContext): Promise<AppStores> {
       schema: searchHistorySchema,
       defaultValue: [],
     }),
+    entitlement: await loadEntitlementStore(context),
+    syncSettings: await loadSyncSettingsStore(context),
   };
+}
+
+export function listUserContentKeys(stores: AppStores): string[] {
+  return RECORD_STORE_NAMES.flatMap(name => [
+    ...stores[name].getState().activeRecords.keys(),
+  ]);
+}
+
+export async function copyUserState(
+  stores: AppStores,
+  changes: ContentKeyChange[],
+): Promise<void> {
+  for (const name of RECORD_STORE_NAMES) {
+    await stores[name].getState().copyRecords(changes);
+  }
 }

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {Billing} from './billing';
 import type {
   AccessibilitySettings,
   Clipboard,
@@ -10,6 +11,9 @@ import type {
   Orientation,
   SqlEngine,
 } from './device';
+import type {MetadataClient} from './metadata';
+import type {PlaybackDependencies} from './playback';
+import type {SyncStore} from './sync';
 import type {CachedImageProps, GradientProps} from './views';
 
 /** Everything that the app needs from its host. Each entry point builds one. */
@@ -25,6 +29,10 @@ export interface AppDependencies {
   orientation: Orientation;
   accessibility: AccessibilitySettings;
   imageCache: ImageCache;
+  metadataClient: MetadataClient;
+  billing: Billing;
+  syncStore: SyncStore;
+  playback: PlaybackDependencies;
   Gradient: ComponentType<GradientProps>;
   CachedImage: ComponentType<CachedImageProps>;
 }

@@ -1,9 +1,8 @@
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
-import {useAnnouncement} from '../../hooks/useAccessibility';
 import {colors, radii, spacing, typography} from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
-import {Text} from '../base/Text';
+import {Field} from './Field';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -21,12 +20,8 @@ export function TextField({
   ...inputProps
 }: Props): ReactElement {
   const [isFocused, setFocused] = useState(false);
-  useAnnouncement(errorMessage);
   return (
-    <View style={styles.field}>
-      <Text variant="smallLabel" color="secondary" aria-hidden>
-        {label}
-      </Text>
+    <Field label={label} errorMessage={errorMessage}>
       <View
         style={[
           styles.frame,
@@ -45,17 +40,11 @@ export function TextField({
         />
         {accessory}
       </View>
-      {errorMessage ? (
-        <Text variant="caption" color="error" role="alert">
-          {errorMessage}
-        </Text>
-      ) : null}
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {gap: 6},
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,100 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {Button} from '../../components/controls/Button';
+import {EnrichSwitchRow} from '../../components/controls/EnrichSwitchRow';
+import {Card, ListCard} from '../../components/layout/Card';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {StackHeader} from '../../components/layout/StackHeader';
+import {useAddPlaylist} from '../../hooks/playlists/useAddPlaylist';
+import {usePickedFile} from '../../hooks/playlists/usePickedFile';
+import {usePlaylistValidation} from '../../hooks/playlists/usePlaylistValidation';
+import {selectFirstContentTab} from '../../services/playlist/selectFirstContentTab';
+import {suggestPlaylistName} from '../../services/playlist/sourceUrl';
+import type {RootScreenProps} from '../../types/navigation';
+import type {PlaylistSource} from '../../types/playlist';
+import {DiscardDialog} from './DiscardDialog';
+import {FailureNotice} from './FailureNotice';
+import {ImportProgressCard} from './ImportProgressCard';
+import {FileField, NameField, StorageNote, UrlField} from './PlaylistFields';
+import {SourceTypeTabs} from './SourceTypeTabs';
+
+export function AddPlaylistScreen({
+  navigation,
+  route,
+}: RootScreenProps<'AddPlaylist'>): ReactElement {
+  const {t} = useTranslation('playlists');
+  const initialUrl = route.params.url ?? '';
+  const [sourceType, setSourceType] = useState(route.params.sourceType);
+  const [url, setUrl] = useState(initialUrl);
+  const {file, pickFile, releaseFile} = usePickedFile(route.params.file);
+  const [typedName, setTypedName] = useState<string>();
+  const [isSubmitted, setSubmitted] = useState(false);
+  const {addPlaylist, task, failure} = useAddPlaylist(({report}) =>
+    navigation.popTo('Home', {screen: selectFirstContentTab([report])}),
+  );
+
+  const source: PlaylistSource | undefined =
+    sourceType === 'url' ? {type: 'url', url} : file && {type: 'file', file};
+  const name = typedName ?? (source ? suggestPlaylistName(source) : '');
+  const {validateName, validateSource} = usePlaylistValidation();
+  const nameError = validateName(name);
+  const sourceError = validateSource(source);
+
+  function submitForm(): void {
+    if (!source || nameError || sourceError) {
+      setSubmitted(true);
+      return;
+    }
+    setSubmitted(false);
+    Keyboard.dismiss();
+    if (source.type === 'file') {
+      releaseFile();
+    }
+    addPlaylist({name: name.trim(), source});
+  }
+
+  return (
+    <ScrollScreen header={<StackHeader title={t('form.addTitle')} />}>
+      {task ? (
+        <ImportProgressCard task={task} />
+      ) : (
+        <>
+          <FailureNotice failure={failure} />
+          <Card>
+            <SourceTypeTabs value={sourceType} onChange={setSourceType} />
+            {sourceType === 'url' ? (
+              <UrlField
+                value={url}
+                errorMessage={isSubmitted ? sourceError : null}
+                onChangeText={setUrl}
+              />
+            ) : (
+              <FileField
+                file={file}
+                errorMessage={isSubmitted ? sourceError : null}
+                onPress={pickFile}
+              />
+            )}
+            <NameField
+              value={name}
+              errorMessage={isSubmitted ? nameError : null}
+              onChangeText={setTypedName}
+            />
+            <StorageNote />
+          </Card>
+        </>
+      )}
+      <ListCard>
+        <EnrichSwitchRow />
+      </ListCard>
+      {!task && <Button label={t('form.submit')} onPress={submitForm} />}
+      <DiscardDialog
+        hasChanges={
+          task !== undefined || url !== initialUrl || Boolean(typedName)
+        }
+        onDiscard={task?.cancel}
+      />
+    </ScrollScreen>
+  );
+}

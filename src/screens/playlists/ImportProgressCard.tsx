@@ -1,0 +1,98 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Divider} from 'react-native-paper';
+import {Circle} from 'react-native-progress';
+import {Text} from '../../components/base/Text';
+import {Button} from '../../components/controls/Button';
+import {cardStyles} from '../../components/layout/Card';
+import {useDependencies} from '../../hooks/appContexts';
+import {useAnnouncement} from '../../hooks/useAccessibility';
+import {useFormatters} from '../../hooks/useFormatters';
+import type {ImportTask} from '../../stores/importStore';
+import {colors, gradients, spacing, typography} from '../../themes/theme';
+
+const COUNT_NAMES = ['channelCount', 'movieCount', 'episodeCount'] as const;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+const RING_SIZE = 68;
+
+function ProgressRing({fraction}: {fraction: number | null}): ReactElement {
+  if (fraction === null) {
+    return (
+      <ActivityIndicator
+        size={RING_SIZE}
+        color={colors.text.accent}
+        aria-hidden
+      />
+    );
+  }
+  return (
+    <Circle
+      progress={fraction}
+      animated={false}
+      showsText
+      allowFontScaling={false}
+      size={RING_SIZE}
+      thickness={6}
+      borderWidth={0}
+      fill="none"
+      color={colors.text.accent}
+      unfilledColor={colors.surface.raised}
+      textStyle={styles.percent}
+    />
+  );
+}
+
+export function ImportProgressCard({task}: {task: ImportTask}): ReactElement {
+  const {t} = useTranslation(['playlists', 'common']);
+  const {Gradient} = useDependencies();
+  const {formatNumber} = useFormatters();
+  const {progress, cancel} = task;
+  const entryCount =
+    progress.channelCount + progress.movieCount + progress.episodeCount;
+  const phaseLabel = t(`progress.${progress.phase}`);
+  useAnnouncement(phaseLabel);
+
+  return (
+    <View style={[cardStyles.card, cardStyles.padded]}>
+      <Gradient colors={gradients.progress} style={StyleSheet.absoluteFill} />
+      <View style={styles.row}>
+        <ProgressRing fraction={progress.fraction} />
+        <View style={styles.cell}>
+          <Text color="secondary">{phaseLabel}</Text>
+          <Text variant="title">
+            {progress.phase === 'download'
+              ? t('progress.megabytes', {
+                  megabytes: progress.byteCount / BYTES_PER_MEGABYTE,
+                })
+              : t('entryCount', {count: entryCount})}
+          </Text>
+        </View>
+      </View>
+      <Divider bold />
+      <View style={[styles.row, styles.counts]}>
+        {COUNT_NAMES.map(countName => (
+          <View key={countName} accessible style={styles.count}>
+            <Text variant="heading">{formatNumber(progress[countName])}</Text>
+            <Text variant="caption" color="secondary">
+              {t(`counts.${countName}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Button
+        variant="secondary"
+        label={t('common:actions.cancel')}
+        onPress={cancel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  cell: {flex: 1},
+  counts: {flexWrap: 'wrap'},
+  count: {flexGrow: 1, alignItems: 'center'},
+  percent: {...typography.label, color: colors.text.primary},
+});

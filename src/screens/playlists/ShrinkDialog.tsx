@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {useImportStore} from '../../hooks/appContexts';
+
+/** Mounted above the navigator, because a refresh can finish on any screen. */
+export function ShrinkDialog(): ReactElement | null {
+  const {t} = useTranslation('playlists');
+  const prompt = useStore(useImportStore(), state => state.shrinkPrompts[0]);
+  if (!prompt) {
+    return null;
+  }
+  const {resolve, ...shrink} = prompt;
+  return (
+    <ConfirmDialog
+      isVisible
+      icon="playlist-minus"
+      title={t('shrink.title')}
+      message={t('shrink.message', shrink)}
+      confirmLabel={t('shrink.confirm')}
+      cancelLabel={t('shrink.cancel')}
+      onConfirm={() => resolve(true)}
+      onClose={() => resolve(false)}
+    />
+  );
+}
