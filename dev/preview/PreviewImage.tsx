@@ -1,0 +1,48 @@
+import {useEffect, type ReactElement} from 'react';
+import type {ImageCache} from '../../src/types/device';
+import type {CachedImageProps} from '../../src/types/views';
+
+/** localStorage lists the URLs that have loaded; the browser caches the bytes. */
+export const previewImageCache: ImageCache = {
+  clear: () => {
+    localStorage.clear();
+    return Promise.resolve();
+  },
+};
+
+export function PreviewImage({
+  url,
+  resizeMode,
+  isCacheOnly,
+  onLoad,
+  onError,
+}: CachedImageProps): ReactElement | null {
+  const isCacheMiss = isCacheOnly && localStorage.getItem(url) === null;
+
+  useEffect(() => {
+    if (isCacheMiss) {
+      onError?.();
+    }
+  }, [isCacheMiss, onError]);
+
+  if (isCacheMiss) {
+    return null;
+  }
+  return (
+    <img
+      key={url}
+      src={url}
+      alt=""
+      draggable={false}
+      style={{width: '100%', height: '100%', objectFit: resizeMode}}
+      onLoad={() => {
+        localStorage.setItem(url, '');
+        onLoad?.();
+      }}
+      onError={event => {
+        event.currentTarget.hidden = true;
+        onError?.();
+      }}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export interface PreviewSettings {
+  backendUrl: string;
+  samplePlaylistUrl: string;
+}

@@ -1,0 +1,37 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {readServerOptions} from '../server/readServerOptions';
+import {startDevelopmentServers} from './startDevelopmentServers';
+
+const MEDIA_PORT = 8788;
+const METRO_PORT = 8081;
+const PREVIEW_PORT = 5173;
+
+async function runDevelopment(): Promise<void> {
+  const servers = await startDevelopmentServers({
+    backend: readServerOptions(process.env),
+    mediaPort: MEDIA_PORT,
+    previewPort: PREVIEW_PORT,
+    reloadsOnChange: true,
+  });
+  console.log(`
+  Preview                 ${servers.previewUrl}
+  Sample playlist         ${servers.playlistUrl}
+  Sample with a password  ${servers.privatePlaylistUrl}
+  Backend                 ${servers.backendUrl} (${servers.titleCount} titles)
+  Metro                   http://localhost:${METRO_PORT}
+`);
+
+  const metro = spawn(`react-native start --port ${METRO_PORT}`, {
+    shell: true,
+    stdio: 'inherit',
+  });
+  await once(metro, 'exit');
+  await servers.close();
+  process.exitCode = metro.exitCode ?? 0;
+}
+
+runDevelopment().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});
