@@ -26,6 +26,9 @@ function createPlatformProject(platform) {
     preset: '@react-native/jest-preset',
     haste: {...reactNativePreset.haste, defaultPlatform: platform},
     resolver: 'react-native-reanimated/jest/resolver.js',
+    transform: {
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeLibraries.ts'],
     testMatch: ['**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],

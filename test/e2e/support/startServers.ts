@@ -1,0 +1,11 @@
+import {startIsolatedServers} from '../../../dev/startDevelopmentServers';
+
+/** Playwright's global setup. Workers inherit these environment variables. */
+export default async function startServers() {
+  const servers = await startIsolatedServers();
+  process.env.PREVIEW_URL = servers.previewUrl;
+  process.env.BACKEND_URL = servers.backendUrl;
+  process.env.SAMPLE_PLAYLIST_URL = servers.playlistUrl;
+  process.env.PRIVATE_PLAYLIST_URL = servers.privatePlaylistUrl;
+  return servers.close;
+}
