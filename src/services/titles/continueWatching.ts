@@ -6,6 +6,7 @@ import {sortEpisodes} from '../playback/nextEpisode';
 import {canResume} from '../playback/progressRules';
 import {getContents} from '../playlist/getContents';
 import {getItemKey} from '../playlist/getItemKey';
+import {isRegularSeason} from './seasons';
 
 const MAX_ITEM_COUNT = 20;
 /** Exceeds MAX_ITEM_COUNT because finished shows and orphans are omitted. */
@@ -43,7 +44,7 @@ export function selectCandidateKeys(
     .map(record => record.contentKey);
 }
 
-/** Searches from latestEpisode onward, so skipped episodes are not offered. */
+/** Within the regular seasons, episodes before latestEpisode count as skipped. */
 async function findUnwatchedEpisode(
   database: Database,
   latestEpisode: Episode,
@@ -59,6 +60,9 @@ async function findUnwatchedEpisode(
   const episodes = sortEpisodes(
     await listEpisodes(database, latestEpisode.show.contentKey),
   );
+  if (!isRegularSeason(latestEpisode.season)) {
+    return episodes.find(isUnwatched);
+  }
   const index = episodes.findIndex(
     episode => episode.contentKey === latestEpisode.contentKey,
   );

@@ -13,9 +13,10 @@ interface Props {
   source: MetadataSource;
 }
 
+/** Curated records have neither a URL nor a license, and need no further credit. */
 export function SourceCredit({
   source: {name, license, url},
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const {t} = useTranslation('titles');
   const openLink = useOpenLink();
   const label = t('metadata.source', {source: joinDetails(name, license)});
@@ -25,7 +26,7 @@ export function SourceCredit({
     </Text>
   );
   if (url === null) {
-    return text;
+    return license === null ? null : text;
   }
   return (
     <Touchable

@@ -63,7 +63,7 @@ export function PosterCard({title}: {title: Title}): ReactElement {
           </View>
         )}
       </View>
-      <Text variant="caption" numberOfLines={1} style={styles.name}>
+      <Text variant="caption" numberOfLines={2} style={styles.name}>
         {displayTitle}
       </Text>
       <Text variant="caption" color="tertiary" numberOfLines={1}>
