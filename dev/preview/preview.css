@@ -8,7 +8,7 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
   background: #0a0e1a;
   color-scheme: dark;
 }

@@ -31,7 +31,7 @@ function PropertyRow({
         <Text variant="caption" color="tertiary">
           {label}
         </Text>
-        <Text variant="rowLabel" selectable>
+        <Text variant="smallLabel" selectable>
           {value}
         </Text>
       </View>

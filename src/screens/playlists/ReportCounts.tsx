@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../components/base/Icon';
 import {Text} from '../../components/base/Text';
 import {GradientCard} from '../../components/layout/GradientCard';
@@ -17,9 +17,12 @@ const COUNT_TILES = [
   {countName: 'skippedLineCount', icon: 'alert-outline', color: 'gray'},
 ] as const;
 
+const MIN_TILE_WIDTH = 112;
+
 export function ReportCounts({report}: {report: ParseReport}): ReactElement {
   const {t} = useTranslation('playlists');
   const {formatNumber} = useFormatters();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Section title={t('report.title')}>
       <View style={styles.grid}>
@@ -32,7 +35,7 @@ export function ReportCounts({report}: {report: ParseReport}): ReactElement {
               key={countName}
               accessible
               aria-label={joinLabels(label, count)}
-              style={styles.cell}>
+              style={[styles.cell, {minWidth}]}>
               <GradientCard color={color}>
                 <Icon name={icon} size={28} color={textColor} />
                 <Text
@@ -55,6 +58,6 @@ export function ReportCounts({report}: {report: ParseReport}): ReactElement {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  cell: {flexGrow: 1, minWidth: '47%', maxWidth: '100%'},
+  cell: {flexGrow: 1, flexBasis: '40%'},
   count: {marginTop: spacing.sm},
 });
