@@ -62,7 +62,7 @@ export function createProgressTracker({
     positionSec: startOver ? 0 : getResumePositionSec(readProgress()),
     durationSec: readProgress()?.durationSec ?? 0,
   };
-  let savedResumePoint = resumePoint;
+  let savedPositionSec = resumePoint.positionSec;
   let savedAt = clock.now();
   let pendingSeek: Seek | null = null;
   const timelineStore = createStore(() => resumePoint);
@@ -78,10 +78,10 @@ export function createProgressTracker({
 
   function saveProgress(): void {
     // Rewriting an unchanged position would override a newer synced record.
-    if (resumePoint === savedResumePoint) {
+    if (resumePoint.positionSec === savedPositionSec) {
       return;
     }
-    savedResumePoint = resumePoint;
+    savedPositionSec = resumePoint.positionSec;
     savedAt = clock.now();
     const progress = applyPosition(readProgress(), resumePoint);
     if (progress) {
