@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -12,7 +12,6 @@ import {CastBanner} from './CastBanner';
 import {ControlsFade} from './ControlsFade';
 import {ReconnectBanner} from './ReconnectBanner';
 import {Scrim} from './Scrim';
-import {SeekBar} from './SeekBar';
 import {TopBar} from './TopBar';
 import {TransportControls} from './TransportControls';
 import {UnavailablePanel} from './UnavailablePanel';
@@ -21,16 +20,17 @@ import {UpNextPrompt} from './UpNextPrompt';
 interface Props {
   session: PlaybackSession;
   playable: Playable;
-  isSheetOpen: boolean;
-  optionsBar: ReactNode;
+  /** Keeps the controls visible during a drag or while a sheet is open. */
+  isInteracting: boolean;
+  bottomBar: ReactNode;
 }
 
 /** Lays out the controls, which hide, and the messages, which do not. */
 export function PlayerOverlay({
   session,
   playable: {content, followingEpisode},
-  isSheetOpen,
-  optionsBar,
+  isInteracting,
+  bottomBar,
 }: Props): ReactElement {
   const {t} = useTranslation('player');
   const state = useStore(session.store);
@@ -38,9 +38,8 @@ export function PlayerOverlay({
     session.retryStore,
     retry => retry.phase === 'unavailable',
   );
-  const [isScrubbing, setIsScrubbing] = useState(false);
   const {isVisible, toggleVisibility, restartHideTimer} = useControlsVisibility(
-    isPlaybackSuspended(state) || isUnavailable || isScrubbing || isSheetOpen,
+    isPlaybackSuspended(state) || isUnavailable || isInteracting,
   );
   const fadeProps = {isVisible, onInteraction: restartHideTimer};
 
@@ -73,12 +72,7 @@ export function PlayerOverlay({
         </View>
       )}
       <ControlsFade {...fadeProps}>
-        <Scrim edge="bottom">
-          {!state.isLive && !isUnavailable && (
-            <SeekBar session={session} onScrubbingChange={setIsScrubbing} />
-          )}
-          {optionsBar}
-        </Scrim>
+        <Scrim edge="bottom">{bottomBar}</Scrim>
       </ControlsFade>
     </View>
   );

@@ -6,7 +6,7 @@ import {usePlaybackSession} from '../../hooks/playback/usePlaybackSession';
 import {useVariantChoices} from '../../hooks/playback/useVariantChoices';
 import type {Playable} from '../../services/playback/loadPlayable';
 import type {Entry} from '../../types/library';
-import {OptionsBar} from './OptionsBar';
+import {BottomBar} from './BottomBar';
 import {PlayerOverlay} from './PlayerOverlay';
 import {TracksSheet} from './TracksSheet';
 import {VideoOutput} from './VideoOutput';
@@ -27,6 +27,7 @@ export function PlayerView({
   const {title} = useContentHeading(playable.content);
   const {saveVariantChoice} = useVariantChoices();
   const [openSheet, setOpenSheet] = useState<'quality' | 'tracks' | null>(null);
+  const [isScrubbing, setIsScrubbing] = useState(false);
 
   function switchVariant(entry: Entry): void {
     saveVariantChoice(playable.content.contentKey, entry);
@@ -41,11 +42,12 @@ export function PlayerView({
       <PlayerOverlay
         session={session}
         playable={playable}
-        isSheetOpen={openSheet !== null}
-        optionsBar={
-          <OptionsBar
+        isInteracting={isScrubbing || openSheet !== null}
+        bottomBar={
+          <BottomBar
             session={session}
             playable={playable}
+            onScrubbingChange={setIsScrubbing}
             onOpenQuality={() => setOpenSheet('quality')}
             onOpenTracks={() => setOpenSheet('tracks')}
             onRotate={onRotate}

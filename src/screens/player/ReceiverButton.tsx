@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/base/Text';
 import {joinLabels} from '../../i18n/formatText';
-import {colors, sizes} from '../../themes/theme';
+import {colors, radii, sizes, spacing} from '../../themes/theme';
 
 interface Props {
   name: string;
@@ -25,7 +25,7 @@ export function ReceiverButton({
         {renderButton(joinLabels(name, caption))}
       </View>
       {caption !== null && (
-        <Text variant="tab" isCentered aria-hidden>
+        <Text variant="tab" isCentered aria-hidden style={styles.caption}>
           {caption}
         </Text>
       )}
@@ -40,5 +40,12 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.surface.overlay,
+  },
+  caption: {
+    marginTop: 2,
+    paddingHorizontal: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.player.button,
   },
 });

@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {OptionRow} from '../../components/controls/OptionRow';
 import {Section} from '../../components/layout/Section';
 import type {ModalProps} from '../../components/overlays/ModalSurface';
 import {Sheet} from '../../components/overlays/Sheet';
 import type {PlaybackSession} from '../../services/playback/playbackSession';
+import {spacing} from '../../themes/theme';
 import type {Track} from '../../types/playback';
 import {DecoderSection} from './DecoderSection';
 
@@ -26,32 +28,36 @@ export function TracksSheet({session, ...modalProps}: Props): ReactElement {
   } = useStore(session.store, state => state.trackSelection);
   return (
     <Sheet title={t('tracks.title')} {...modalProps}>
-      <Section
-        title={t('tracks.audio')}
-        footnote={audio.length === 0 ? t('tracks.noAudio') : undefined}>
-        <TrackOptions
-          tracks={audio}
-          selectedId={audioId}
-          onSelect={id => session.selectTracks({audioId: id})}
-        />
-      </Section>
-      <Section
-        title={t('tracks.subtitles')}
-        footnote={subtitles.length === 0 ? t('tracks.noSubtitles') : undefined}>
-        {subtitles.length > 0 && (
-          <OptionRow
-            label={t('tracks.off')}
-            isSelected={subtitleId === null}
-            onPress={() => session.selectTracks({subtitleId: null})}
+      <View style={styles.sections}>
+        <Section
+          title={t('tracks.audio')}
+          footnote={audio.length === 0 ? t('tracks.noAudio') : undefined}>
+          <TrackOptions
+            tracks={audio}
+            selectedId={audioId}
+            onSelect={id => session.selectTracks({audioId: id})}
           />
-        )}
-        <TrackOptions
-          tracks={subtitles}
-          selectedId={subtitleId}
-          onSelect={id => session.selectTracks({subtitleId: id})}
-        />
-      </Section>
-      <DecoderSection session={session} onSelected={modalProps.onClose} />
+        </Section>
+        <Section
+          title={t('tracks.subtitles')}
+          footnote={
+            subtitles.length === 0 ? t('tracks.noSubtitles') : undefined
+          }>
+          {subtitles.length > 0 && (
+            <OptionRow
+              label={t('tracks.off')}
+              isSelected={subtitleId === null}
+              onPress={() => session.selectTracks({subtitleId: null})}
+            />
+          )}
+          <TrackOptions
+            tracks={subtitles}
+            selectedId={subtitleId}
+            onSelect={id => session.selectTracks({subtitleId: id})}
+          />
+        </Section>
+        <DecoderSection session={session} onSelected={modalProps.onClose} />
+      </View>
     </Sheet>
   );
 }
@@ -78,3 +84,7 @@ function TrackOptions({
     />
   ));
 }
+
+const styles = StyleSheet.create({
+  sections: {gap: spacing.lg},
+});

@@ -2,27 +2,28 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {Icon} from '../../components/base/Icon';
-import {Text} from '../../components/base/Text';
 import {Chip} from '../../components/controls/Chip';
 import {IconButton} from '../../components/controls/IconButton';
-import {ChannelLogo} from '../../components/media/ChannelLogo';
 import {joinDetails} from '../../i18n/formatText';
 import type {Playable} from '../../services/playback/loadPlayable';
 import type {PlaybackSession} from '../../services/playback/playbackSession';
-import {colors, sizes, spacing} from '../../themes/theme';
+import {colors, spacing} from '../../themes/theme';
+import {LiveIndicator} from './LiveIndicator';
+import {SeekBar} from './SeekBar';
 
 interface Props {
   session: PlaybackSession;
   playable: Playable;
+  onScrubbingChange: (isScrubbing: boolean) => void;
   onOpenQuality: () => void;
   onOpenTracks: () => void;
   onRotate: () => void;
 }
 
-export function OptionsBar({
+export function BottomBar({
   session,
   playable: {content, entries},
+  onScrubbingChange,
   onOpenQuality,
   onOpenTracks,
   onRotate,
@@ -30,26 +31,29 @@ export function OptionsBar({
   const {t} = useTranslation('player');
   const {entry, isLive, isCasting} = useStore(session.store);
   return (
-    <View style={styles.row}>
-      {content.kind === 'channel' && isLive && (
-        <View style={styles.channel}>
-          <ChannelLogo
-            url={content.logoUrl}
-            size={sizes.touchTarget}
-            isCacheOnly
-          />
-          <View style={styles.liveBadge}>
-            <Icon name="circle" size={8} />
-            <Text variant="badge">{t('controls.live')}</Text>
-          </View>
+    <View style={styles.wrappingRow}>
+      <View style={[styles.statusRow, !isLive && styles.fullWidth]}>
+        <View style={isLive ? styles.liveStatus : styles.seekStatus}>
+          {content.kind === 'channel' && isLive ? (
+            <LiveIndicator logoUrl={content.logoUrl} />
+          ) : (
+            <SeekBar session={session} onScrubbingChange={onScrubbingChange} />
+          )}
         </View>
-      )}
-      <View style={[styles.row, styles.options]}>
+        <IconButton
+          icon="screen-rotation"
+          label={t('controls.rotate')}
+          background="overlay"
+          onPress={onRotate}
+        />
+      </View>
+      <View style={styles.wrappingRow}>
         {entries.length > 1 && (
           <Chip
             icon="tune-variant"
             label={joinDetails(t('controls.quality'), entry.quality)}
             onPress={onOpenQuality}
+            style={styles.chip}
           />
         )}
         {!isCasting && (
@@ -57,34 +61,33 @@ export function OptionsBar({
             icon="subtitles-outline"
             label={t('tracks.title')}
             onPress={onOpenTracks}
+            style={styles.chip}
           />
         )}
-        <IconButton
-          icon="screen-rotation"
-          label={t('controls.rotate')}
-          onPress={onRotate}
-        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  wrappingRow: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  statusRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  options: {flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-end'},
-  channel: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  liveBadge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: 6,
-    backgroundColor: colors.accent.danger,
+  fullWidth: {width: '100%'},
+  liveStatus: {flexGrow: 1},
+  seekStatus: {flex: 1},
+  chip: {
+    borderColor: colors.line.border,
+    backgroundColor: colors.player.button,
   },
 });
