@@ -28,10 +28,10 @@ const SEPARATOR_RANGES = [
   '،؛؟۔।॥', // Arabic and Devanagari
   '\\u2000-\\u2bff', // General punctuation, arrows and symbols
   '\\u3000-\\u3004\\u3008-\\u3020・', // CJK
-  '\\ufe00-\\ufe0f\\ufeff', // Variation selectors and the byte order mark
+  '\\ufeff', // Byte order mark
 ];
 const SEPARATORS = new RegExp(`[${SEPARATOR_RANGES.join('')}]+`, 'g');
-const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]/g;
+const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[\ufe00-\ufe0f]/g;
 
 function foldUnicode(text: string): string {
   return text

@@ -1,30 +1,19 @@
 import type {RawEntry} from '../entryTypes';
+import {createRawEntry} from '../parser/createRawEntry';
 import {createEntryClassifier} from './classifyEntry';
 
 const SERIES_URL = 'http://panel.example.com/series/user/secret/1.mkv';
-
-function createRawEntry(
-  rawName: string,
-  fields: Partial<RawEntry> = {},
-): RawEntry {
-  return {
-    rawName,
-    group: '',
-    streamUrl: 'http://example.com/index.m3u8',
-    logoUrl: null,
-    tvgId: null,
-    httpHeaders: null,
-    hasDuration: false,
-    ...fields,
-  };
-}
 
 function classifyName(
   rawName: string,
   fields: Partial<RawEntry> = {},
   sourceUrl: string | null = null,
 ) {
-  return createEntryClassifier(sourceUrl)(createRawEntry(rawName, fields));
+  return createEntryClassifier(sourceUrl)({
+    ...createRawEntry(rawName),
+    streamUrl: 'http://example.com/index.m3u8',
+    ...fields,
+  });
 }
 
 describe('entry kind', () => {
@@ -97,6 +86,7 @@ describe('episode names', () => {
   it.each([
     'Tide Tables S02E05',
     'Tide Tables s2e5',
+    'EN\u00a0-\u00a0Tide\u00a0Tables\u00a0S02\u00a0E05\u00a0HD',
     'Tide Tables S02 E05',
     'Tide Tables S02 - E05',
     'Tide Tables S2:E5',
@@ -212,7 +202,7 @@ describe('episode names', () => {
         'Dark 1x03',
         'Dark 05',
       ];
-      const entries = names.map(name => createRawEntry(name, {streamUrl}));
+      const entries = names.map(name => ({...createRawEntry(name), streamUrl}));
       expect(entries.map(createEntryClassifier(null))).toEqual(
         names.map(name => classifyName(name, {streamUrl})),
       );

@@ -1,6 +1,7 @@
 import type {ClassifiedEntry, RawEntry} from '../entryTypes';
 import {getUrlPath, hasVideoExtension} from '../urlSyntax';
 import {createClassifiedEntry, truncateLabel} from './createClassifiedEntry';
+import {createUrlKindReader} from './createUrlKindReader';
 import {createMarkerFinder, type EpisodeMarker} from './episodeMarker';
 import {parseChannelName} from './parseChannelName';
 import {parseEpisodeTitle} from './parseEpisodeTitle';
@@ -28,6 +29,7 @@ export function createEntryClassifier(
   sourceUrl: string | null,
 ): (entry: RawEntry) => ClassifiedEntry {
   const basePath = getUrlPath(sourceUrl ?? '/');
+  const getUrlKind = createUrlKindReader(basePath);
   const findEpisodeMarker = createMarkerFinder();
   // Consecutive episodes usually share their show, which is then parsed once.
   let lastShowText = '';
@@ -64,15 +66,16 @@ export function createEntryClassifier(
 
   return function classifyEntry(entry) {
     const name = truncateLabel(entry.rawName);
-    const path = getUrlPath(entry.streamUrl, basePath);
-    if (path.includes('/movie/')) {
+    const urlKind = getUrlKind(entry.streamUrl);
+    if (urlKind === 'movie') {
       return createClassifiedEntry(entry, 'movie', parseTitle(name));
     }
-    const isSeries = path.includes('/series/');
+    const isSeries = urlKind === 'episode';
     const marker = findEpisodeMarker(name, isSeries);
     if (isSeries || marker !== null) {
       return classifyEpisode(entry, name, marker);
     }
+    const path = getUrlPath(entry.streamUrl, basePath);
     if (hasVideoExtension(path)) {
       const title = parseTitle(name);
       if (title.year || entry.hasDuration || MOVIE_DIRECTORY.test(path)) {

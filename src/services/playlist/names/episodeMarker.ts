@@ -11,7 +11,7 @@ const SEASON_WORD =
   '(?:season|series|saison|staffel|temporada|stagione|seizoen|sezon|сезон)';
 const EPISODE_WORD =
   '(?:ep?|[eé]pisode|epis[oó]dio|cap[ií]tulo|folge|aflevering|odcinek|bölüm|серия|эпизод)';
-const GAP = '[ ._,:|–-]{0,3}';
+const GAP = '[\\s._,:|–-]{0,3}';
 /** The rest of a multi-episode name: "E02", "-E02", "-02" or "x02". */
 const FURTHER_EPISODES =
   '(?:(?:[-+& ]?(?:s\\d\\d?)?e|-(?:\\d\\d?x)?|x)\\d{1,4}){0,8}';
@@ -29,7 +29,7 @@ function compileMarker(pattern: string): RegExp {
 
 /** Markers that make any entry an episode, most frequent first. */
 const EXPLICIT_MARKERS = [
-  `s(\\d{1,4})${GAP}x?${EPISODE_WORD}[ .]{0,2}(\\d{1,4})[ab]?`,
+  `s(\\d{1,4})${GAP}x?${EPISODE_WORD}[\\s.]{0,2}(\\d{1,4})[ab]?`,
   `${NOT_AN_EPISODE}(\\d\\d?)[x×](\\d{2,3})`,
   `${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}${GAP}(\\d{1,4})`,
   `(\\d\\d?)${GAP}${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}`,
@@ -41,7 +41,7 @@ const SERIES_MARKERS = [
   ...[
     `t(\\d\\d?)${GAP}${EPISODE_WORD}${GAP}(\\d{1,4})`,
     `(?:s|${SEASON_WORD} )(\\d\\d?) - (\\d{1,4})`,
-    `()${EPISODE_WORD}[ .]{0,2}(\\d{1,4})`,
+    `()${EPISODE_WORD}[\\s.]{0,2}(\\d{1,4})`,
     '(?!^)(\\d)x(\\d)',
     `()(\\d{1,4})[ .]{1,2}${EPISODE_WORD}`,
     '()(?<= - )(\\d{2,3})(?= [-[(]|$|\\.)',

@@ -29,8 +29,8 @@ const PREFIX_FORMS = [
   // A release group, which "[REC] 2" is not.
   '\\[[A-Za-z][\\w.-]{3,30}\\](?= ?[A-Za-z])',
 ].join('|');
-/** "It" and "Us" are titles as well as codes. */
-const NOT_A_TITLE = '(?!(?:IT|US)\\W{1,3}(?:20\\d\\d$|Chapter ))';
+/** "It", "Us" and "PK" are titles as well as codes. */
+const NOT_A_TITLE = '(?!(?:IT|US|PK)\\W{1,3}(?:20\\d\\d$|Chapter ))';
 const PREFIX = new RegExp(`^${NOT_A_TITLE}(?:${PREFIX_FORMS})\\s*(?=\\S)`);
 const BRACKETED_CODE = /[[(]([A-Z]{2,6})[\])]/;
 const MAX_PREFIX_COUNT = 3;

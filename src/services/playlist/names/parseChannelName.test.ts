@@ -24,11 +24,13 @@ describe('parseChannelName', () => {
     ['Arena [ HD ]', 'HD'],
     ['Arena\u00a0HD', 'HD'],
     ['Arena       HD', 'HD'],
+    ['Arena HD\u0000', 'HD'],
+    ['\u200eArena HD\u200b', 'HD'],
     ['Arena ᴴᴰ', 'HD'],
     ['Arena sd', 'SD'],
     ['Arena (576i)', 'SD'],
     ['Arena (240p)', 'SD'],
-  ])('removes the quality label from %s', (rawName, quality) => {
+  ])('removes the quality label from %j', (rawName, quality) => {
     expect(parseChannelName(rawName)).toEqual({baseName: 'Arena', quality});
   });
 

@@ -1,5 +1,7 @@
 import type {Quality} from '../../../types/playlist';
+import {normalizeSpaces} from './normalizeSpaces';
 import {findQuality, QUALITY_PATTERN} from './quality';
+import {compileSuffix, findSuffix} from './suffixPattern';
 
 interface ChannelName {
   baseName: string;
@@ -10,30 +12,35 @@ const LABEL = `(?:${QUALITY_PATTERN})`;
 /** A codec, frame rate or time shift. */
 const MODIFIER = '(?:hevc|[hx]\\.?26[45]|hdr|raw|\\d\\d ?fps|\\+\\d)';
 const NOTE = '[[(][^[\\]()]{0,40}[\\])]';
-const SEPARATORS = '\\s_|:–—-';
+const SEPARATOR = '[ _|:–—-]{1,3}';
 
-// Every repetition is bounded, which keeps the search linear in the name length.
-const BRACKETED_LABEL = `(?: [-|])?\\s?[[(] ?${LABEL}(?:[ /](?:${LABEL}|${MODIFIER})){0,2} ?[\\])]`;
-const TRAILING_LABEL = `[${SEPARATORS}]{1,4}${LABEL}\\|?(?=(?:[${SEPARATORS}]{1,4}(?:${LABEL}|${MODIFIER})|\\s{0,4}${NOTE}){0,4}$)`;
-// The lookahead rejects most positions before any alternative is tried.
-const QUALITY_TAG = new RegExp(
-  `(?=[[(${SEPARATORS}])(?:${BRACKETED_LABEL}|${TRAILING_LABEL})`,
+const BRACKETED_LABEL = new RegExp(
+  `(?: [-|])? ?[[(] ?${LABEL}(?:[ /](?:${LABEL}|${MODIFIER})){0,2} ?[\\])]`,
   'gi',
 );
+const TRAILING_NOTES = compileSuffix(
+  `(?:${SEPARATOR}${MODIFIER}| ?${NOTE}){1,4}`,
+);
+const TRAILING_LABELS = compileSuffix(`(?:${SEPARATOR}${LABEL}){1,3}\\|?`);
 
 /**
- * Removes bracketed and trailing quality labels. A modifier or a bracketed note can
- * follow a trailing label and stays in baseName.
+ * Removes bracketed and trailing quality labels. A modifier or a bracketed note
+ * can follow a trailing label and stays in baseName.
  */
 export function parseChannelName(rawName: string): ChannelName {
-  let tags = '';
-  const baseName = rawName
-    .replace(QUALITY_TAG, tag => {
-      tags += tag;
+  let name = normalizeSpaces(rawName);
+  let bracketedLabels = '';
+  if (name.includes('(') || name.includes('[')) {
+    name = name.replace(BRACKETED_LABEL, label => {
+      bracketedLabels += label;
       return '';
-    })
-    .trim();
+    });
+  }
+  const notes = findSuffix(name, TRAILING_NOTES);
+  name = name.slice(0, name.length - notes.length);
+  const labels = findSuffix(name, TRAILING_LABELS);
+  const baseName = (name.slice(0, name.length - labels.length) + notes).trim();
   return baseName === ''
     ? {baseName: rawName, quality: null}
-    : {baseName, quality: findQuality(tags)};
+    : {baseName, quality: findQuality(labels + bracketedLabels)};
 }

@@ -29,6 +29,7 @@ describe('parseTitle', () => {
   it.each([
     'Paper Lanterns (2016) 4K HDR',
     'Paper Lanterns 4K (2016)',
+    'Paper Lanterns Ultra HD (2016)',
     'Paper Lanterns [4K] (2016)',
     'Paper Lanterns - FHD (2016)',
     'Paper Lanterns 4K 2016',
@@ -85,6 +86,8 @@ describe('parseTitle', () => {
     '2.0',
     'Blade Runner 2049',
     'Class of 1999',
+    'Back to 1989',
+    'History in HD',
     '2001: A Space Odyssey',
     'The 1975 Live',
     'The War 1939-1945',

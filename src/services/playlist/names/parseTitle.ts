@@ -1,6 +1,7 @@
 import type {Quality} from '../../../types/playlist';
 import {removeVideoExtension} from '../urlSyntax';
 import {findLanguageTag, findNamePrefix} from './namePrefix';
+import {normalizeSpaces} from './normalizeSpaces';
 import {findQuality} from './quality';
 import {
   isDottedName,
@@ -28,7 +29,7 @@ const LAST_BARE_YEAR = new RegExp(
   'i',
 );
 /** The end of a phrase that a number completes: "Class of 1999", "Space: 1999". */
-const INCOMPLETE_PHRASE = /(?::| of) $/i;
+const INCOMPLETE_PHRASE = /(?::| (?:[Oo]f|[Ss]ince|in|to)) $/;
 const FIELD_END = /^\s*(?:$|[-–—|([])/;
 
 interface TitleParts {
@@ -63,7 +64,7 @@ function splitAtBracketedYear(text: string): TitleParts | null {
 /** Words can follow the year only in a release name: "Lola 1998 German 720p". */
 function splitAtBareYear(text: string, isDotted: boolean): TitleParts | null {
   const [match, before = '', year] = LAST_BARE_YEAR.exec(text) ?? [];
-  if (match === undefined || INCOMPLETE_PHRASE.test(before)) {
+  if (match === undefined || (!isDotted && INCOMPLETE_PHRASE.test(before))) {
     return null;
   }
   const after = text.slice(match.length);
@@ -83,13 +84,14 @@ function splitTitle(name: string): TitleParts {
 }
 
 /** Parses the name of a movie or show: `[prefix] title [year] [tags]`. */
-export function parseTitle(name: string): ParsedTitle {
+export function parseTitle(text: string): ParsedTitle {
+  const name = normalizeSpaces(text);
   const prefix = findNamePrefix(name);
   const {title, year, tags} = splitTitle(
     removeVideoExtension(name.slice(prefix.length)),
   );
   const result = {
-    baseName: trimSeparators(title) || name.trim(),
+    baseName: trimSeparators(title) || name.trim() || text,
     year,
     language: prefix.language,
     quality: prefix.quality,

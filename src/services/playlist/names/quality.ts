@@ -20,9 +20,14 @@ const QUALITY_LEVELS: {
   {quality: 'SD', minHeight: 0, labels: ['sd', 'ˢᴰ']},
 ];
 
-/** Regular expression source for "HD", "1080p", "720p60" or "1920x1080". */
+/**
+ * Regular expression source for "HD", "1080p", "720p60" or "1920x1080". It never
+ * matches only the last word of "Ultra HD", even when matched backward.
+ */
 export const QUALITY_PATTERN = [
-  ...QUALITY_LEVELS.flatMap(level => level.labels),
+  ...QUALITY_LEVELS.flatMap(level => level.labels).map(label =>
+    label === 'hd' ? '(?<!(?:ultra|full)[ -])hd' : label,
+  ),
   '\\d{3,4}(?:[pi](?:\\d\\d)?|x\\d{3,4})',
 ].join('|');
 

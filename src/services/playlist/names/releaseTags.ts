@@ -1,4 +1,5 @@
 import {QUALITY_PATTERN} from './quality';
+import {compileSuffix, findSuffix} from './suffixPattern';
 
 /** Tags that are not words, so the title ends wherever one appears. */
 const TECHNICAL_TAGS = [
@@ -50,25 +51,20 @@ const FIRST_TECHNICAL_TAG = new RegExp(
 
 const ANY_TAG = `${AMBIGUOUS_TAGS}|${TECHNICAL_TAGS}`;
 const TAG_FORMS = [
-  `\\s(?:${ANY_TAG})`,
+  // "History in HD" is a whole title.
+  `(?<! in) (?:${ANY_TAG})`,
   `\\((?:${ANY_TAG}|3d|subs?|dub)(?:[ ,][^()]{0,30})?\\)`,
   '[[{][^[{]{0,40}[\\]}]',
 ].join('|');
-// A lookbehind at the end of the text matches backward, so the title before the
-// tags is never searched.
-const TRAILING_TAGS = new RegExp(
-  `(?<=((?:(?:${TAG_FORMS})[\\s|–-]{0,3}){1,6}))`,
-  'iy',
-);
+const TRAILING_TAGS = compileSuffix(`(?:(?:${TAG_FORMS})[ |–-]{0,3}){1,6}`);
 
+/** No space at all, or three joined words before the first space. */
 const DOTTED_NAME = /^\S*$|^(?![\d.]+\s)[^\s._]+[._][^\s._]{2,}[._][^\s._]/;
 const NUMERIC_NAME = /^[\d.]{0,7}\d$/;
 const ACRONYM_OR_SEPARATOR = /\b((?:[A-Z]\.){2,8})|[._]/g;
 
 export function removeTrailingTags(text: string): string {
-  TRAILING_TAGS.lastIndex = text.length;
-  const tags = TRAILING_TAGS.exec(text)?.[1];
-  return tags === undefined ? text : text.slice(0, -tags.length);
+  return text.slice(0, text.length - findSuffix(text, TRAILING_TAGS).length);
 }
 
 /** Also removes whatever follows a technical tag, such as the release group. */

@@ -1,4 +1,4 @@
-const SEPARATORS = ' \t\u00a0-–—_:|,•·';
+const SEPARATORS = ' -–—_:|,•·';
 const LEADING_SEPARATORS = `${SEPARATORS})]}`;
 const TRAILING_SEPARATORS = `${SEPARATORS}([{`;
 

@@ -5,10 +5,10 @@ import {
   isQuote,
   readKey,
 } from './attributeSyntax';
+import {createRawEntry} from './createRawEntry';
 import {addHeader} from './httpHeaders';
+import {parseUsualLayout} from './parseUsualLayout';
 
-const USUAL_LAYOUT =
-  /^#EXTINF:-1(?: tvg-id="([^"]*)")?(?: tvg-name="[^"]*")?(?: tvg-logo="([^"]*)")?(?: group-title="([^"]*)")?,([^=]+)$/;
 const TAG_AND_DURATION = /^#EXTINF[\s:]*([-+]?[\d.]*)/i;
 /** Text editors substitute these quotes during typing. */
 const CURLY_QUOTED_VALUE = /=“([^“”"]*)[“”"]/g;
@@ -56,9 +56,7 @@ function readAttributes(entry: RawEntry, line: string, start: number): number {
       valueEnd = findUnquotedValueEnd(line, valueStart);
       index = valueEnd;
     }
-    if (valueEnd > valueStart) {
-      setAttribute(entry, key, line.slice(valueStart, valueEnd).trim());
-    }
+    setAttribute(entry, key, line.slice(valueStart, valueEnd).trim());
   }
 }
 
@@ -67,15 +65,8 @@ function parseAnyLayout(text: string): RawEntry {
     ? text.replace(CURLY_QUOTED_VALUE, '="$1"')
     : text;
   const [prefix = '', duration] = TAG_AND_DURATION.exec(line) ?? [];
-  const entry: RawEntry = {
-    rawName: '',
-    group: '',
-    streamUrl: '',
-    logoUrl: null,
-    tvgId: null,
-    httpHeaders: null,
-    hasDuration: Number(duration) > 0,
-  };
+  const entry = createRawEntry('');
+  entry.hasDuration = Number(duration) > 0;
   const remainder = line.slice(readAttributes(entry, line, prefix.length));
   const commaIndex = remainder.indexOf(',');
   const name = remainder.slice(commaIndex + 1).trim();
@@ -85,23 +76,7 @@ function parseAnyLayout(text: string): RawEntry {
   return entry;
 }
 
-/**
- * Parses a trimmed `#EXTINF:duration key="value",name` line. The result has no
- * streamUrl yet.
- */
+/** Parses a trimmed `#EXTINF` line. The result has no streamUrl yet. */
 export function parseExtinf(line: string): RawEntry {
-  // Large playlists mostly have this layout; one match halves their parse time.
-  const match = USUAL_LAYOUT.exec(line);
-  if (match === null) {
-    return parseAnyLayout(line);
-  }
-  return {
-    rawName: match[4]?.trim() ?? '',
-    group: match[3]?.trim() ?? '',
-    streamUrl: '',
-    logoUrl: match[2]?.trim() || null,
-    tvgId: match[1]?.trim() || null,
-    httpHeaders: null,
-    hasDuration: false,
-  };
+  return parseUsualLayout(line) ?? parseAnyLayout(line);
 }

@@ -141,6 +141,13 @@ describe('parser properties', () => {
 
 // Quadratic time at these lengths would not finish.
 describe('long lines', () => {
+  it('displays the first 1,000 characters of a 10 MB name', async () => {
+    const {entries} = await readPlaylistText(
+      `#EXTM3U\n#EXTINF:-1,${'a'.repeat(10_000_000)}\nhttp://a/1`,
+    );
+    expect(entries[0]?.baseName).toBe('a'.repeat(1000));
+  });
+
   it('reads a 10 MB attribute', async () => {
     const logoUrl = `data:image/png;base64,${'A'.repeat(10_000_000)}`;
     const {entries} = await readPlaylistText(

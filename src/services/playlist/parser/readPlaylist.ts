@@ -6,6 +6,7 @@ import {MAX_PLAYLIST_BYTES} from '../limits';
 import {classifyChannel, createEntryClassifier} from '../names/classifyEntry';
 import {PlaylistError} from '../PlaylistError';
 import {createPlaylistParser} from './createPlaylistParser';
+import {createRawEntry} from './createRawEntry';
 
 /** Small enough to parse within one frame on an engine without a JIT. */
 const CHUNK_BYTES = 64 * 1024;
@@ -50,13 +51,8 @@ function createHlsChannel({
     );
   }
   return classifyChannel({
-    rawName: playlistName,
-    group: '',
+    ...createRawEntry(playlistName),
     streamUrl: sourceUrl,
-    logoUrl: null,
-    tvgId: null,
-    httpHeaders: null,
-    hasDuration: false,
   });
 }
 
