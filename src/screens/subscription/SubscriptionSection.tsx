@@ -43,6 +43,11 @@ export function SubscriptionSection(): ReactElement {
   const navigation = useRootNavigation();
   const {status, trialDaysLeft, expiresAt, familyShared} = useEntitlement();
   const {startRestore, isRestoring} = useRestorePurchases();
+
+  function openPaywall(): void {
+    navigation.navigate('Paywall', {});
+  }
+
   return (
     <Section title={t('title')}>
       <ListCard>
@@ -58,8 +63,16 @@ export function SubscriptionSection(): ReactElement {
                 ? t('status.daysLeft', {count: trialDaysLeft})
                 : t('status.expiredHint')
             }
-            value={t('subscribe')}
-            onPress={() => navigation.navigate('Paywall', {})}
+            onPress={openPaywall}
+          />
+        )}
+        {status !== 'active' && (
+          <ListRow
+            icon="crown"
+            iconColor="accent"
+            label={t('subscribe')}
+            labelColor="accent"
+            onPress={openPaywall}
           />
         )}
         <ListRow
