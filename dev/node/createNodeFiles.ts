@@ -1,12 +1,15 @@
-import {mkdirSync} from 'node:fs';
+import {closeSync, mkdirSync, openSync, read} from 'node:fs';
 import {copyFile, open, readdir, rm, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
 import type {
   DownloadRequest,
   DownloadResponse,
   Files,
 } from '../../src/types/device';
+
+const readAsync = promisify(read);
 
 /**
  * Real files in `directory`/files, and real HTTP. Node has no file dialogs, so
@@ -48,13 +51,13 @@ async function readRange(
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
-  const file = await open(filePath);
+  const descriptor = openSync(filePath, 'r');
   try {
     const bytes = new Uint8Array(length);
-    const {bytesRead} = await file.read(bytes, 0, length, offset);
+    const {bytesRead} = await readAsync(descriptor, bytes, 0, length, offset);
     return bytes.subarray(0, bytesRead);
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
 }
 

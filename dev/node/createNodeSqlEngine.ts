@@ -3,7 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type {SqlConnection, SqlEngine, SqlValue} from '../../src/types/device';
 
-export const DATABASE_FILE_NAME = 'library.sqlite';
+const DATABASE_FILE_NAME = 'library.sqlite';
 
 export interface NodeSqlEngine extends SqlEngine {
   /** Closes every open connection. openConnections can be called again. */
@@ -16,12 +16,7 @@ export function createNodeSqlEngine(directory: string): NodeSqlEngine {
   function openConnection(): SqlConnection {
     const handle = new Sqlite(path.join(directory, DATABASE_FILE_NAME));
     handles.push(handle);
-    return {
-      execute: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-        new Promise<Row[]>(resolve => {
-          resolve(executeStatement(handle, sql, parameters) as Row[]);
-        }),
-    };
+    return createConnection(handle);
   }
 
   return {
@@ -36,16 +31,30 @@ export function createNodeSqlEngine(directory: string): NodeSqlEngine {
   };
 }
 
-/** Prepares on every call, as op-sqlite does on the phone. */
-function executeStatement(
-  handle: Sqlite.Database,
-  sql: string,
-  parameters: readonly SqlValue[],
-): unknown[] {
-  const statement = handle.prepare(sql);
-  if (statement.reader) {
-    return statement.all(parameters);
+function createConnection(handle: Sqlite.Database): SqlConnection {
+  // better-sqlite3 frees a statement only at garbage collection, and an import
+  // repeats a few large ones a thousand times.
+  const insertStatements = new Map<string, Sqlite.Statement>();
+
+  function executeStatement(
+    sql: string,
+    parameters: readonly SqlValue[],
+  ): unknown[] {
+    const statement = insertStatements.get(sql) ?? handle.prepare(sql);
+    if (sql.startsWith('INSERT')) {
+      insertStatements.set(sql, statement);
+    }
+    if (statement.reader) {
+      return statement.all(parameters);
+    }
+    statement.run(parameters);
+    return [];
   }
-  statement.run(parameters);
-  return [];
+
+  return {
+    execute: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
+      new Promise<Row[]>(resolve => {
+        resolve(executeStatement(sql, parameters) as Row[]);
+      }),
+  };
 }

@@ -1,28 +1,29 @@
-import type {SqlConnection, SqlValue} from '../types/device';
+import type {SqlConnection} from '../types/device';
 import type {ItemKind} from '../types/library';
 import type {ItemReference} from './createItemWriter';
-import {insertRows, selectNumber} from './sql';
+import {createRowBuffer} from './createRowBuffer';
+import {selectNumber} from './sql';
 
 interface GroupWriter {
-  /** Buffers until flushMembers. A repeated member is ignored. */
+  /** A repeated member is ignored. */
   addMember: (
     kind: ItemKind,
     groupNames: string[],
     item: ItemReference,
   ) => void;
-  flushMembers: () => Promise<void>;
-  storeCounts: () => Promise<void>;
+  writeFullBatches: () => Promise<void>;
+  finishGroups: () => Promise<void>;
 }
 
-const INSERT_GROUPS = {
+const GROUPS = {
   table: 'item_groups',
   columns: ['id', 'import_id', 'kind', 'name'],
 };
 
-const INSERT_MEMBERS = {
+const MEMBERS = {
   table: 'group_members',
   columns: ['group_id', 'position', 'item_id'],
-  suffix: 'ON CONFLICT DO NOTHING',
+  ignoresDuplicates: true,
 };
 
 export async function createGroupWriter(
@@ -33,9 +34,9 @@ export async function createGroupWriter(
     transaction,
     'SELECT max(id) AS value FROM item_groups',
   );
+  const groupBuffer = createRowBuffer(transaction, GROUPS);
+  const memberBuffer = createRowBuffer(transaction, MEMBERS);
   const groupIds = new Map<string, number>();
-  const groupValues: SqlValue[] = [];
-  const memberValues: SqlValue[] = [];
 
   function addToGroup(
     kind: ItemKind,
@@ -47,9 +48,9 @@ export async function createGroupWriter(
     if (groupId === undefined) {
       groupId = lastExistingId + groupIds.size + 1;
       groupIds.set(groupKey, groupId);
-      groupValues.push(groupId, importId, kind, name);
+      groupBuffer.addRow([groupId, importId, kind, name]);
     }
-    memberValues.push(groupId, item.position, item.id);
+    memberBuffer.addRow([groupId, item.position, item.id]);
   }
 
   return {
@@ -59,11 +60,13 @@ export async function createGroupWriter(
         addToGroup(kind, null, item);
       }
     },
-    flushMembers: async () => {
-      await insertRows(transaction, INSERT_GROUPS, groupValues.splice(0));
-      await insertRows(transaction, INSERT_MEMBERS, memberValues.splice(0));
+    writeFullBatches: async () => {
+      // A buffered name is a slice that would keep its whole chunk in memory.
+      await groupBuffer.flushRows();
+      await memberBuffer.writeFullBatches();
     },
-    storeCounts: async () => {
+    finishGroups: async () => {
+      await memberBuffer.flushRows();
       await transaction.execute(
         `UPDATE item_groups SET item_count =
           (SELECT count(*) FROM group_members WHERE group_id = item_groups.id)

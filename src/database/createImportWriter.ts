@@ -1,10 +1,11 @@
-import type {SqlConnection, SqlValue} from '../types/device';
+import type {SqlConnection} from '../types/device';
 import type {HttpHeaders, Quality} from '../types/playlist';
 import {createGroupWriter} from './createGroupWriter';
 import {createItemWriter, type ImportedItem} from './createItemWriter';
-import {insertRows, selectNumber} from './sql';
+import {createRowBuffer} from './createRowBuffer';
+import {selectNumber} from './sql';
 
-export interface ImportedEntry {
+interface ImportedEntry {
   season: number | null;
   episode: number | null;
   episodeTitle: string | null;
@@ -28,11 +29,11 @@ interface ImportWriter {
   importId: number;
   /** Call in file order. */
   writeRuns: (runs: EntryRun[]) => Promise<void>;
-  /** Stores the group counts and makes the new items searchable. */
+  /** Writes the buffered rows, the group counts and the search index. */
   finishImport: () => Promise<void>;
 }
 
-const INSERT_ENTRIES = {
+const ENTRIES = {
   table: 'entries',
   columns: [
     'import_id',
@@ -49,63 +50,66 @@ const INSERT_ENTRIES = {
   ],
 };
 
-const INSERT_LOGOS = {
+/** An item keeps its first logo. */
+const LOGOS = {
   table: 'logos',
   columns: ['import_id', 'item_id', 'url'],
-  suffix: 'ON CONFLICT DO NOTHING',
+  ignoresDuplicates: true,
 };
 
-/** The import has no reader until a playlist refers to its importId. */
+/** A playlist must refer to importId before `transaction` commits. */
 export async function createImportWriter(
   transaction: SqlConnection,
 ): Promise<ImportWriter> {
-  const importId =
-    1 +
-    (await selectNumber(
-      transaction,
-      'SELECT max(import_id) AS value FROM playlists',
-    ));
+  const importId = await selectNumber(
+    transaction,
+    'SELECT max(import_id) + 1 AS value FROM playlists',
+  );
   const itemWriter = await createItemWriter(transaction);
   const groupWriter = await createGroupWriter(transaction, importId);
+  const entryBuffer = createRowBuffer(transaction, ENTRIES);
+  const logoBuffer = createRowBuffer(transaction, LOGOS);
   let position = 0;
 
-  async function writeRuns(runs: EntryRun[]): Promise<void> {
-    await itemWriter.writeItems(runs.map(run => run.item));
-    const entryValues: SqlValue[] = [];
-    const logoValues: SqlValue[] = [];
-    for (const {item, groupNames, entries, episodeKeys} of runs) {
-      const reference = itemWriter.getReference(item.contentKey);
-      groupWriter.addMember(item.kind, groupNames, reference);
-      const logoUrl = entries.find(entry => entry.logoUrl)?.logoUrl;
-      if (logoUrl) {
-        logoValues.push(importId, reference.id, logoUrl);
-      }
-      entries.forEach((entry, index) => {
-        position += 1;
-        entryValues.push(
-          importId,
-          reference.id,
-          position,
-          episodeKeys[index] ?? null,
-          entry.season,
-          entry.episode,
-          entry.episodeTitle,
-          entry.quality,
-          entry.language,
-          entry.streamUrl,
-          entry.httpHeaders && JSON.stringify(entry.httpHeaders),
-        );
-      });
+  function addRun({item, groupNames, entries, episodeKeys}: EntryRun): void {
+    const reference = itemWriter.addItem(item);
+    groupWriter.addMember(item.kind, groupNames, reference);
+    const logoUrl = entries.find(entry => entry.logoUrl)?.logoUrl;
+    if (logoUrl) {
+      logoBuffer.addRow([importId, reference.id, logoUrl]);
     }
-    await insertRows(transaction, INSERT_ENTRIES, entryValues);
-    await insertRows(transaction, INSERT_LOGOS, logoValues);
-    await groupWriter.flushMembers();
+    entries.forEach((entry, index) => {
+      position += 1;
+      entryBuffer.addRow([
+        importId,
+        reference.id,
+        position,
+        episodeKeys[index] ?? null,
+        entry.season,
+        entry.episode,
+        entry.episodeTitle,
+        entry.quality,
+        entry.language,
+        entry.streamUrl,
+        entry.httpHeaders && JSON.stringify(entry.httpHeaders),
+      ]);
+    });
   }
 
-  async function finishImport(): Promise<void> {
-    await groupWriter.storeCounts();
-    await itemWriter.indexNewItems();
-  }
-
-  return {importId, writeRuns, finishImport};
+  return {
+    importId,
+    writeRuns: async runs => {
+      await itemWriter.loadExistingItems(runs.map(run => run.item));
+      runs.forEach(addRun);
+      for (const buffer of [itemWriter, groupWriter, entryBuffer, logoBuffer]) {
+        await buffer.writeFullBatches();
+      }
+    },
+    finishImport: async () => {
+      await entryBuffer.flushRows();
+      await logoBuffer.flushRows();
+      await groupWriter.finishGroups();
+      await itemWriter.finishItems();
+    },
+  };
 }

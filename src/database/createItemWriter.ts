@@ -1,6 +1,7 @@
-import type {SqlConnection, SqlValue} from '../types/device';
+import type {SqlConnection} from '../types/device';
 import type {ItemKind} from '../types/library';
-import {insertRows, selectNumber} from './sql';
+import {createRowBuffer} from './createRowBuffer';
+import {JSON_LIST, selectNumber} from './sql';
 
 export interface ImportedItem {
   contentKey: string;
@@ -18,27 +19,34 @@ export interface ItemReference {
   position: number;
 }
 
-interface ItemWriter {
-  /** An item that the library already has keeps its id and its summary. */
-  writeItems: (items: ImportedItem[]) => Promise<void>;
-  getReference: (contentKey: string) => ItemReference;
-  indexNewItems: () => Promise<void>;
+interface ExistingItem {
+  id: number;
+  contentKey: string;
+  name: string;
 }
 
-const UPSERT_ITEMS = {
+interface ItemWriter {
+  /** Call with each batch before passing its items to addItem. */
+  loadExistingItems: (items: ImportedItem[]) => Promise<void>;
+  /** An item that the library already has keeps its id and its summary. */
+  addItem: (item: ImportedItem) => ItemReference;
+  writeFullBatches: () => Promise<void>;
+  finishItems: () => Promise<void>;
+}
+
+const ITEMS = {
   table: 'items',
   columns: [
+    'id',
     'content_key',
     'kind',
     'name',
     'folded_name',
     'channel_group',
     'year',
+    'filter_year',
     'language',
   ],
-  suffix: `ON CONFLICT (content_key) DO UPDATE
-    SET name = excluded.name, channel_group = excluded.channel_group
-    RETURNING id, content_key AS contentKey`,
 };
 
 export async function createItemWriter(
@@ -48,49 +56,95 @@ export async function createItemWriter(
     transaction,
     'SELECT max(id) AS value FROM items',
   );
+  const isLibraryEmpty = lastExistingId === 0;
+  // Building an index once is faster than maintaining it for each row.
+  const deferredIndexes = isLibraryEmpty
+    ? await dropItemIndexes(transaction)
+    : [];
+  const itemBuffer = createRowBuffer(transaction, ITEMS);
   const references = new Map<string, ItemReference>();
+  const respelledItems: [id: number, name: string][] = [];
+  let existingItems = new Map<string, ExistingItem>();
+  let lastId = lastExistingId;
 
-  function getReference(contentKey: string): ItemReference {
-    const reference = references.get(contentKey);
-    if (!reference) {
-      throw new Error('contentKey was not passed to writeItems');
+  function assignId(item: ImportedItem): number {
+    const {contentKey, kind, name, foldedName, channelGroup, year} = item;
+    const existingItem = existingItems.get(contentKey);
+    if (!existingItem) {
+      lastId += 1;
+      itemBuffer.addRow([
+        lastId,
+        contentKey,
+        kind,
+        name,
+        foldedName,
+        channelGroup,
+        year,
+        year,
+        item.language,
+      ]);
+      return lastId;
     }
-    return reference;
+    if (existingItem.name !== name) {
+      respelledItems.push([existingItem.id, name]);
+    }
+    return existingItem.id;
   }
 
-  async function writeItems(items: ImportedItem[]): Promise<void> {
-    const values: SqlValue[] = [];
-    for (const item of items) {
-      if (!references.has(item.contentKey)) {
-        references.set(item.contentKey, {id: 0, position: references.size});
-        values.push(
-          item.contentKey,
-          item.kind,
-          item.name,
-          item.foldedName,
-          item.channelGroup,
-          item.year,
-          item.language,
-        );
+  return {
+    loadExistingItems: async items => {
+      if (!isLibraryEmpty) {
+        existingItems = await findExistingItems(transaction, items);
       }
-    }
-    const rows = await insertRows<{id: number; contentKey: string}>(
-      transaction,
-      UPSERT_ITEMS,
-      values,
-    );
-    for (const {id, contentKey} of rows) {
-      getReference(contentKey).id = id;
-    }
-  }
+    },
+    addItem: item => {
+      let reference = references.get(item.contentKey);
+      if (!reference) {
+        reference = {id: assignId(item), position: references.size};
+        references.set(item.contentKey, reference);
+      }
+      return reference;
+    },
+    writeFullBatches: itemBuffer.writeFullBatches,
+    finishItems: async () => {
+      await itemBuffer.flushRows();
+      for (const createIndexSql of deferredIndexes) {
+        await transaction.execute(createIndexSql);
+      }
+      await transaction.execute(
+        `UPDATE items SET name = value ->> '$[1]'
+        FROM json_each(?) WHERE items.id = value ->> '$[0]'`,
+        [JSON.stringify(respelledItems)],
+      );
+      await transaction.execute(
+        `INSERT INTO item_search (rowid, folded_name)
+        SELECT id, folded_name FROM items WHERE id > ?`,
+        [lastExistingId],
+      );
+    },
+  };
+}
 
-  async function indexNewItems(): Promise<void> {
-    await transaction.execute(
-      `INSERT INTO item_search (rowid, folded_name)
-      SELECT id, folded_name FROM items WHERE id > ?`,
-      [lastExistingId],
-    );
+/** Returns the statements that create the dropped indexes. */
+async function dropItemIndexes(transaction: SqlConnection): Promise<string[]> {
+  const indexes = await transaction.execute<{name: string; sql: string}>(
+    `SELECT name, sql FROM sqlite_schema
+    WHERE type = 'index' AND tbl_name = 'items'`,
+  );
+  for (const {name} of indexes) {
+    await transaction.execute(`DROP INDEX ${name}`);
   }
+  return indexes.map(index => index.sql);
+}
 
-  return {writeItems, getReference, indexNewItems};
+async function findExistingItems(
+  transaction: SqlConnection,
+  items: ImportedItem[],
+): Promise<Map<string, ExistingItem>> {
+  const rows = await transaction.execute<ExistingItem>(
+    `SELECT id, content_key AS contentKey, name FROM items
+    WHERE content_key IN ${JSON_LIST}`,
+    [JSON.stringify(items.map(item => item.contentKey))],
+  );
+  return new Map(rows.map(row => [row.contentKey, row]));
 }

@@ -34,8 +34,8 @@ const CREATE_LIBRARY = [
     rating REAL,
     genres TEXT NOT NULL DEFAULT '[]',
     release_year INTEGER,
-    filter_year INTEGER AS (coalesce(release_year, year)) STORED,
-    rating_order REAL AS (coalesce(-rating, 1)) STORED
+    filter_year INTEGER, -- coalesce(release_year, year)
+    rating_order REAL NOT NULL DEFAULT 1 -- coalesce(-rating, 1)
   )`,
   'CREATE UNIQUE INDEX items_by_content_key ON items (content_key)',
   // One index per sort order. Each covers the columns of a TitleFilter.

@@ -3,6 +3,7 @@ import type {SqlConnection, SqlEngine} from '../types/device';
 import {MIGRATIONS} from './migrations';
 
 const BUSY_TIMEOUT_MS = 5000;
+const PAGE_SIZE_BYTES = 16_384;
 const WRITER_CACHE_SIZE_KIB = 16_000;
 
 export interface Database {
@@ -35,6 +36,10 @@ export async function openDatabase(sqlEngine: SqlEngine): Promise<Database> {
   if (schemaVersion > MIGRATIONS.length) {
     throw new NewerSchemaError(schemaVersion);
   }
+  // Temporary files would hold stream URLs outside the database's directory.
+  await reader.execute('PRAGMA temp_store = MEMORY');
+  await writer.execute('PRAGMA temp_store = MEMORY');
+  await writer.execute(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
   await writer.execute('PRAGMA journal_mode = WAL');
   await writer.execute('PRAGMA secure_delete = ON');
   await writer.execute(`PRAGMA cache_size = -${WRITER_CACHE_SIZE_KIB}`);

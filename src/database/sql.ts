@@ -6,38 +6,6 @@ export const PAGE_SIZE = 60;
 /** The right side of IN. Its parameter is a JSON array of any length. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
-/** Keeps a statement well under SQLite's limit of 32,766 parameters. */
-const MAX_ROWS_PER_INSERT = 500;
-
-interface InsertStatement {
-  table: string;
-  columns: readonly string[];
-  /** ON CONFLICT and RETURNING clauses. */
-  suffix?: string;
-}
-
-/** Inserts `values`, which holds one value per column for each row in turn. */
-export async function insertRows<Row = never>(
-  transaction: SqlConnection,
-  {table, columns, suffix = ''}: InsertStatement,
-  values: readonly SqlValue[],
-): Promise<Row[]> {
-  const tuple = `(${columns.map(() => '?').join()})`;
-  const maxValueCount = MAX_ROWS_PER_INSERT * columns.length;
-  const returnedRows: Row[] = [];
-  for (let start = 0; start < values.length; start += maxValueCount) {
-    const parameters = values.slice(start, start + maxValueCount);
-    const rowCount = parameters.length / columns.length;
-    const tuples = `${tuple},`.repeat(rowCount - 1) + tuple;
-    const rows = await transaction.execute<Row>(
-      `INSERT INTO ${table} (${columns.join()}) VALUES ${tuples} ${suffix}`,
-      parameters,
-    );
-    returnedRows.push(...rows);
-  }
-  return returnedRows;
-}
-
 /** Runs a query for one column named `value`. NULL or no row gives zero. */
 export async function selectNumber(
   connection: SqlConnection,

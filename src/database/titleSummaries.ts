@@ -37,7 +37,9 @@ export async function saveTitleSummaries(
       `UPDATE items SET meta_status = value ->> 'metaStatus',
         meta_expires_at = value ->> 'expiresAt',
         poster_url = value ->> 'posterUrl', rating = value ->> 'rating',
-        genres = value -> 'genres', release_year = value ->> 'releaseYear'
+        genres = value -> 'genres', release_year = value ->> 'releaseYear',
+        filter_year = coalesce(value ->> 'releaseYear', year),
+        rating_order = coalesce(-(value ->> 'rating'), 1)
       FROM json_each(?) WHERE content_key = value ->> 'contentKey'`,
       [JSON.stringify(records)],
     ),
@@ -55,7 +57,8 @@ export async function resetTitleSummaries(
   await database.runTransaction(transaction =>
     transaction.execute(
       `UPDATE items SET meta_status = 'pending', meta_expires_at = 0,
-        poster_url = NULL, rating = NULL, genres = '[]', release_year = NULL
+        poster_url = NULL, rating = NULL, genres = '[]', release_year = NULL,
+        filter_year = year, rating_order = 1
       WHERE ${where}`,
       contentKeys ? [JSON.stringify(contentKeys)] : [],
     ),
