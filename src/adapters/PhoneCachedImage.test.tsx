@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import type {CachedImageProps} from '../types/views';
 import {PhoneCachedImage} from './PhoneCachedImage';
 
@@ -18,8 +18,16 @@ test.each([
   expect(screen.root).toHaveProp('source', {uri: POSTER_URL, cache});
 });
 
-test.each(['onLoad', 'onError'])('passes %s to the library', propName => {
-  const listener = jest.fn();
-  renderImage({[propName]: listener});
-  expect(screen.root).toHaveProp(propName, listener);
+test.each([
+  ['a loaded image', 'onLoad', 'load', {width: 300}],
+  ['a cache miss on iOS', 'onError', 'load', {width: 0}],
+  ['a failed request', 'onError', 'error', {}],
+])('%s calls %s', (_result, expectedCallback, eventName, nativeEvent) => {
+  const callbackNames: string[] = [];
+  renderImage({
+    onLoad: () => callbackNames.push('onLoad'),
+    onError: () => callbackNames.push('onError'),
+  });
+  fireEvent(screen.root, eventName, {nativeEvent});
+  expect(callbackNames).toEqual([expectedCallback]);
 });

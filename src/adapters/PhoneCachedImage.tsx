@@ -1,4 +1,4 @@
-import FastImage from '@d11/react-native-fast-image';
+import FastImage, {type OnLoadEvent} from '@d11/react-native-fast-image';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {CachedImageProps} from '../types/views';
@@ -10,11 +10,20 @@ export function PhoneCachedImage({
   onLoad,
   onError,
 }: CachedImageProps): ReactElement {
+  function handleLoad({nativeEvent}: OnLoadEvent): void {
+    // iOS reports a cache miss as a successful load of an empty image.
+    if (nativeEvent.width === 0) {
+      onError?.();
+    } else {
+      onLoad?.();
+    }
+  }
+
   return (
     <FastImage
       source={{uri: url, cache: isCacheOnly ? 'cacheOnly' : 'immutable'}}
       resizeMode={resizeMode}
-      onLoad={onLoad}
+      onLoad={handleLoad}
       onError={onError}
       accessible={false}
       importantForAccessibility="no"
