@@ -77,6 +77,7 @@ async function downloadFile(
     return {statusCode: response.status, expectedBytes};
   }
 
+  onProgress(0, expectedBytes);
   const file = await open(filePath, 'w');
   try {
     let receivedBytes = 0;

@@ -1,7 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {createNodeSqlEngine} from '../../dev/node/createNodeSqlEngine';
 import {openDatabase} from '../../src/database/openDatabase';
 import {addPlaylistFromSource} from '../../src/services/playlist/addPlaylistFromSource';
@@ -11,13 +8,16 @@ import type {PlaylistSource} from '../../src/types/playlist';
 import {FakeClock} from '../fakes/FakeClock';
 import {FakeConnectivity} from '../fakes/FakeConnectivity';
 import {FakeFiles} from '../fakes/FakeFiles';
+import {createTemporaryDirectory} from './createTemporaryDirectory';
+import {registerCleanup} from './registerCleanup';
 
 export type TestLibrary = Awaited<ReturnType<typeof createTestLibrary>>;
 
-/** An empty library on real SQLite and real files in a temporary directory. */
+/** An empty library on real SQLite and real files, deleted after the test. */
 export async function createTestLibrary() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'cueshelf-library-'));
+  const directory = createTemporaryDirectory();
   const sqlEngine = createNodeSqlEngine(directory);
+  registerCleanup(sqlEngine.close);
   const context = {
     database: await openDatabase(sqlEngine),
     files: new FakeFiles(directory),
@@ -33,10 +33,24 @@ export async function createTestLibrary() {
     return {type: 'file', file};
   }
 
+  /** Returns the file names and the rows of every table but the search index. */
+  async function readStoredData() {
+    const {reader} = context.database;
+    const tables = await reader.execute<{name: string}>(
+      `SELECT name FROM pragma_table_list
+      WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name`,
+    );
+    const rows = await Promise.all(
+      tables.map(({name}) => reader.execute(`SELECT * FROM ${name}`)),
+    );
+    return {rows: rows.flat(), fileNames: await context.files.listFileNames()};
+  }
+
   return {
     directory,
     context,
     createFileSource,
+    readStoredData,
 
     addPlaylistText: async (text: string, name = 'Playlist') =>
       addPlaylistFromSource(context, {
@@ -66,9 +80,6 @@ export async function createTestLibrary() {
       context.database = await openDatabase(wrapEngine(sqlEngine));
     },
 
-    close: () => {
-      sqlEngine.close();
-      rmSync(directory, {recursive: true, force: true});
-    },
+    close: sqlEngine.close,
   };
 }

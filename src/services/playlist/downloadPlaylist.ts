@@ -17,7 +17,7 @@ type AbortCode = 'canceled' | 'timeout' | 'tooManyBytes';
 
 interface TransferState {
   abortCode: AbortCode | null;
-  hasReceivedBytes: boolean;
+  hasBodyStarted: boolean;
 }
 
 interface DownloadOptions extends ImportControls {
@@ -53,7 +53,7 @@ async function transferFile(
   {sourceUrl, fileName, signal, onProgress}: DownloadOptions,
 ): Promise<DownloadResponse> {
   const controller = new AbortController();
-  const state: TransferState = {abortCode: null, hasReceivedBytes: false};
+  const state: TransferState = {abortCode: null, hasBodyStarted: false};
 
   function abortTransfer(code: AbortCode): void {
     state.abortCode ??= code;
@@ -73,7 +73,7 @@ async function transferFile(
     }
     stopIdleTimer();
     stopIdleTimer = startIdleTimer();
-    state.hasReceivedBytes = byteCount > 0;
+    state.hasBodyStarted = true;
     if (Math.max(byteCount, expectedBytes ?? 0) > MAX_PLAYLIST_BYTES) {
       abortTransfer('tooManyBytes');
       return;
@@ -106,7 +106,7 @@ async function transferFile(
 
 function classifyTransferError(
   error: unknown,
-  {abortCode, hasReceivedBytes}: TransferState,
+  {abortCode, hasBodyStarted}: TransferState,
   isConnected: boolean,
 ): PlaylistFailure {
   if (abortCode === 'canceled' || abortCode === 'tooManyBytes') {
@@ -118,5 +118,5 @@ function classifyTransferError(
   if (!isConnected) {
     return {code: 'offline'};
   }
-  return {code: abortCode ?? (hasReceivedBytes ? 'truncated' : 'network')};
+  return {code: abortCode ?? (hasBodyStarted ? 'truncated' : 'network')};
 }

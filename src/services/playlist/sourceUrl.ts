@@ -8,9 +8,11 @@ const MAX_SOURCE_URL_LENGTH = 8192;
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 const ENCLOSED_TEXT = /^["'“‘«<(](.*)["'”’»>)]$/s;
 const HTTP_SCHEME = /^https?:/i;
-/** "host:port" or "host.domain/", after optional userinfo. */
+/** "host:port" or "host.domain/" after optional userinfo, but not "12:30". */
 const SCHEMELESS_ADDRESS =
-  /^(?:[^\s/]*@)?(?:[^\s/@]+:\d+(?:[/?]|$)|[^\s/@:.]+\.[^\s/@:]+\/)/;
+  /^(?:[^\s/?#]*@)?(?=[\d.-]*\p{L}|(?:\d+\.){3})[^\s/@:.]+(?:(?:\.[^\s/@:]+)?:\d+(?:[/?]|$)|\.[^\s/@:]+\/)/u;
+/** The URL parser would join two addresses, and send the second to the first. */
+const SECOND_ADDRESS = /\shttps?:\/\//i;
 const FILE_EXTENSION = /\.(?:m3u8?|txt)$/i;
 
 export interface SourceUrl {
@@ -29,7 +31,9 @@ export function parseSourceUrl(text: string): SourceUrl | null {
     return null;
   }
   const address = addMissingScheme(cleanPastedText(text));
-  const parsedUrl = HTTP_SCHEME.test(address) ? URL.parse(address) : null;
+  const isOneHttpUrl =
+    HTTP_SCHEME.test(address) && !SECOND_ADDRESS.test(address);
+  const parsedUrl = isOneHttpUrl ? URL.parse(address) : null;
   if (!parsedUrl) {
     return null;
   }
