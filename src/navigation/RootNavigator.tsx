@@ -35,7 +35,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
-          animation: isMotionReduced ? 'fade' : 'default',
+          animation: isMotionReduced ? 'fade' : 'slide_from_right',
           // A hidden FlashList measures zero height and mounts every item.
           detachPreviousScreen: false,
           cardStyle: styles.card,
