@@ -4,7 +4,11 @@ import {defineConfig} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'playwright.config.ts'];
+const TEST_FILES = [
+  '**/*.{test,bench}.{ts,tsx}',
+  'test/**',
+  'playwright.config.ts',
+];
 
 /** A directory of src/ may import only its own layer and the layers after it. */
 const LAYERS = [
