@@ -60,7 +60,7 @@ describe('entry kind', () => {
 
   it.each([
     'News 24x7',
-    'News 7x24',
+    '新闻7x24小时',
     'News 24x365',
     '4x4 Trails',
     'Relay 4x100',
@@ -168,6 +168,19 @@ describe('episode names', () => {
     expect(classifyName(rawName)).toMatchObject({
       episodeTitle: 'Low Water',
       quality,
+    });
+  });
+
+  it.each([
+    ['7x24', 7, 24],
+    ['1x264', 1, 264],
+    ['S00E00', 0, 0],
+    ['S01E1071', 1, 1071],
+    ['S2024E15', 2024, 15],
+  ])('reads the numbers in %s', (marker, season, episode) => {
+    expect(classifyName(`Tide Tables ${marker}`)).toMatchObject({
+      season,
+      episode,
     });
   });
 

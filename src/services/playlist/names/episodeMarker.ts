@@ -15,11 +15,15 @@ const GAP = '[\\s._,:|–-]{0,3}';
 /** The rest of a multi-episode name: "E02", "-E02", "-02" or "x02". */
 const FURTHER_EPISODES =
   '(?:(?:[-+& ]?(?:s\\d\\d?)?e|-(?:\\d\\d?x)?|x)\\d{1,4}){0,8}';
-/** Forms like "1x02" that mean something else; the last is "10x10 (2018)". */
-const NOT_AN_EPISODE =
-  '(?!7x24|24x365|4x[1248]00|\\d\\d?x26[45]|^\\d+x\\d+[ .(]+\\d{4}\\b)';
+/** Forms like "1x02" that mean something else. */
+const NON_EPISODE_FORMS = [
+  '24x365|7x24小', // Around the clock
+  '4x[1248]00', // Relay races
+  '(?<=\\d\\.)[01]x26[45]', // Audio channels and codec: "5.1x264"
+  '^\\d+x\\d+[ .(]+\\d{4}\\b', // Title and year: "10x10 (2018)"
+].join('|');
 
-/** Group 1 of each pattern is the season and group 2 the episode. */
+/** Group 1 of each pattern is the season (empty when absent) and group 2 the episode. */
 function compileMarker(pattern: string): RegExp {
   return new RegExp(
     `(?<![a-z\\d])${pattern}${FURTHER_EPISODES}(?:v\\d)?(?![a-z\\d])`,
@@ -29,8 +33,9 @@ function compileMarker(pattern: string): RegExp {
 
 /** Markers that make any entry an episode, most frequent first. */
 const EXPLICIT_MARKERS = [
+  // "S01E02", "1x02", "Season 1 Episode 2" and "1. Sezon 2. Bölüm"
   `s(\\d{1,4})${GAP}x?${EPISODE_WORD}[\\s.]{0,2}(\\d{1,4})[ab]?`,
-  `${NOT_AN_EPISODE}(\\d\\d?)[x×](\\d{2,3})`,
+  `(?!${NON_EPISODE_FORMS})(\\d\\d?)[x×](\\d{2,3})`,
   `${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}${GAP}(\\d{1,4})`,
   `(\\d\\d?)${GAP}${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}`,
 ].map(compileMarker);
@@ -39,6 +44,7 @@ const EXPLICIT_MARKERS = [
 const SERIES_MARKERS = [
   ...EXPLICIT_MARKERS,
   ...[
+    // "T1 E2", "S1 - 02", "Episode 2", "1x2", "2. Bölüm" and "Show - 02"
     `t(\\d\\d?)${GAP}${EPISODE_WORD}${GAP}(\\d{1,4})`,
     `(?:s|${SEASON_WORD} )(\\d\\d?) - (\\d{1,4})`,
     `()${EPISODE_WORD}[\\s.]{0,2}(\\d{1,4})`,
