@@ -1,8 +1,10 @@
-import {MAX_YEAR_DIFFERENCE} from '../catalog/catalogTitle';
+import {
+  getYearDifference,
+  MAX_YEAR_DIFFERENCE,
+} from '../catalog/yearDifference';
 import type {SourceTitle} from '../sources/sourceTitle';
 import {
   getNameKeys,
-  getYearDifference,
   indexGroups,
   sumPopularity,
   type TitleGroup,
@@ -25,7 +27,7 @@ export function addCuratedTitles(
       .map(group => ({
         group,
         difference: Math.min(
-          ...group.map(member => getYearDifference(member, title)),
+          ...group.map(member => getYearDifference(member.year, title.year)),
         ),
       }))
       .filter(({difference}) => difference <= MAX_YEAR_DIFFERENCE)

@@ -1,10 +1,12 @@
 import {appendToList} from '../appendToList';
-import {MAX_YEAR_DIFFERENCE} from '../catalog/catalogTitle';
+import {
+  getYearDifference,
+  MAX_YEAR_DIFFERENCE,
+} from '../catalog/yearDifference';
 import {createStrictKey} from '../catalog/titleKeys';
 import type {SourceTitle} from '../sources/sourceTitle';
 import {
   getNameKeys,
-  getYearDifference,
   indexGroups,
   type KeyGetter,
   type TitleGroup,
@@ -39,13 +41,13 @@ const JOIN_RULES: JoinRule[] = [
   {
     getKeys: getExternalIds,
     isCompatible: (first, second) =>
-      getYearDifference(first, second) <= MAX_LINKED_YEAR_DIFFERENCE,
+      getYearDifference(first.year, second.year) <= MAX_LINKED_YEAR_DIFFERENCE,
   },
   ...[0, MAX_YEAR_DIFFERENCE].map(
     (maxDifference): JoinRule => ({
       getKeys: getNameKeys,
       isCompatible: (first, second) =>
-        getYearDifference(first, second) <= maxDifference &&
+        getYearDifference(first.year, second.year) <= maxDifference &&
         !hasCastConflict(first, second),
     }),
   ),

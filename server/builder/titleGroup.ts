@@ -11,15 +11,6 @@ export function getNameKeys({title, aliases}: SourceTitle): string[] {
   return [...new Set([title, ...aliases].map(createStrictKey))].filter(Boolean);
 }
 
-export function getYearDifference(
-  first: SourceTitle,
-  second: SourceTitle,
-): number {
-  return first.year && second.year
-    ? Math.abs(first.year - second.year)
-    : Infinity;
-}
-
 /** Returns a function that finds the groups sharing a kind and key with a title. */
 export function indexGroups(
   groups: TitleGroup[],

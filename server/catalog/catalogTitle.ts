@@ -1,9 +1,6 @@
 import type {MetadataRecord} from '../../src/types/metadata';
 import type {TitleKind} from '../../src/types/library';
 
-/** Festival, cinema and foreign release dates often fall in adjacent years. */
-export const MAX_YEAR_DIFFERENCE = 1;
-
 export interface CatalogTitle {
   /**
    * One id per merged source. All of them resolve, so a URL that a phone cached

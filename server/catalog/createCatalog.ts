@@ -1,8 +1,7 @@
 import type {Database} from 'better-sqlite3';
 import type {MetadataQuery, MetadataRecord} from '../../src/types/metadata';
-import {MAX_YEAR_DIFFERENCE} from './catalogTitle';
+import {getYearDifference, MAX_YEAR_DIFFERENCE} from './yearDifference';
 import {createTitleKeys} from './titleKeys';
-import {LOOSE_KEY_WEIGHT} from './writeCatalog';
 
 interface CatalogMatch {
   publicId: string;
@@ -17,42 +16,71 @@ export interface Catalog {
   close(): void;
 }
 
+type KeyRow = [titleId: number, year: number | null, score: number];
 type TitleRow = [publicId: string, recordJson: string];
 
-const SELECT_BY_KEYS = `
-  SELECT public_id, record FROM titles WHERE id = (
-    SELECT title_id FROM title_keys
-    WHERE key IN (:strictKey, :looseKey) AND kind = :kind
-      AND (:year IS NULL OR abs(year - :year) <= ${MAX_YEAR_DIFFERENCE})
-    ORDER BY
-      abs(year - :year),
-      score * iif(key = :strictKey, 1, ${LOOSE_KEY_WEIGHT}) DESC,
-      title_id
-    LIMIT 1
-  )`;
+interface Candidate {
+  titleId: number;
+  yearDifference: number;
+  /** 0 for the query's strict key, 1 for its loose key. */
+  keyIndex: number;
+  score: number;
+}
 
-const SELECT_BY_ID = `
-  SELECT public_id, record FROM titles
-  WHERE id = (SELECT title_id FROM public_ids WHERE public_id = ?)`;
-
-function parseRow(row: TitleRow | undefined): CatalogMatch | null {
-  if (!row) {
-    return null;
-  }
-  const [publicId, recordJson] = row;
-  return {publicId, record: JSON.parse(recordJson) as MetadataRecord};
+/**
+ * keyIndex precedes score so that "The Batman" without a year selects that
+ * movie and not the more popular "Batman".
+ */
+function compareCandidates(a: Candidate, b: Candidate): number {
+  return (
+    a.yearDifference - b.yearDifference ||
+    a.keyIndex - b.keyIndex ||
+    b.score - a.score
+  );
 }
 
 export function createCatalog(database: Database): Catalog {
-  const selectByKeys = database.prepare<object, TitleRow>(SELECT_BY_KEYS).raw();
-  const selectById = database.prepare<[string], TitleRow>(SELECT_BY_ID).raw();
+  // Candidates are ranked in JavaScript: IN and ORDER BY each build a temporary
+  // table, which doubles the time of a lookup.
+  const selectKeyRows = database
+    .prepare<[string, string], KeyRow>(
+      'SELECT title_id, year, score FROM title_keys WHERE key = ? AND kind = ?',
+    )
+    .raw();
+  const selectTitleId = database
+    .prepare<[string], number>(
+      'SELECT title_id FROM public_ids WHERE public_id = ?',
+    )
+    .pluck();
+  const selectTitle = database
+    .prepare<[number], TitleRow>(
+      'SELECT public_id, record FROM titles WHERE id = ?',
+    )
+    .raw();
   const countTitles = database.prepare('SELECT count(*) FROM titles').pluck();
+
+  function readTitle(titleId: number | undefined): CatalogMatch | null {
+    const row = titleId === undefined ? undefined : selectTitle.get(titleId);
+    if (!row) {
+      return null;
+    }
+    const [publicId, recordJson] = row;
+    return {publicId, record: JSON.parse(recordJson) as MetadataRecord};
+  }
 
   function findByKeys({title, year, kind}: MetadataQuery): CatalogMatch | null {
     const {strictKey, looseKey} = createTitleKeys(title);
-    return parseRow(
-      selectByKeys.get({strictKey, looseKey, kind, year: year ?? null}),
-    );
+    const keys = strictKey === looseKey ? [strictKey] : [strictKey, looseKey];
+    const candidates: Candidate[] = [];
+    for (const [keyIndex, key] of keys.entries()) {
+      for (const [titleId, titleYear, score] of selectKeyRows.all(key, kind)) {
+        const yearDifference = year ? getYearDifference(year, titleYear) : 0;
+        if (yearDifference <= MAX_YEAR_DIFFERENCE) {
+          candidates.push({titleId, yearDifference, keyIndex, score});
+        }
+      }
+    }
+    return readTitle(candidates.sort(compareCandidates)[0]?.titleId);
   }
 
   function findByQuery(query: MetadataQuery): CatalogMatch | null {
@@ -70,7 +98,7 @@ export function createCatalog(database: Database): Catalog {
   return {
     titleCount: Number(countTitles.get()),
     findByQuery,
-    findById: publicId => parseRow(selectById.get(publicId)),
+    findById: publicId => readTitle(selectTitleId.get(publicId)),
     close: () => database.close(),
   };
 }

@@ -22,7 +22,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 // Marks outside this range, such as Hindi vowel signs, distinguish words.
 const ACCENTS = /[\u0300-\u036f]/g;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
-const DOTTED_INITIALISM = /\b[a-z](?:\.[a-z]\b)+/g;
+const DOTTED_INITIALISM = /\b[a-z](?:\.[a-z]\b)+/gi;
 
 const ROMAN_NUMERAL = /^(x{0,3})(ix|iv|v?i{0,3})$/;
 const ROMAN_UNITS = [
@@ -79,8 +79,11 @@ export function createTitleKeys(title: string): TitleKeys {
   if (words.length < 2) {
     return {strictKey, looseKey: strictKey};
   }
+  // The first word of "L.A. Confidential" is not the article "la".
+  const hasArticle =
+    ARTICLES.includes(words[0] ?? '') && title.search(DOTTED_INITIALISM) !== 0;
   const looseKey = words
-    .filter((word, index) => index > 0 || !ARTICLES.includes(word))
+    .slice(hasArticle ? 1 : 0)
     .map(convertRomanNumeral)
     .join('');
   return {strictKey, looseKey};

@@ -5,12 +5,10 @@ import {createTitleKeys} from './titleKeys';
 /** Increase when the tables or the output of createTitleKeys change. */
 export const CATALOG_VERSION = 1;
 
-/**
- * Scales popularity when only the loose keys agree. "The Batman" then selects
- * that movie over the more popular "Batman", while "Godfather" still selects
- * "The Godfather" over an obscure movie with exactly that name.
- */
-export const LOOSE_KEY_WEIGHT = 0.1;
+// A key's score is the title's popularity times these weights. "Godfather" then
+// selects "The Godfather" over an obscure movie with exactly that name, while
+// "Suicide Squad" does not select "The Suicide Squad".
+const LOOSE_KEY_WEIGHT = 0.1;
 const ALIAS_WEIGHT = 0.2;
 
 const SCHEMA = `

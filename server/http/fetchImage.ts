@@ -72,43 +72,52 @@ function getRasterType({headers}: Response): string {
   return mediaType;
 }
 
+/** Drops the message of a network error, which can contain the image URL. */
+function convertError(error: unknown): HttpError {
+  return error instanceof HttpError
+    ? error
+    : new HttpError(502, 'Connection to the image host failed');
+}
+
+async function* limitBody(
+  chunks: AsyncIterable<Uint8Array>,
+  maxImageBytes: number,
+): AsyncGenerator<Uint8Array> {
+  let byteCount = 0;
+  try {
+    for await (const chunk of chunks) {
+      byteCount += chunk.length;
+      checkByteCount(byteCount, maxImageBytes);
+      yield chunk;
+    }
+  } catch (error) {
+    throw convertError(error);
+  }
+  if (byteCount === 0) {
+    throw new HttpError(502, 'Image host returned an empty body');
+  }
+}
+
 /**
  * Requests an image without any of the viewer's headers. The timeout covers the
  * redirects and the body. The promise and the body fail only with HttpError.
+ * Aborting closeSignal releases the timer and the upstream connection.
  */
 export async function fetchImage(
   imageUrl: string,
   {imageHosts, imageTimeoutMs, maxImageBytes}: HttpSettings,
+  closeSignal: AbortSignal,
 ): Promise<Image> {
   const controller = new AbortController();
   const timer = setTimeout(() => {
-    controller.abort(
-      new HttpError(
-        504,
-        `Image host exceeded IMAGE_TIMEOUT_MS (${imageTimeoutMs})`,
-      ),
-    );
+    const message = `Image host exceeded IMAGE_TIMEOUT_MS (${imageTimeoutMs})`;
+    controller.abort(new HttpError(504, message));
   }, imageTimeoutMs);
-
-  function releaseRequest(): void {
+  closeSignal.addEventListener('abort', () => {
     clearTimeout(timer);
-    controller.abort();
-  }
-
-  async function* readChunks(
-    chunks: AsyncIterable<Uint8Array>,
-  ): AsyncGenerator<Uint8Array> {
-    let byteCount = 0;
-    try {
-      for await (const chunk of chunks) {
-        byteCount += chunk.length;
-        checkByteCount(byteCount, maxImageBytes);
-        yield chunk;
-      }
-    } catch (error) {
-      throw convertError(error);
-    }
-  }
+    // A status below 500 keeps a viewer's disconnect out of the error log.
+    controller.abort(new HttpError(499, 'Client closed the request'));
+  });
 
   try {
     const response = await followRedirects(
@@ -116,32 +125,17 @@ export async function fetchImage(
       imageHosts,
       controller.signal,
     );
-    if (response.status !== 200 || !response.body) {
-      throw new HttpError(
-        response.status === 404 ? 404 : 502,
-        `Image host returned status ${response.status}`,
-      );
+    const {status, headers, body} = response;
+    if (status !== 200 || !body) {
+      const message = `Image host returned status ${status}`;
+      throw new HttpError(status === 404 ? 404 : 502, message);
     }
-    checkByteCount(
-      Number(response.headers.get('content-length')),
-      maxImageBytes,
-    );
+    checkByteCount(Number(headers.get('content-length')), maxImageBytes);
     return {
       contentType: getRasterType(response),
-      body: Readable.from(readChunks(response.body)).on(
-        'close',
-        releaseRequest,
-      ),
+      body: Readable.from(limitBody(body, maxImageBytes)),
     };
   } catch (error) {
-    releaseRequest();
     throw convertError(error);
   }
-}
-
-/** Drops the message of a network error, which can contain the image URL. */
-function convertError(error: unknown): HttpError {
-  return error instanceof HttpError
-    ? error
-    : new HttpError(502, 'Connection to the image host failed');
 }

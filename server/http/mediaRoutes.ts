@@ -34,7 +34,13 @@ export function addMediaRoutes(
     if (!posterUrl) {
       throw new HttpError(404, 'No poster has this id');
     }
-    const {contentType, body} = await fetchImage(posterUrl, settings);
+    const closeController = new AbortController();
+    reply.raw.once('close', () => closeController.abort());
+    const {contentType, body} = await fetchImage(
+      posterUrl,
+      settings,
+      closeController.signal,
+    );
     return reply
       .type(contentType)
       .header('cache-control', CACHE_CONTROL.poster)

@@ -1,5 +1,5 @@
 import {appendToList} from '../../appendToList';
-import {type Genre, GENRES} from '../../catalog/genres';
+import {GENRES} from '../../catalog/genres';
 import {readTable} from './readTable';
 
 const LABELS = [

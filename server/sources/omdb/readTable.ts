@@ -45,6 +45,7 @@ export async function readTable<Name extends TableName>(
   async function consumeRows(
     rows: AsyncIterable<Record<string, string>>,
   ): Promise<void> {
+    let rowCount = 0;
     for await (const row of rows) {
       for (const column of OMDB_TABLES[tableName]) {
         if (row[column] === undefined) {
@@ -55,6 +56,10 @@ export async function readTable<Name extends TableName>(
         }
       }
       onRow(row as TableRow<Name>);
+      rowCount++;
+    }
+    if (rowCount === 0) {
+      throw new Error('The table has no rows');
     }
   }
 

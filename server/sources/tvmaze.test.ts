@@ -1,0 +1,44 @@
+import {TVMAZE_SHOW, writeJsonFile} from '../../test/support/catalogSources';
+import {readTvmazeTitles} from './tvmaze';
+
+function writeIndex(fields: object = {}) {
+  return writeJsonFile('shows-page-0.json', [{...TVMAZE_SHOW, ...fields}]);
+}
+
+test('the HTML summary becomes plain text', async () => {
+  expect(await readTvmazeTitles(writeIndex())).toMatchObject([
+    {plot: 'Night Ferry sails. Salt & fog follow.'},
+  ]);
+});
+
+test("a show's type and genres map to the common genre list", async () => {
+  expect(await readTvmazeTitles(writeIndex())).toMatchObject([
+    {genres: ['Animation', 'Science Fiction']},
+  ]);
+});
+
+test('unknown values stay unknown', async () => {
+  const directory = writeIndex({
+    premiered: null,
+    summary: null,
+    image: null,
+    rating: {average: null},
+  });
+  expect(await readTvmazeTitles(directory)).toMatchObject([
+    {year: null, plot: null, posterUrl: undefined, rating: null},
+  ]);
+});
+
+test('the genre Adult confirms adult content', async () => {
+  expect(await readTvmazeTitles(writeIndex({genres: ['Adult']}))).toMatchObject(
+    [{adultContent: 'confirmed'}],
+  );
+});
+
+test('a downloaded cast file gives the cast', async () => {
+  const show = {id: 7, _embedded: {cast: [{person: {name: 'Ada Lead'}}]}};
+  const directory = writeJsonFile('show-7.json', show, writeIndex());
+  expect(await readTvmazeTitles(directory)).toMatchObject([
+    {cast: ['Ada Lead']},
+  ]);
+});
