@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createEnricher} from '../../services/metadata/createEnricher';
 import {createMetadataCache} from '../../services/metadata/metadataCache';

@@ -1,4 +1,9 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {createTestDependencies} from '../../../test/support/createTestDependencies';
 import {
@@ -66,7 +71,7 @@ describe('the filter', () => {
 
   test('by year uses the year in the entry name', async () => {
     await pressButton('To, Any');
-    await pressButton('2001');
+    await fireEventAsync.press(await screen.findByLabelText('2001'));
     await pressButton('Show 1 movie');
 
     await expectCards([ALDER]);

@@ -76,6 +76,25 @@ describe('requests', () => {
     expect(listRequestedTitles().slice(30)).toEqual(names.slice(0, 30));
   });
 
+  test('for a visible title that failed are repeated after the current batch', async () => {
+    const {
+      enricher,
+      client,
+      restartScan,
+      advanceTime,
+      listMovies,
+      listRequestedTitles,
+    } = await createTestEnricher(createMovieNames(250).reverse());
+    client.setResponse('Film000', {status: 'unavailable', retryAfterMs: null});
+    const [visibleTitle] = await listMovies();
+    enricher.prioritizeTitles([visibleTitle.contentKey]);
+
+    await restartScan();
+    await advanceTime(2000);
+
+    expect(listRequestedTitles().lastIndexOf('Film000')).toBe(101);
+  });
+
   test('are aborted at once when Enrich is turned off', async () => {
     const {client, restartScan, setEnabled, advanceTime} =
       await createTestEnricher(createMovieNames(9));

@@ -45,6 +45,7 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
   let scanController = new AbortController();
   let cancelStorageRetry: Unsubscribe | undefined;
   let visibleKeys: string[] = [];
+  let hasFailedVisibleTitles = false;
 
   async function requestTitle(
     title: Title,
@@ -69,7 +70,10 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
       const pendingTitles = titles.filter(
         title => title.metaStatus === 'pending',
       );
-      await Promise.all(shuffleTitles(pendingTitles).map(enrichWithPriority));
+      const results = await Promise.all(
+        shuffleTitles(pendingTitles).map(enrichWithPriority),
+      );
+      hasFailedVisibleTitles = results.includes(false);
     }
   }
 
@@ -102,6 +106,9 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
       );
       failureCount += results.filter(isCached => !isCached).length;
       await writer.copyFromCache(titles);
+      if (hasFailedVisibleTitles) {
+        await enrichVisibleTitles(signal);
+      }
     });
     return failureCount;
   }
