@@ -1,15 +1,12 @@
-import type {FastifyInstance} from 'fastify';
 import {mergeSources} from './builder/mergeSources';
 import {type Catalog, combineCatalogs} from './catalog/createCatalog';
 import {type CuratedRecord, curatedRecordSchema} from './catalog/curatedRecord';
 import {openCatalogFile, openMemoryCatalog} from './catalog/openCatalog';
 import {createApp} from './http/createApp';
 import {DEFAULT_HTTP_SETTINGS, type HttpSettings} from './http/httpSettings';
+import {prepareGracefulClose} from './http/prepareGracefulClose';
 import {CURATED_DIRECTORY} from './paths';
 import {readCuratedRecords} from './sources/curated';
-
-const IDLE_CHECK_INTERVAL_MS = 50;
-const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export interface ServerOptions extends Partial<HttpSettings> {
   host: string;
@@ -48,25 +45,6 @@ async function loadCatalog({
     : catalog;
 }
 
-async function closeGracefully(app: FastifyInstance): Promise<void> {
-  // close() ends only the connections that are idle at that moment; the others
-  // would stay open after their response, until the keep-alive timeout.
-  const idleTimer = setInterval(
-    () => app.server.closeIdleConnections(),
-    IDLE_CHECK_INTERVAL_MS,
-  );
-  const shutdownTimer = setTimeout(
-    () => app.server.closeAllConnections(),
-    SHUTDOWN_TIMEOUT_MS,
-  );
-  try {
-    await app.close();
-  } finally {
-    clearInterval(idleTimer);
-    clearTimeout(shutdownTimer);
-  }
-}
-
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
@@ -78,10 +56,11 @@ export async function startServer(
       ...settings,
       imageHosts: [...settings.imageHosts, ...extraImageHosts],
     });
+    const closeApp = prepareGracefulClose(app);
     return {
       url: await app.listen({host, port}),
       titleCount: catalog.titleCount,
-      close: () => closeGracefully(app).finally(() => catalog.close()),
+      close: () => closeApp().finally(() => catalog.close()),
     };
   } catch (error) {
     catalog.close();

@@ -16,7 +16,8 @@ function openMovieCatalog(...movies: Movie[]) {
 
   function findMovie(title: string, year?: number) {
     const match = catalog.findByQuery({title, year, kind: 'movie'});
-    return match && `${match.record.title} (${match.record.year})`;
+    const details = match && JSON.parse(match.detailsJson);
+    return details && `${details.title} (${details.year})`;
   }
   return {catalog, findMovie};
 }

@@ -1,12 +1,16 @@
 import type {Database} from 'better-sqlite3';
-import type {MetadataQuery, MetadataRecord} from '../../src/types/metadata';
+import type {MetadataQuery} from '../../src/types/metadata';
 import {getYearDifference, MAX_YEAR_DIFFERENCE} from './yearDifference';
 import {createTitleKeys} from './titleKeys';
 
 interface CatalogMatch {
   publicId: string;
-  /** posterUrl and trailerUrl are the upstream addresses. */
-  record: MetadataRecord;
+  /** The upstream address. */
+  posterUrl: string | null;
+  /** The upstream address. */
+  trailerUrl: string | null;
+  /** The other fields of MetadataRecord, serialized by the build. */
+  detailsJson: string;
 }
 
 export interface Catalog {
@@ -17,7 +21,12 @@ export interface Catalog {
 }
 
 type KeyRow = [titleId: number, year: number | null, score: number];
-type TitleRow = [publicId: string, recordJson: string];
+type TitleRow = [
+  publicId: string,
+  posterUrl: string | null,
+  trailerUrl: string | null,
+  detailsJson: string,
+];
 
 interface Candidate {
   titleId: number;
@@ -54,7 +63,7 @@ export function createCatalog(database: Database): Catalog {
     .pluck();
   const selectTitle = database
     .prepare<[number], TitleRow>(
-      'SELECT public_id, record FROM titles WHERE id = ?',
+      'SELECT public_id, poster_url, trailer_url, details_json FROM titles WHERE id = ?',
     )
     .raw();
   const countTitles = database.prepare('SELECT count(*) FROM titles').pluck();
@@ -64,8 +73,8 @@ export function createCatalog(database: Database): Catalog {
     if (!row) {
       return null;
     }
-    const [publicId, recordJson] = row;
-    return {publicId, record: JSON.parse(recordJson) as MetadataRecord};
+    const [publicId, posterUrl, trailerUrl, detailsJson] = row;
+    return {publicId, posterUrl, trailerUrl, detailsJson};
   }
 
   function findByKeys({title, year, kind}: MetadataQuery): CatalogMatch | null {

@@ -15,7 +15,9 @@ const SCHEMA = `
   CREATE TABLE titles (
     id INTEGER PRIMARY KEY,
     public_id TEXT NOT NULL,
-    record TEXT NOT NULL
+    poster_url TEXT,
+    trailer_url TEXT,
+    details_json TEXT NOT NULL
   );
   CREATE TABLE public_ids (
     public_id TEXT PRIMARY KEY,
@@ -51,7 +53,9 @@ function getKeyWeights({names, aliases}: CatalogTitle): Map<string, number> {
 /** Creates and fills the catalog tables in an empty database. */
 export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
   database.exec(SCHEMA);
-  const insertTitle = database.prepare('INSERT INTO titles VALUES (?, ?, ?)');
+  const insertTitle = database.prepare(
+    'INSERT INTO titles VALUES (?, ?, ?, ?, ?)',
+  );
   const insertPublicId = database.prepare(
     'INSERT OR IGNORE INTO public_ids VALUES (?, ?)',
   );
@@ -61,7 +65,14 @@ export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
   database.transaction(() => {
     for (const [titleId, title] of titles.entries()) {
       const {publicIds, kind, popularity, record} = title;
-      insertTitle.run(titleId, publicIds[0], JSON.stringify(record));
+      const {posterUrl, trailerUrl, ...details} = record;
+      insertTitle.run(
+        titleId,
+        publicIds[0],
+        posterUrl,
+        trailerUrl,
+        JSON.stringify(details),
+      );
       for (const publicId of publicIds) {
         insertPublicId.run(publicId, titleId);
       }

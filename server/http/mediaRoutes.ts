@@ -1,5 +1,4 @@
 import type {FastifyInstance} from 'fastify';
-import type {MetadataRecord} from '../../src/types/metadata';
 import type {Catalog} from '../catalog/createCatalog';
 import {CACHE_CONTROL} from './cacheControl';
 import {fetchImage, isAllowedImageUrl} from './fetchImage';
@@ -10,9 +9,9 @@ interface MediaRoute {
   Params: {id: string};
 }
 
-/** Returns null when the record has no poster or its host is not allowed. */
+/** Returns null when posterUrl is null or its host is not allowed. */
 export function getAllowedPosterUrl(
-  {posterUrl}: MetadataRecord,
+  posterUrl: string | null,
   imageHosts: string[],
 ): string | null {
   return posterUrl && isAllowedImageUrl(new URL(posterUrl), imageHosts)
@@ -30,7 +29,7 @@ export function addMediaRoutes(
   app.get<MediaRoute>('/p/:id', {config}, async (request, reply) => {
     const match = catalog.findById(request.params.id);
     const posterUrl =
-      match && getAllowedPosterUrl(match.record, settings.imageHosts);
+      match && getAllowedPosterUrl(match.posterUrl, settings.imageHosts);
     if (!posterUrl) {
       throw new HttpError(404, 'No poster has this id');
     }
@@ -48,7 +47,7 @@ export function addMediaRoutes(
   });
 
   app.get<MediaRoute>('/t/:id', (request, reply) => {
-    const trailerUrl = catalog.findById(request.params.id)?.record.trailerUrl;
+    const trailerUrl = catalog.findById(request.params.id)?.trailerUrl;
     if (!trailerUrl) {
       throw new HttpError(404, 'No trailer has this id');
     }

@@ -1,11 +1,13 @@
 import type {FastifyInstance} from 'fastify';
 import {metadataQuerySchema} from '../../src/services/metadata/metadataRecord';
-import type {MetadataQuery, MetadataRecord} from '../../src/types/metadata';
+import type {MetadataQuery} from '../../src/types/metadata';
 import type {Catalog} from '../catalog/createCatalog';
 import {CACHE_CONTROL} from './cacheControl';
 import {HttpError} from './httpError';
 import type {HttpSettings} from './httpSettings';
 import {getAllowedPosterUrl} from './mediaRoutes';
+
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
 type QueryParameters = Record<string, string | string[] | undefined>;
 
@@ -32,6 +34,14 @@ function parseQuery({title, year, kind}: QueryParameters): MetadataQuery {
   return result.data;
 }
 
+/**
+ * Both objects must have at least one key. Parsing and serializing the stored
+ * record again would cost as much as the lookup.
+ */
+function joinJsonObjects(firstJson: string, secondJson: string): string {
+  return `${firstJson.slice(0, -1)},${secondJson.slice(1)}`;
+}
+
 export function addMetaRoute(
   app: FastifyInstance,
   catalog: Catalog,
@@ -49,14 +59,15 @@ export function addMetaRoute(
       reply.code(404).header('cache-control', CACHE_CONTROL.noMatch);
       return {message: 'No title matches'};
     }
-    const {publicId, record} = match;
+    const {publicId, posterUrl, trailerUrl, detailsJson} = match;
     const baseUrl = publicUrl ?? `${request.protocol}://${request.host}`;
-    reply.header('cache-control', cacheControl);
-    return {
-      ...record,
+    const mediaJson = JSON.stringify({
       posterUrl:
-        getAllowedPosterUrl(record, imageHosts) && `${baseUrl}/p/${publicId}`,
-      trailerUrl: record.trailerUrl && `${baseUrl}/t/${publicId}`,
-    } satisfies MetadataRecord;
+        getAllowedPosterUrl(posterUrl, imageHosts) &&
+        `${baseUrl}/p/${publicId}`,
+      trailerUrl: trailerUrl && `${baseUrl}/t/${publicId}`,
+    });
+    reply.header('cache-control', cacheControl).type(JSON_CONTENT_TYPE);
+    return joinJsonObjects(detailsJson, mediaJson);
   });
 }
