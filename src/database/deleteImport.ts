@@ -1,11 +1,10 @@
 import type {SqlConnection} from '../types/device';
 import {JSON_LIST} from './sql';
 
+const TABLES_WITH_URLS = ['playlists', 'entries', 'logos'];
 const TABLES = [
-  'playlists',
+  ...TABLES_WITH_URLS,
   'items',
-  'entries',
-  'logos',
   'item_groups',
   'group_members',
   'installation',
@@ -32,10 +31,22 @@ export async function deleteImport(
   }
 }
 
-/** FTS5 keeps the tokens of deleted names until its segments are merged. */
-export async function compactSearchIndex(
+/**
+ * secure_delete misses the copies of a row that B-tree balancing leaves in the
+ * unused part of a page, and FTS5 keeps deleted tokens until it merges segments.
+ * Emptying a table zeroes all of its pages.
+ */
+export async function purgeDeletedRows(
   transaction: SqlConnection,
 ): Promise<void> {
+  for (const table of TABLES_WITH_URLS) {
+    await transaction.execute(
+      `CREATE TABLE kept_rows AS SELECT * FROM ${table}`,
+    );
+    await transaction.execute(`DELETE FROM ${table}`);
+    await transaction.execute(`INSERT INTO ${table} SELECT * FROM kept_rows`);
+    await transaction.execute('DROP TABLE kept_rows');
+  }
   await transaction.execute(
     "INSERT INTO item_search (item_search) VALUES ('optimize')",
   );

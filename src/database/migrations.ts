@@ -34,17 +34,18 @@ const CREATE_LIBRARY = [
     rating REAL,
     genres TEXT NOT NULL DEFAULT '[]',
     release_year INTEGER,
+    genre_mask INTEGER NOT NULL DEFAULT 0, -- getGenreMask(genres)
     filter_year INTEGER, -- coalesce(release_year, year)
     rating_order REAL NOT NULL DEFAULT 1 -- coalesce(-rating, 1)
   )`,
   'CREATE UNIQUE INDEX items_by_content_key ON items (content_key)',
   // One index per sort order. Each covers the columns of a TitleFilter.
   `CREATE INDEX items_by_name
-    ON items (kind, folded_name, id, filter_year, rating_order, genres)`,
+    ON items (kind, folded_name, id, filter_year, rating_order, genre_mask, genres)`,
   `CREATE INDEX items_by_rating
-    ON items (kind, rating_order, folded_name, id, filter_year, genres)`,
+    ON items (kind, rating_order, folded_name, id, filter_year, genre_mask, genres)`,
   `CREATE INDEX items_by_id
-    ON items (kind, id, filter_year, rating_order, genres, meta_status)`,
+    ON items (kind, id, filter_year, rating_order, genre_mask, genres, meta_status)`,
   // folded_name is already tokenized, and 'ascii' splits it at spaces only.
   `CREATE VIRTUAL TABLE item_search USING fts5 (
     folded_name, content = items, content_rowid = id,

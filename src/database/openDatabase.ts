@@ -4,7 +4,19 @@ import {MIGRATIONS} from './migrations';
 
 const BUSY_TIMEOUT_MS = 5000;
 const PAGE_SIZE_BYTES = 16_384;
-const WRITER_CACHE_SIZE_KIB = 16_000;
+const CACHE_SIZE_KIB = 16_000;
+
+const CONNECTION_PRAGMAS = [
+  `busy_timeout = ${BUSY_TIMEOUT_MS}`,
+  `cache_size = -${CACHE_SIZE_KIB}`,
+  // Temporary files would hold stream URLs outside the database's directory.
+  'temp_store = MEMORY',
+];
+
+/** These take effect only before the first write to a new file. */
+const FILE_PRAGMAS = [`page_size = ${PAGE_SIZE_BYTES}`, 'auto_vacuum = FULL'];
+
+const WRITER_PRAGMAS = ['journal_mode = WAL', 'secure_delete = ON'];
 
 export interface Database {
   /** Sees committed data only. Never await it inside a transaction. */
@@ -29,20 +41,17 @@ export class NewerSchemaError extends Error {
 
 export async function openDatabase(sqlEngine: SqlEngine): Promise<Database> {
   const {reader, writer} = await sqlEngine.openConnections();
-  await reader.execute(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
-  await writer.execute(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  await applyPragmas(reader, CONNECTION_PRAGMAS);
+  await applyPragmas(writer, CONNECTION_PRAGMAS);
 
   const schemaVersion = await getSchemaVersion(writer);
   if (schemaVersion > MIGRATIONS.length) {
     throw new NewerSchemaError(schemaVersion);
   }
-  // Temporary files would hold stream URLs outside the database's directory.
-  await reader.execute('PRAGMA temp_store = MEMORY');
-  await writer.execute('PRAGMA temp_store = MEMORY');
-  await writer.execute(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
-  await writer.execute('PRAGMA journal_mode = WAL');
-  await writer.execute('PRAGMA secure_delete = ON');
-  await writer.execute(`PRAGMA cache_size = -${WRITER_CACHE_SIZE_KIB}`);
+  if (schemaVersion === 0) {
+    await applyPragmas(writer, FILE_PRAGMAS);
+  }
+  await applyPragmas(writer, WRITER_PRAGMAS);
   if (schemaVersion < MIGRATIONS.length) {
     await executeTransaction(writer, () =>
       migrateSchema(writer, schemaVersion),
@@ -59,6 +68,15 @@ export async function openDatabase(sqlEngine: SqlEngine): Promise<Database> {
         await writer.execute('PRAGMA wal_checkpoint(TRUNCATE)');
       }),
   };
+}
+
+async function applyPragmas(
+  connection: SqlConnection,
+  pragmas: string[],
+): Promise<void> {
+  for (const pragma of pragmas) {
+    await connection.execute(`PRAGMA ${pragma}`);
+  }
 }
 
 async function getSchemaVersion(connection: SqlConnection): Promise<number> {

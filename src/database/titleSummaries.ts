@@ -4,6 +4,7 @@ import type {
   Title,
   TitleSummaryUpdate,
 } from '../types/library';
+import {getGenreMask} from './getGenreMask';
 import type {Database} from './openDatabase';
 import {createPage, JSON_LIST} from './sql';
 import {TITLE_COLUMNS, type TitleColumns, toTitle} from './titleColumns';
@@ -31,6 +32,7 @@ export async function saveTitleSummaries(
   const records = updates.map(({summary, ...update}) => ({
     ...update,
     ...summary,
+    genreMask: getGenreMask(summary.genres),
   }));
   await database.runTransaction(transaction =>
     transaction.execute(
@@ -38,6 +40,7 @@ export async function saveTitleSummaries(
         meta_expires_at = value ->> 'expiresAt',
         poster_url = value ->> 'posterUrl', rating = value ->> 'rating',
         genres = value -> 'genres', release_year = value ->> 'releaseYear',
+        genre_mask = value ->> 'genreMask',
         filter_year = coalesce(value ->> 'releaseYear', year),
         rating_order = coalesce(-(value ->> 'rating'), 1)
       FROM json_each(?) WHERE content_key = value ->> 'contentKey'`,
@@ -58,7 +61,7 @@ export async function resetTitleSummaries(
     transaction.execute(
       `UPDATE items SET meta_status = 'pending', meta_expires_at = 0,
         poster_url = NULL, rating = NULL, genres = '[]', release_year = NULL,
-        filter_year = year, rating_order = 1
+        genre_mask = 0, filter_year = year, rating_order = 1
       WHERE ${where}`,
       contentKeys ? [JSON.stringify(contentKeys)] : [],
     ),

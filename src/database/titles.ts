@@ -7,6 +7,7 @@ import type {
   TitleKind,
   TitleSort,
 } from '../types/library';
+import {getGenreMask} from './getGenreMask';
 import type {Database} from './openDatabase';
 import {createPage, JSON_LIST, PAGE_SIZE, selectNumber} from './sql';
 import {TITLE_COLUMNS, type TitleColumns, toTitle} from './titleColumns';
@@ -122,7 +123,10 @@ function createFilterConditions(
       'instr(genres, ?)',
       JSON.stringify(genre),
     ]);
-    conditions.push(joinConditions(genreConditions, 'OR'));
+    conditions.push(
+      ['genre_mask & ?', getGenreMask(genres)],
+      joinConditions(genreConditions, 'OR'),
+    );
   }
   if (group !== null) {
     conditions.push([

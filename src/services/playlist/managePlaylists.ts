@@ -1,7 +1,7 @@
 import {
-  compactSearchIndex,
   deleteAllRows,
   deleteImport,
+  purgeDeletedRows,
 } from '../../database/deleteImport';
 import {
   deletePlaylistRow,
@@ -35,10 +35,14 @@ export async function deletePlaylist(
     }
     await deletePlaylistRow(transaction, playlistId);
     await deleteImport(transaction, playlist.importId);
-    await compactSearchIndex(transaction);
     return [playlist.storedFileName];
   });
   await reclaimStorage(context, fileNames);
+  // The purge needs free space, so a full disk must not make the deletion fail.
+  await Promise.allSettled([
+    context.database.runTransaction(purgeDeletedRows),
+    context.database.truncateLog(),
+  ]);
 }
 
 /**
