@@ -11,6 +11,7 @@ export function LiveIndicator({
 }: {
   logoUrl: string | null;
 }): ReactElement {
+  const {t} = useTranslation('player');
   return (
     <View style={styles.row}>
       <ChannelLogo url={logoUrl} size={sizes.touchTarget} isCacheOnly />
