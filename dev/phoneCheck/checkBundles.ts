@@ -1,8 +1,9 @@
 import {readFileSync} from 'node:fs';
-import {dirname, join, relative} from 'node:path';
+import {dirname, join, relative, resolve} from 'node:path';
 import {z} from 'zod';
 import {PLATFORMS, runCommand, type Platform} from './project';
 
+const ENTRY_FILE = 'index.js';
 const BACKEND_URL = 'https://backend.invalid';
 const EXCLUDED_SOURCE_PATTERN = /^(bench|dev|server|test)\/|^src\/.*\.test\./;
 const HERMESC_DIRECTORIES: Record<string, string> = {
@@ -11,7 +12,14 @@ const HERMESC_DIRECTORIES: Record<string, string> = {
   'linux-x64': 'linux64-bin',
 };
 
-const sourceMapSchema = z.object({sources: z.array(z.string()).nonempty()});
+const sourceMapSchema = z.object({
+  sources: z
+    .array(z.string())
+    .refine(
+      paths => paths.includes(resolve(ENTRY_FILE)),
+      `sources lacks the absolute path of ${ENTRY_FILE}`,
+    ),
+});
 
 /** Returns the project-relative paths that a release must not contain. */
 export function findExcludedSources(sourcePaths: string[]): string[] {
@@ -44,7 +52,7 @@ async function checkBundle(
     'react-native',
     [
       'bundle',
-      '--entry-file=index.js',
+      `--entry-file=${ENTRY_FILE}`,
       `--platform=${platform}`,
       '--dev=false',
       '--minify=false',
