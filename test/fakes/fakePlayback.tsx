@@ -29,9 +29,8 @@ function FakePlayer({ref, ...props}: VideoPlayerProps & {decoder: Decoder}) {
   return <View testID={FAKE_PLAYER_TEST_ID} {...state} />;
 }
 
-/** A test fires `devicesChange` on the AirPlay button to add a receiver. */
-function FakeReceiverButton({label, ...props}: ReceiverButtonProps) {
-  return <View accessible role="button" aria-label={label} {...props} />;
+function FakeReceiverButton({label}: ReceiverButtonProps) {
+  return <View accessible role="button" aria-label={label} />;
 }
 
 export function createFakePlayback() {
