@@ -1,7 +1,14 @@
+import {updateSyncSettings} from '../services/sync/syncSettings';
 import {RECORD_STORE_NAMES, type AppStores} from './appStores';
 
-/** Writes tombstones, so that sync and older backups do not bring it back. */
-export async function clearWatchHistory(stores: AppStores): Promise<void> {
+/** Writes tombstones, so that sync clears the user's other devices too. */
+export async function clearWatchHistory(
+  stores: AppStores,
+  now: number,
+): Promise<void> {
+  if (stores.syncSettings.getState().value.lastSyncAt !== null) {
+    updateSyncSettings(stores.syncSettings, {historyClearedAt: now});
+  }
   await stores.recents.getState().removeAllValues();
   await stores.progress.getState().removeAllValues();
   await stores.variantChoices.getState().eraseRecords();

@@ -12,6 +12,7 @@ const syncSettingsSchema = z.object({
   lastFailure: z
     .enum(['signedOut', 'accountChanged', 'quotaExceeded', 'unreachable'])
     .nullable(),
+  historyClearedAt: timestampSchema,
   lastSearch: z
     .object({libraryVersion: z.string(), missingKeys: z.array(z.string())})
     .nullable(),
@@ -27,6 +28,7 @@ export function loadSyncSettingsStore(
       syncEnabled: false,
       lastSyncAt: null,
       lastFailure: null,
+      historyClearedAt: 0,
       lastSearch: null,
     },
   });

@@ -8,6 +8,7 @@ import type {
   UserRecord,
 } from './records';
 import type {Preferences} from './settings';
+import type {SyncSettings} from './sync';
 
 /** The part of a ValueStore that services use. */
 export interface ValueAccess<Value> {
@@ -27,6 +28,10 @@ export interface SyncedStores {
   favorites: RecordAccess<Favorite>;
   recents: RecordAccess<Recent>;
   progress: RecordAccess<Progress>;
+}
+
+export interface CloudSyncStores extends SyncedStores {
+  syncSettings: ValueAccess<SyncSettings>;
 }
 
 export interface BackupStores extends SyncedStores {

@@ -33,6 +33,8 @@ export interface SyncSettings {
   lastSyncAt: number | null;
   /** Null when the last attempt succeeded. */
   lastFailure: SyncFailure | null;
+  /** Zero until watch history is cleared on a device that has synced. */
+  historyClearedAt: number;
   /** The hashedKeys of synced records whose content the library lacks. */
   lastSearch: {libraryVersion: string; missingKeys: string[]} | null;
 }

@@ -41,7 +41,9 @@ export function useDataDeletion(scope: DeletionScope): DataDeletion {
 
   const {mutate, isPending} = useMutation({
     mutationFn: () =>
-      scope === 'history' ? clearWatchHistory(stores) : eraseAllData(),
+      scope === 'history'
+        ? clearWatchHistory(stores, context.clock.now())
+        : eraseAllData(),
     onSuccess: () =>
       showToast({status: 'success', message: t(`deletion.${scope}.done`)}),
     onError: () => showToast({status: 'error', message: t('deletion.failed')}),

@@ -1,6 +1,6 @@
 import type {Clock} from '../../types/device';
-import type {SyncedStores, ValueAccess} from '../../types/storeAccess';
-import type {SyncFailure, SyncSettings, SyncStore} from '../../types/sync';
+import type {CloudSyncStores} from '../../types/storeAccess';
+import type {SyncFailure, SyncStore} from '../../types/sync';
 import {createBackoff} from '../metadata/createBackoff';
 import {serializeSnapshot} from './snapshot';
 import {subscribeToRecords} from './syncedStores';
@@ -13,7 +13,7 @@ export const SYNC_DELAY_MS = 10_000;
 
 interface CloudSyncOptions {
   syncStore: SyncStore;
-  stores: SyncedStores & {syncSettings: ValueAccess<SyncSettings>};
+  stores: CloudSyncStores;
   clock: Clock;
   getInstallationId: () => Promise<string>;
 }

@@ -3,11 +3,10 @@ import {createTaskQueue} from '../../storage/createTaskQueue';
 import type {Unsubscribe} from '../../types/device';
 import type {Playlist} from '../../types/playlist';
 import type {
+  CloudSyncStores,
   RecordAccess,
   SyncedStores,
-  ValueAccess,
 } from '../../types/storeAccess';
-import type {SyncSettings} from '../../types/sync';
 import {findContentKeys} from './findContentKeys';
 import {
   listRecords,
@@ -18,7 +17,7 @@ import {updateSyncSettings} from './syncSettings';
 
 interface MatchingOptions {
   database: Database;
-  stores: SyncedStores & {syncSettings: ValueAccess<SyncSettings>};
+  stores: CloudSyncStores;
   libraryVersion: string;
   onError: () => void;
 }

@@ -2,9 +2,11 @@ import {
   addFavorite,
   createSyncDevice,
 } from '../../../test/support/createSyncDevice';
+import {clearWatchHistory} from '../../stores/eraseUserData';
 import {hashContentKey} from '../records/hashContentKey';
 import {MAX_SNAPSHOT_BYTES} from './snapshot';
 import {MAX_SNAPSHOT_COUNT, syncRecords} from './syncRecords';
+import {updateSyncSettings} from './syncSettings';
 
 const MOVIE_KEY = 'movie:1:heat:1995:';
 
@@ -96,4 +98,29 @@ test('up-to-date devices beyond the limit do not delete each other', async () =>
     await syncRecords(await createSyncDevice(snapshots));
   }
   expect(snapshots.size).toBe(MAX_SNAPSHOT_COUNT + 1);
+});
+
+test('cleared history does not return from a stale snapshot', async () => {
+  const tablet = await createSyncDevice();
+  tablet.stores.recents.getState().setValue(MOVIE_KEY, {playedAt: 1});
+  await syncRecords(tablet);
+  const phone = await createSyncDevice(tablet.syncStore.snapshots);
+  phone.clock.advanceTime(1000);
+  for (let index = 0; index < 50; index += 1) {
+    phone.stores.recents
+      .getState()
+      .setValue(createMovieKey(index), {playedAt: 2});
+  }
+  await syncRecords(phone);
+  updateSyncSettings(phone.stores.syncSettings, {
+    lastSyncAt: phone.clock.now(),
+  });
+
+  await clearWatchHistory(phone.stores, phone.clock.now());
+
+  for (const device of [phone, tablet]) {
+    await syncRecords(device);
+    const records = [...device.stores.recents.getState().records.values()];
+    expect(records.filter(({value}) => value !== null)).toEqual([]);
+  }
 });

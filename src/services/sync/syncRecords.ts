@@ -1,5 +1,6 @@
 import type {Clock} from '../../types/device';
-import type {SyncedStores} from '../../types/storeAccess';
+import type {Recent, UserRecord} from '../../types/records';
+import type {CloudSyncStores} from '../../types/storeAccess';
 import type {SyncStore} from '../../types/sync';
 import {
   getLatestUpdatedAt,
@@ -16,7 +17,7 @@ export const MAX_SNAPSHOT_COUNT = 6;
 
 interface SyncOptions {
   syncStore: SyncStore;
-  stores: SyncedStores;
+  stores: CloudSyncStores;
   clock: Clock;
   installationId: string;
   /** Once it returns true, nothing more is merged or sent. */
@@ -64,20 +65,33 @@ async function readSnapshots(options: SyncOptions): Promise<CloudSnapshot[]> {
   });
 }
 
+/**
+ * Recents beyond the newest 50 are dropped without tombstones, so a stale
+ * snapshot can hold some that clearing the history did not cover.
+ */
+function removeIfCleared(
+  record: UserRecord<Recent>,
+  historyClearedAt: number,
+): UserRecord<Recent> {
+  return record.updatedAt < historyClearedAt
+    ? {...record, value: null}
+    : record;
+}
+
 async function mergeSnapshots(
-  {favorites, recents, progress}: SyncedStores,
+  stores: CloudSyncStores,
   snapshots: Snapshot[],
 ): Promise<void> {
+  const {historyClearedAt} = stores.syncSettings.getState().value;
+  const favorites = snapshots.flatMap(snapshot => snapshot.favorites);
+  const progress = snapshots.flatMap(snapshot => snapshot.progress);
+  const recents = snapshots
+    .flatMap(snapshot => snapshot.recents)
+    .map(record => removeIfCleared(record, historyClearedAt));
   await Promise.all([
-    favorites
-      .getState()
-      .importRecords(snapshots.flatMap(snapshot => snapshot.favorites)),
-    recents
-      .getState()
-      .importRecords(snapshots.flatMap(snapshot => snapshot.recents)),
-    progress
-      .getState()
-      .importRecords(snapshots.flatMap(snapshot => snapshot.progress)),
+    stores.favorites.getState().importRecords(favorites),
+    stores.progress.getState().importRecords(progress),
+    stores.recents.getState().importRecords(recents),
   ]);
 }
 
