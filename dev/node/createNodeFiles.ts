@@ -1,15 +1,13 @@
-import {closeSync, mkdirSync, openSync, read} from 'node:fs';
+import {closeSync, mkdirSync, openSync, readSync} from 'node:fs';
 import {copyFile, open, readdir, rm, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
-import {promisify} from 'node:util';
 import type {
   DownloadRequest,
   DownloadResponse,
   Files,
 } from '../../src/types/device';
-
-const readAsync = promisify(read);
 
 /**
  * Real files in `directory`/files, and real HTTP. Node has no file dialogs, so
@@ -51,10 +49,12 @@ async function readRange(
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
+  // Resumes in a later task, as a native read does, without a thread switch.
+  await setImmediate();
   const descriptor = openSync(filePath, 'r');
   try {
     const bytes = new Uint8Array(length);
-    const {bytesRead} = await readAsync(descriptor, bytes, 0, length, offset);
+    const bytesRead = readSync(descriptor, bytes, 0, length, offset);
     return bytes.subarray(0, bytesRead);
   } finally {
     closeSync(descriptor);

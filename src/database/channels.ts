@@ -26,9 +26,10 @@ const IN_THIS_PLAYLIST =
 
 const CHANNEL_COLUMNS = `content_key AS contentKey, playlists.id AS playlistId,
   items.name, channel_group AS groupName, source_url AS sourceUrl,
-  (SELECT url FROM logos WHERE ${IN_THIS_PLAYLIST}) AS logoUrl,
+  (SELECT logo_url FROM entry_runs
+    WHERE ${IN_THIS_PLAYLIST} AND logo_url IS NOT NULL) AS logoUrl,
   (SELECT json_array(count(DISTINCT stream_url), json_group_array(quality))
-    FROM entries WHERE ${IN_THIS_PLAYLIST}) AS variants`;
+    FROM item_entries WHERE ${IN_THIS_PLAYLIST}) AS variants`;
 
 export async function listChannelGroups(
   database: Database,
@@ -88,7 +89,7 @@ export async function findChannelRows(
     `SELECT ${CHANNEL_COLUMNS}
     FROM playlists CROSS JOIN items INDEXED BY items_by_content_key
     WHERE content_key IN ${JSON_LIST} AND kind = 'channel'
-      AND EXISTS (SELECT 1 FROM entries WHERE ${IN_THIS_PLAYLIST})
+      AND EXISTS (SELECT 1 FROM entry_runs WHERE ${IN_THIS_PLAYLIST})
     ORDER BY playlists.position`,
     [JSON.stringify(contentKeys)],
   );

@@ -10,16 +10,16 @@ interface ImportedEntry {
   episode: number | null;
   episodeTitle: string | null;
   quality: Quality | null;
-  language: string | null;
   streamUrl: string;
   logoUrl: string | null;
   httpHeaders: HttpHeaders | null;
 }
 
-/** Consecutive entries of a playlist that share their item and groups. */
+/** Consecutive entries of a playlist that share item, groups and language. */
 export interface EntryRun {
   item: ImportedItem;
   groupNames: string[];
+  language: string | null;
   entries: ImportedEntry[];
   /** Parallel to `entries` when the item is a show; otherwise empty. */
   episodeKeys: string[];
@@ -36,25 +36,26 @@ interface ImportWriter {
 const ENTRIES = {
   table: 'entries',
   columns: [
-    'import_id',
-    'item_id',
-    'position',
     'episode_key',
     'season',
     'episode',
     'episode_name',
     'quality',
-    'language',
     'stream_url',
     'http_headers',
   ],
 };
 
-/** An item keeps its first logo. */
-const LOGOS = {
-  table: 'logos',
-  columns: ['import_id', 'item_id', 'url'],
-  ignoresDuplicates: true,
+const ENTRY_RUNS = {
+  table: 'entry_runs',
+  columns: [
+    'import_id',
+    'item_id',
+    'first_entry_id',
+    'last_entry_id',
+    'language',
+    'logo_url',
+  ],
 };
 
 /** A playlist must refer to importId before `transaction` commits. */
@@ -68,28 +69,39 @@ export async function createImportWriter(
   const itemWriter = await createItemWriter(transaction);
   const groupWriter = await createGroupWriter(transaction, importId);
   const entryBuffer = createRowBuffer(transaction, ENTRIES);
-  const logoBuffer = createRowBuffer(transaction, LOGOS);
-  let position = 0;
+  const runBuffer = createRowBuffer(transaction, ENTRY_RUNS);
+  // SQLite gives each inserted entry the id max(id) + 1.
+  let lastEntryId = await selectNumber(
+    transaction,
+    'SELECT max(id) AS value FROM entries',
+  );
 
-  function addRun({item, groupNames, entries, episodeKeys}: EntryRun): void {
+  function addRun({
+    item,
+    groupNames,
+    language,
+    entries,
+    episodeKeys,
+  }: EntryRun): void {
     const reference = itemWriter.addItem(item);
     groupWriter.addMember(item.kind, groupNames, reference);
-    const logoUrl = entries.find(entry => entry.logoUrl)?.logoUrl;
-    if (logoUrl) {
-      logoBuffer.addRow([importId, reference.id, logoUrl]);
-    }
+    const logoUrl = entries.find(entry => entry.logoUrl)?.logoUrl ?? null;
+    runBuffer.addRow([
+      importId,
+      reference.id,
+      lastEntryId + 1,
+      lastEntryId + entries.length,
+      language,
+      logoUrl,
+    ]);
+    lastEntryId += entries.length;
     entries.forEach((entry, index) => {
-      position += 1;
       entryBuffer.addRow([
-        importId,
-        reference.id,
-        position,
         episodeKeys[index] ?? null,
         entry.season,
         entry.episode,
         entry.episodeTitle,
         entry.quality,
-        entry.language,
         entry.streamUrl,
         entry.httpHeaders && JSON.stringify(entry.httpHeaders),
       ]);
@@ -101,13 +113,13 @@ export async function createImportWriter(
     writeRuns: async runs => {
       await itemWriter.loadExistingItems(runs.map(run => run.item));
       runs.forEach(addRun);
-      for (const buffer of [itemWriter, groupWriter, entryBuffer, logoBuffer]) {
+      for (const buffer of [itemWriter, groupWriter, entryBuffer, runBuffer]) {
         await buffer.writeFullBatches();
       }
     },
     finishImport: async () => {
       await entryBuffer.flushRows();
-      await logoBuffer.flushRows();
+      await runBuffer.flushRows();
       await groupWriter.finishGroups();
       await itemWriter.finishItems();
     },

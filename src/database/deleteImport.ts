@@ -1,7 +1,7 @@
 import type {SqlConnection} from '../types/device';
 import {JSON_LIST} from './sql';
 
-const TABLES_WITH_URLS = ['playlists', 'entries', 'logos'];
+const TABLES_WITH_URLS = ['playlists', 'entries', 'entry_runs'];
 const TABLES = [
   ...TABLES_WITH_URLS,
   'items',
@@ -24,7 +24,13 @@ export async function deleteImport(
     WHERE group_id IN (SELECT id FROM item_groups WHERE import_id = ?)`,
     [importId],
   );
-  for (const table of ['item_groups', 'logos', 'entries']) {
+  await transaction.execute(
+    `DELETE FROM entries WHERE id
+    BETWEEN (SELECT min(first_entry_id) FROM entry_runs WHERE import_id = ?)
+    AND (SELECT max(last_entry_id) FROM entry_runs WHERE import_id = ?)`,
+    [importId, importId],
+  );
+  for (const table of ['item_groups', 'entry_runs']) {
     await transaction.execute(`DELETE FROM ${table} WHERE import_id = ?`, [
       importId,
     ]);
@@ -67,10 +73,10 @@ async function deleteOrphanedItems(
 ): Promise<void> {
   const [row] = await transaction.execute<{itemIds: string}>(
     `SELECT json_group_array(item_id) AS itemIds
-    FROM (SELECT DISTINCT item_id FROM entries WHERE import_id = ?) AS deleted
+    FROM (SELECT DISTINCT item_id FROM entry_runs WHERE import_id = ?) AS deleted
     WHERE NOT EXISTS (
-      SELECT 1 FROM playlists CROSS JOIN entries USING (import_id)
-      WHERE entries.item_id = deleted.item_id
+      SELECT 1 FROM playlists CROSS JOIN entry_runs USING (import_id)
+      WHERE entry_runs.item_id = deleted.item_id
     )`,
     [importId],
   );

@@ -28,13 +28,13 @@ export async function listStoredEntries(
     Omit<StoredEntry, 'httpHeaders'> & {httpHeaders: string | null}
   >(
     `SELECT playlists.id AS playlistId, playlists.name AS playlistName,
-      source_url AS sourceUrl, quality, entries.language,
+      source_url AS sourceUrl, quality, item_entries.language,
       stream_url AS streamUrl, http_headers AS httpHeaders
     FROM items CROSS JOIN playlists
-    CROSS JOIN entries ON entries.import_id = playlists.import_id
+    CROSS JOIN item_entries ON item_entries.import_id = playlists.import_id
       AND item_id = items.id
     WHERE content_key = ? AND episode_key IS ?
-    ORDER BY playlists.position, entries.position`,
+    ORDER BY playlists.position, item_entries.id`,
     [itemKey, episodeKey],
   );
   return rows.map(row => ({

@@ -10,7 +10,7 @@ interface EpisodeColumns extends Omit<Episode, 'kind' | 'show'> {
 const SELECT_EPISODES = `SELECT content_key AS showKey, episode_key AS contentKey,
     season, episode, max(episode_name) AS name
   FROM items CROSS JOIN playlists
-  CROSS JOIN entries ON entries.import_id = playlists.import_id
+  CROSS JOIN item_entries ON item_entries.import_id = playlists.import_id
     AND item_id = items.id`;
 
 /** By season and episode number. Episodes without numbers follow in file order. */
@@ -22,7 +22,7 @@ export async function listEpisodes(
   const rows = await database.reader.execute<EpisodeColumns>(
     `${SELECT_EPISODES} WHERE content_key = ? AND episode_key IS NOT NULL
     GROUP BY episode_key
-    ORDER BY season NULLS LAST, episode NULLS LAST, min(entries.position)`,
+    ORDER BY season NULLS LAST, episode NULLS LAST, min(item_entries.id)`,
     [showKey],
   );
   return toEpisodes(rows, shows);

@@ -51,7 +51,7 @@ async function listUnmatchedUrls(
   transaction: SqlConnection,
   {oldImportId, newImportId, itemKeys}: RekeyQuery,
 ): Promise<string[]> {
-  const selectEntries = `SELECT item_id, episode_key, stream_url FROM entries
+  const selectEntries = `SELECT item_id, episode_key, stream_url FROM item_entries
     WHERE import_id = ? AND item_id IN item_ids`;
   const rows = await transaction.execute<{url: string}>(
     `WITH item_ids AS (SELECT id FROM items WHERE content_key IN ${JSON_LIST})
@@ -73,7 +73,7 @@ async function getUniqueIdentities(
   const rows = await transaction.execute<EntryIdentity & {url: string}>(
     `SELECT stream_url AS url, content_key AS itemKey, episode_key AS episodeKey,
       season, episode
-    FROM entries CROSS JOIN items ON items.id = item_id
+    FROM item_entries CROSS JOIN items ON items.id = item_id
     WHERE import_id = ? AND stream_url IN ${JSON_LIST}
     GROUP BY stream_url
     HAVING count(DISTINCT coalesce(episode_key, content_key)) = 1`,

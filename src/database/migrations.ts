@@ -51,27 +51,32 @@ const CREATE_LIBRARY = [
     folded_name, content = items, content_rowid = id,
     tokenize = ascii, prefix = '1 2', columnsize = 0
   )`,
+  // An import appends one contiguous range of ids, in file order.
   `CREATE TABLE entries (
-    import_id INTEGER NOT NULL,
-    item_id INTEGER NOT NULL,
-    position INTEGER NOT NULL,
+    id INTEGER PRIMARY KEY,
     episode_key TEXT,
     season INTEGER,
     episode INTEGER,
     episode_name TEXT,
     quality TEXT,
-    language TEXT,
     stream_url TEXT NOT NULL,
-    http_headers TEXT,
-    PRIMARY KEY (import_id, item_id, position)
-  ) WITHOUT ROWID`,
-  // Not a column of items: a logo URL can hold its playlist's credentials.
-  `CREATE TABLE logos (
+    http_headers TEXT
+  )`,
+  // A run is a range of entries of one item, so entries needs no index.
+  // logo_url is not in items because it can hold credentials.
+  `CREATE TABLE entry_runs (
     import_id INTEGER NOT NULL,
     item_id INTEGER NOT NULL,
-    url TEXT NOT NULL,
-    PRIMARY KEY (import_id, item_id)
+    first_entry_id INTEGER NOT NULL,
+    last_entry_id INTEGER NOT NULL,
+    language TEXT,
+    logo_url TEXT,
+    PRIMARY KEY (import_id, item_id, first_entry_id)
   ) WITHOUT ROWID`,
+  `CREATE VIEW item_entries AS
+    SELECT import_id, item_id, language, entries.*
+    FROM entry_runs
+    CROSS JOIN entries ON id BETWEEN first_entry_id AND last_entry_id`,
   // The group whose name is NULL holds every channel of the import.
   `CREATE TABLE item_groups (
     id INTEGER PRIMARY KEY,

@@ -11,9 +11,10 @@ export interface TitleColumns extends Omit<Title, 'genres' | 'logoUrl'> {
 export const TITLE_COLUMNS = `items.id, kind, content_key AS contentKey,
   items.name AS displayTitle, year, items.language, meta_status AS metaStatus,
   poster_url AS posterUrl, rating, genres, release_year AS releaseYear,
-  (SELECT json_array(url, source_url)
-    FROM playlists CROSS JOIN logos USING (import_id)
-    WHERE item_id = items.id ORDER BY playlists.position) AS logo`;
+  (SELECT json_array(logo_url, source_url)
+    FROM playlists CROSS JOIN entry_runs USING (import_id)
+    WHERE item_id = items.id AND logo_url IS NOT NULL
+    ORDER BY playlists.position) AS logo`;
 
 export function toTitle(row: TitleColumns): Title {
   const [logoUrl = null, sourceUrl = null] = JSON.parse(row.logo ?? '[]') as (

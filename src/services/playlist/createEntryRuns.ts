@@ -46,6 +46,7 @@ function createEmptyRun(entry: ClassifiedEntry): EntryRun {
   return {
     item: createItem(entry),
     groupNames: splitGroup(entry.group),
+    language: entry.language,
     entries: [],
     episodeKeys: [],
   };
