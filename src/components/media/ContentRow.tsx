@@ -111,7 +111,12 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     paddingRight: spacing.xs,
   },
-  artwork: {width: ARTWORK_WIDTH, alignItems: 'center'},
+  artwork: {
+    width: ARTWORK_WIDTH,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   poster: {width: 34},
   texts: {flex: 1},
 });

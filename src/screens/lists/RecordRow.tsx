@@ -19,12 +19,15 @@ import type {ChannelRow, Content} from '../../types/library';
 
 interface Props {
   content: Content;
+  /** Ignores presses, so that the release of a swipe opens nothing. */
+  isSwipedOpen: boolean;
   onLaunchChannel: (channel: ChannelRow) => void;
   onRemove: () => void;
 }
 
 export function RecordRow({
   content,
+  isSwipedOpen,
   onLaunchChannel,
   onRemove,
 }: Props): ReactElement {
@@ -43,10 +46,21 @@ export function RecordRow({
   ].filter(text => typeof text === 'string');
 
   function playTarget(): void {
-    if (target?.kind === 'channel') {
+    if (!target || isSwipedOpen) {
+      return;
+    }
+    if (target.kind === 'channel') {
       onLaunchChannel(target);
-    } else if (target) {
+    } else {
       startPlayback({contentKey: target.contentKey});
+    }
+  }
+
+  function openItem(): void {
+    if (item.kind === 'channel') {
+      playTarget();
+    } else if (!isSwipedOpen) {
+      openTitle(item);
     }
   }
 
@@ -55,7 +69,7 @@ export function RecordRow({
       testID="record-row"
       item={item}
       statusTexts={statusTexts}
-      onPress={() => (item.kind === 'channel' ? playTarget() : openTitle(item))}
+      onPress={openItem}
       accessibilityActions={[{name: 'remove', label: t('remove')}]}
       onAccessibilityAction={onRemove}
       style={[cardStyles.card, styles.row]}

@@ -25,18 +25,20 @@ export function RecordSections({sections, onRemove}: Props): ReactElement {
 
   function renderItem({item: {content}}: {item: ListItem}): ReactElement {
     const {contentKey} = content;
+    const isOpen = openKey === contentKey;
     function removeItem(): void {
       setOpenKey(null);
       onRemove(contentKey);
     }
     return (
       <SwipeToRemove
-        isOpen={openKey === contentKey}
+        isOpen={isOpen}
         onOpen={() => setOpenKey(contentKey)}
         onClose={() => setOpenKey(key => (key === contentKey ? null : key))}
         onRemove={removeItem}>
         <RecordRow
           content={content}
+          isSwipedOpen={isOpen}
           onLaunchChannel={launchChannel}
           onRemove={removeItem}
         />

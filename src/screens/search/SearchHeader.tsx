@@ -37,7 +37,7 @@ export function SearchHeader({
           ref={inputRef}
           role="searchbox"
           aria-label={t('common:searchPlaceholder')}
-          placeholder={t('common:searchPlaceholder')}
+          placeholder={t('common:actions.search')}
           placeholderTextColor={colors.text.tertiary}
           value={text}
           onChangeText={onChangeText}

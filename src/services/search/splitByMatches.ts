@@ -8,6 +8,8 @@ interface TextSegment {
 /** Each character costs one fold, so the rest of a longer name is not compared. */
 const MAX_COMPARED_LENGTH = 100;
 
+const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
+
 /** A text span that ends inside an Arabic word can disconnect its letters. */
 const LEADING_ARABIC_LETTERS = /^[\u0600-\u06ff]*/;
 
@@ -45,7 +47,10 @@ export function splitByMatches(name: string, query: string): TextSegment[] {
   let prefix = '';
   for (const character of name) {
     prefix += character;
-    const isMatch = prefix.length <= MAX_COMPARED_LENGTH && endsInMatch(prefix);
+    const isMatch =
+      prefix.length <= MAX_COMPARED_LENGTH &&
+      WORD_CHARACTER.test(character) &&
+      endsInMatch(prefix);
     const lastSegment = segments.at(-1);
     if (lastSegment?.isMatch === isMatch) {
       lastSegment.text += character;
