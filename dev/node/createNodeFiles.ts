@@ -72,9 +72,14 @@ async function downloadFile(
     contentLength === null || response.headers.has('content-encoding')
       ? null
       : Number(contentLength);
+  const result = {
+    statusCode: response.status,
+    expectedBytes,
+    finalUrl: response.url,
+  };
   if (!response.ok) {
     await response.body?.cancel();
-    return {statusCode: response.status, expectedBytes};
+    return result;
   }
 
   onProgress(0, expectedBytes);
@@ -89,5 +94,5 @@ async function downloadFile(
   } finally {
     await file.close();
   }
-  return {statusCode: response.status, expectedBytes};
+  return result;
 }

@@ -60,7 +60,8 @@ async function downloadFile({
   if (response.ok && response.body) {
     await writeFile(fileName, response.body.pipeThrough(byteCounter));
   }
-  return {statusCode: response.status, expectedBytes};
+  const finalUrl = response.headers.get('X-Final-Url') ?? url;
+  return {statusCode: response.status, expectedBytes, finalUrl};
 }
 
 function selectFile(): Promise<File | undefined> {

@@ -22,6 +22,7 @@ async function forwardDownload(
   if (contentLength !== null && !upstream.headers.has('Content-Encoding')) {
     response.setHeader('X-Expected-Bytes', contentLength);
   }
+  response.setHeader('X-Final-Url', upstream.url);
   response.statusCode = upstream.status;
   await pipeline(upstream.body ?? [], response);
 }

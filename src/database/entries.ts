@@ -5,6 +5,7 @@ export interface StoredEntry {
   playlistId: string;
   playlistName: string;
   sourceUrl: string | null;
+  baseUrl: string | null;
   quality: Quality | null;
   language: string | null;
   /** As written in the playlist, so possibly relative. */
@@ -28,7 +29,8 @@ export async function listStoredEntries(
     Omit<StoredEntry, 'httpHeaders'> & {httpHeaders: string | null}
   >(
     `SELECT playlists.id AS playlistId, playlists.name AS playlistName,
-      source_url AS sourceUrl, quality, item_entries.language,
+      source_url AS sourceUrl, base_url AS baseUrl,
+      quality, item_entries.language,
       stream_url AS streamUrl, http_headers AS httpHeaders
     FROM items CROSS JOIN playlists
     CROSS JOIN item_entries ON item_entries.import_id = playlists.import_id

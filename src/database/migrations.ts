@@ -12,6 +12,7 @@ const CREATE_LIBRARY = [
     import_id INTEGER NOT NULL,
     name TEXT NOT NULL,
     source_url TEXT,
+    base_url TEXT,
     display_file_name TEXT,
     stored_file_name TEXT NOT NULL,
     added_at INTEGER NOT NULL,

@@ -9,6 +9,8 @@ import type {Database} from './openDatabase';
 
 export interface StoredPlaylist extends Playlist {
   importId: number;
+  /** sourceUrl after redirects. Relative URLs resolve against it. */
+  baseUrl: string | null;
   /** The name of the playlist's file in `Files`. */
   storedFileName: string;
 }
@@ -18,6 +20,7 @@ export type PlaylistContent = Pick<
   StoredPlaylist,
   | 'importId'
   | 'sourceUrl'
+  | 'baseUrl'
   | 'fileName'
   | 'storedFileName'
   | 'refreshedAt'
@@ -32,12 +35,12 @@ interface PlaylistColumns
 }
 
 const PLAYLIST_COLUMNS = `id, name, import_id AS importId,
-  source_url AS sourceUrl, display_file_name AS fileName,
+  source_url AS sourceUrl, base_url AS baseUrl, display_file_name AS fileName,
   stored_file_name AS storedFileName, added_at AS addedAt,
   refreshed_at AS refreshedAt, report, last_failure AS lastFailure`;
 
-const CONTENT_COLUMNS =
-  'import_id, source_url, display_file_name, stored_file_name, refreshed_at, report';
+const CONTENT_COLUMNS = `import_id, source_url, base_url, display_file_name,
+  stored_file_name, refreshed_at, report`;
 
 /** In the order in which they were added. */
 export function listPlaylists(database: Database): Promise<Playlist[]> {
@@ -69,7 +72,7 @@ export function insertPlaylist(
   return writePlaylist(
     transaction,
     `INSERT INTO playlists (id, name, added_at, ${CONTENT_COLUMNS})
-    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [id, name, content.refreshedAt, ...toContentValues(content)],
   );
 }
@@ -82,7 +85,7 @@ export function updatePlaylistContent(
   return writePlaylist(
     transaction,
     `UPDATE playlists
-    SET (${CONTENT_COLUMNS}) = (?, ?, ?, ?, ?, ?), last_failure = NULL
+    SET (${CONTENT_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?), last_failure = NULL
     WHERE id = ?`,
     [...toContentValues(content), playlistId],
   );
@@ -139,6 +142,7 @@ function toContentValues(content: PlaylistContent): SqlValue[] {
   return [
     content.importId,
     content.sourceUrl,
+    content.baseUrl,
     content.fileName,
     content.storedFileName,
     content.refreshedAt,

@@ -1,6 +1,6 @@
 import {resolveLogoUrl} from './resolveLogoUrl';
 
-const SOURCE_URL = 'https://ann:secret@tv.test/lists/all.m3u?token=secret';
+const BASE_URL = 'https://ann:secret@tv.test/lists/all.m3u?token=secret';
 
 test.each([
   ['http://cdn.test/a.png', 'http://cdn.test/a.png'],
@@ -11,7 +11,7 @@ test.each([
   ['data:image/png;base64,AAAA', null],
   ['http://', null],
 ])('resolves %s to %s', (logoUrl, expectedUrl) => {
-  expect(resolveLogoUrl(logoUrl, SOURCE_URL)).toBe(expectedUrl);
+  expect(resolveLogoUrl(logoUrl, BASE_URL)).toBe(expectedUrl);
 });
 
 test('drops a relative logo of a picked file', () => {

@@ -4,17 +4,17 @@ const HTTP_URL_PATTERN = /^https?:\/\/[^/\s]/;
 
 /**
  * Returns an absolute http(s) URL or null. A relative logoUrl does not inherit
- * the `user:password@` of sourceUrl.
+ * the `user:password@` of baseUrl.
  */
 export function resolveLogoUrl(
   logoUrl: string | null,
-  sourceUrl: string | null,
+  baseUrl: string | null,
 ): string | null {
   if (logoUrl === null || HTTP_URL_PATTERN.test(logoUrl)) {
     return logoUrl;
   }
-  const source = sourceUrl === null ? null : URL.parse(sourceUrl);
-  const baseUrl = source ? source.origin + source.pathname : undefined;
-  const resolvedUrl = URL.parse(logoUrl, baseUrl)?.href ?? '';
+  const base = baseUrl === null ? null : URL.parse(baseUrl);
+  const originAndPath = base ? base.origin + base.pathname : undefined;
+  const resolvedUrl = URL.parse(logoUrl, originAndPath)?.href ?? '';
   return HTTP_URL_PATTERN.test(resolvedUrl) ? resolvedUrl : null;
 }

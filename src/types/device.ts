@@ -39,6 +39,8 @@ export interface DownloadRequest {
 export interface DownloadResponse {
   statusCode: number;
   expectedBytes: number | null;
+  /** The URL that answered, after any redirects. */
+  finalUrl: string;
 }
 
 export interface CopyDestination {

@@ -69,6 +69,12 @@ test('omits the headers after a redirect within another origin', async () => {
   });
 });
 
+test('resolves with the URL after the last redirect', async () => {
+  queueRedirect('https://cdn.test/lists/first');
+  queueRedirect('second');
+  expect((await downloadUrl()).finalUrl).toBe('https://cdn.test/lists/second');
+});
+
 test('refuses a redirect to a local file', async () => {
   queueRedirect('file:///database/cueshelf.sqlite');
   await expect(downloadUrl()).rejects.toThrow('http or https');

@@ -31,7 +31,7 @@ export async function downloadWithRedirects(
       headers: url.origin === initialOrigin ? job.headers : {},
     });
     if (!REDIRECT_STATUS_CODES.includes(statusCode) || !location) {
-      return {statusCode, expectedBytes};
+      return {statusCode, expectedBytes, finalUrl: url.href};
     }
     url = new URL(location, url.href);
   }

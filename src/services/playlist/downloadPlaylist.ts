@@ -25,13 +25,19 @@ interface DownloadOptions extends ImportControls {
   fileName: string;
 }
 
-/** Rejects with a PlaylistError. The caller deletes a partial file. */
+/**
+ * Resolves to the URL after redirects, or rejects with a PlaylistError. The
+ * caller deletes a partial file.
+ */
 export async function downloadPlaylist(
   context: PlaylistContext,
   options: DownloadOptions,
-): Promise<void> {
+): Promise<string> {
   throwIfCanceled(options.signal);
-  const {statusCode, expectedBytes} = await transferFile(context, options);
+  const {statusCode, expectedBytes, finalUrl} = await transferFile(
+    context,
+    options,
+  );
   if (statusCode < 200 || statusCode >= 300) {
     throw new PlaylistError(
       {code: 'httpStatus', statusCode},
@@ -45,6 +51,7 @@ export async function downloadPlaylist(
       `byteCount ${byteCount} is below expectedBytes (${expectedBytes})`,
     );
   }
+  return finalUrl;
 }
 
 /** Sends the request even when offline, since the server can be on the LAN. */

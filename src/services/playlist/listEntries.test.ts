@@ -4,6 +4,7 @@ import {
   type TestLibrary,
 } from '../../../test/support/createTestLibrary';
 import {startPlaylistServer} from '../../../test/support/startPlaylistServer';
+import {listChannelRows} from '../../database/channels';
 import {listEntries} from './listEntries';
 
 const PLAYLIST_CREDENTIALS = {username: 'ann', password: 'p@ss'};
@@ -122,3 +123,43 @@ test.each([
     expect(await importStream(url)).toMatchObject({streamUrl, credentials});
   },
 );
+
+describe('after a redirect to another origin', () => {
+  async function importThroughRedirect(text: string) {
+    const {origin} = new URL((await startPlaylistServer(text)).url);
+    const {url} = await startPlaylistServer((_, response) =>
+      response.writeHead(302, {Location: `${origin}/movies/all.m3u`}).end(),
+    );
+    await library.addPlaylistUrl(url.replace('//', '//ann:p%40ss@'), 'Live');
+    return {sourceUrl: url, finalOrigin: origin};
+  }
+
+  test('relative streams and logos resolve there, without the credentials', async () => {
+    const {finalOrigin} = await importThroughRedirect(
+      '#EXTM3U\n#EXTINF:-1 tvg-logo="a.png" group-title="General",News\na.ts\n',
+    );
+
+    const {items} = await listChannelRows(library.context.database, {
+      group: null,
+      cursor: null,
+    });
+    expect(items).toMatchObject([{logoUrl: `${finalOrigin}/movies/a.png`}]);
+    expect(await listNewsEntries()).toMatchObject([
+      {streamUrl: `${finalOrigin}/movies/a.ts`, credentials: null},
+    ]);
+  });
+
+  test('an HLS manifest keeps the source URL as its stream', async () => {
+    const {sourceUrl} = await importThroughRedirect(
+      '#EXTM3U\n#EXT-X-TARGETDURATION:6\n#EXTINF:6,\n0.ts\n',
+    );
+
+    const entries = await listEntries(library.context.database, {
+      contentKey: 'channel:1::live',
+    });
+
+    expect(entries).toMatchObject([
+      {streamUrl: sourceUrl, credentials: PLAYLIST_CREDENTIALS},
+    ]);
+  });
+});

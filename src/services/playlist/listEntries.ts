@@ -33,8 +33,8 @@ export async function listEntries(
   return removeDuplicateStreams(entries);
 }
 
-function toEntry({sourceUrl, ...entry}: StoredEntry): Entry {
-  const absoluteUrl = resolveStreamUrl(entry.streamUrl, sourceUrl);
+function toEntry({sourceUrl, baseUrl, ...entry}: StoredEntry): Entry {
+  const absoluteUrl = resolveStreamUrl(entry.streamUrl, baseUrl);
   const {url, credentials} = splitCredentials(absoluteUrl);
   const digest = sha256(utf8ToBytes(entry.playlistId + absoluteUrl));
   return {

@@ -16,7 +16,7 @@ import {parseSourceUrl} from './sourceUrl';
 
 export type PlaylistFile = Pick<
   PlaylistContent,
-  'sourceUrl' | 'fileName' | 'storedFileName'
+  'sourceUrl' | 'baseUrl' | 'fileName' | 'storedFileName'
 >;
 
 interface IndexOptions extends ImportControls {
@@ -32,7 +32,12 @@ export async function acquirePlaylistFile(
 ): Promise<PlaylistFile> {
   if (source.type === 'file') {
     const {displayName, fileName} = source.file;
-    return {sourceUrl: null, fileName: displayName, storedFileName: fileName};
+    return {
+      sourceUrl: null,
+      baseUrl: null,
+      fileName: displayName,
+      storedFileName: fileName,
+    };
   }
   const sourceUrl = parseSourceUrl(source.url);
   if (!sourceUrl) {
@@ -40,12 +45,22 @@ export async function acquirePlaylistFile(
   }
   const fileName = `${context.generateId()}.m3u`;
   try {
-    await downloadPlaylist(context, {sourceUrl, fileName, signal, onProgress});
+    const baseUrl = await downloadPlaylist(context, {
+      sourceUrl,
+      fileName,
+      signal,
+      onProgress,
+    });
+    return {
+      sourceUrl: sourceUrl.url,
+      baseUrl,
+      fileName: null,
+      storedFileName: fileName,
+    };
   } catch (error) {
     await Promise.allSettled([context.files.deleteFile(fileName)]);
     throw error;
   }
-  return {sourceUrl: sourceUrl.url, fileName: null, storedFileName: fileName};
 }
 
 /**
