@@ -11,6 +11,8 @@ const CONNECTION_PRAGMAS = [
   `cache_size = -${CACHE_SIZE_KIB}`,
   // Temporary files would hold stream URLs outside the database's directory.
   'temp_store = MEMORY',
+  // Otherwise the planner indexes all entries rather than read a run's id range.
+  'automatic_index = OFF',
 ];
 
 /** These take effect only before the first write to a new file. */
