@@ -2,7 +2,7 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 import type {Unsubscribe} from '../types/device';
 import type {TitleSummary, TitleSummaryUpdate} from '../types/library';
 
-type SummaryListener = (changedKeys: string[]) => void;
+export type SummaryListener = (changes: TitleSummaryUpdate[]) => void;
 
 /**
  * The summaries that changed after a screen read their titles. A card takes its
@@ -14,7 +14,7 @@ export interface SummaryStore {
   getSummary: (contentKey: string) => TitleSummary | undefined;
   publishUpdates: (updates: TitleSummaryUpdate[]) => void;
   clearSummaries: () => void;
-  /** `listener` receives the keys of untracked titles too. */
+  /** `listener` receives the changes of untracked titles too. */
   subscribe: (listener: SummaryListener) => Unsubscribe;
 }
 
@@ -24,8 +24,8 @@ export function createSummaryStore(): SummaryStore {
   const summaries = new Map<string, TitleSummary>();
   const listeners = new Set<SummaryListener>();
 
-  function notifyListeners(changedKeys: string[]): void {
-    listeners.forEach(listener => listener(changedKeys));
+  function notifyListeners(changes: TitleSummaryUpdate[]): void {
+    listeners.forEach(listener => listener(changes));
   }
 
   function isChange({contentKey, summary}: TitleSummaryUpdate): boolean {
@@ -44,12 +44,11 @@ export function createSummaryStore(): SummaryStore {
           summaries.set(contentKey, summary);
         }
       }
-      notifyListeners(changes.map(change => change.contentKey));
+      notifyListeners(changes);
     },
     clearSummaries: () => {
-      const changedKeys = [...summaries.keys()];
       summaries.clear();
-      notifyListeners(changedKeys);
+      notifyListeners([]);
     },
     subscribe: listener => {
       listeners.add(listener);

@@ -1,14 +1,13 @@
 import {useEffect, useEffectEvent} from 'react';
+import type {SummaryListener} from '../../stores/summaryStore';
 import {useEnrichment} from './enrichmentContext';
 
-/** Calls `listener` with the keys of the titles whose metadata has changed. */
-export function useSummaryListener(
-  listener: (changedKeys: string[]) => void,
-): void {
+/** Calls `listener` whenever the metadata of some titles changes. */
+export function useSummaryListener(listener: SummaryListener): void {
   const {summaryStore} = useEnrichment();
   const onChange = useEffectEvent(listener);
   useEffect(
-    () => summaryStore.subscribe(changedKeys => onChange(changedKeys)),
+    () => summaryStore.subscribe(changes => onChange(changes)),
     [summaryStore],
   );
 }

@@ -12,8 +12,8 @@ export function useTitleDetails(
   const query = useLibraryQuery(['titleDetails', contentKey], () =>
     enricher.readDetails(contentKey),
   );
-  useSummaryListener(changedKeys => {
-    if (changedKeys.includes(contentKey)) {
+  useSummaryListener(changes => {
+    if (changes.some(change => change.contentKey === contentKey)) {
       void query.refetch();
     }
   });

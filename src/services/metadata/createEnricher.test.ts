@@ -124,6 +124,25 @@ describe('requests', () => {
   });
 });
 
+test('records that arrive during a transaction are saved together', async () => {
+  const {enricher, library, listMovies} = await createTestEnricher(
+    createMovieNames(60),
+  );
+  const {database} = library.context;
+  const contentKeys = (await listMovies()).map(title => title.contentKey);
+  const runTransaction = jest.spyOn(database, 'runTransaction');
+
+  enricher.prioritizeTitles(contentKeys);
+  await database.runTransaction(waitUntilIdle);
+  await waitUntilIdle();
+
+  expect(
+    (await listMovies()).filter(title => title.metaStatus === 'pending'),
+  ).toEqual([]);
+  // The blocking transaction, the first records, and all later records.
+  expect(runTransaction).toHaveBeenCalledTimes(3);
+});
+
 describe('the cache', () => {
   test('keeps found and notFound results for 30 days', async () => {
     const {client, restartScan, advanceTime} = await createTestEnricher([

@@ -37,7 +37,8 @@ function shuffleTitles(titles: Title[]): Title[] {
 
 /** Decides which titles are requested, and in which order. */
 export function createEnricher(options: EnrichmentOptions): Enricher {
-  const {database, clock, isEnabled, getCorrections, onStorageError} = options;
+  const {database, cache, clock, isEnabled, getCorrections, onStorageError} =
+    options;
   const queue = createRequestQueue(options);
   const writer = createSummaryWriter(options);
   /** Retains the key of a removed correction, whose title must revert. */
@@ -77,6 +78,11 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
     }
   }
 
+  function readBatch(cursor: PageCursor | null): Promise<Page<Title>> {
+    const now = clock.now();
+    return listTitlesToEnrich(database, {now, cursor, limit: SCAN_BATCH_SIZE});
+  }
+
   /** Visits pending and expired titles in import order. */
   async function scanTitles(
     signal: AbortSignal,
@@ -84,17 +90,21 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
   ): Promise<void> {
     let cursor: PageCursor | null = null;
     do {
-      const page: Page<Title> = await listTitlesToEnrich(database, {
-        now: clock.now(),
-        cursor,
-        limit: SCAN_BATCH_SIZE,
-      });
+      const page: Page<Title> = await readBatch(cursor);
       if (signal.aborted) {
         return;
       }
       await visitBatch(page.items);
       cursor = page.nextCursor;
     } while (cursor);
+  }
+
+  /** A separate pass, so that cached records never wait for the network. */
+  async function applyCachedRecords(signal: AbortSignal): Promise<void> {
+    const {items} = await readBatch(null);
+    if (items.length > 0 && (await cache.listIds()).length > 0) {
+      await scanTitles(signal, writer.copyFromCache);
+    }
   }
 
   /** Returns the number of failed requests. */
@@ -116,8 +126,7 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
   async function enrichLibrary(signal: AbortSignal): Promise<void> {
     getCorrections().forEach(({contentKey}) => correctedKeys.add(contentKey));
     await writer.copyFromCache(await findTitles(database, [...correctedKeys]));
-    // A separate pass, so that cached records never wait for the network.
-    await scanTitles(signal, writer.copyFromCache);
+    await applyCachedRecords(signal);
     // The backoff of the queue delays each repeated pass.
     let isComplete = false;
     while (!isComplete && isEnabled() && !signal.aborted) {

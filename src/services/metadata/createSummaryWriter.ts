@@ -8,6 +8,7 @@ import type {EnrichmentOptions} from './EnrichmentOptions';
 import {createSummary, readCacheEntries} from './readTitleDetails';
 
 interface SummaryWriter {
+  /** Calls made during a transaction share the next one. */
   copyFromCache: (titles: Title[]) => Promise<void>;
   clearCache: () => Promise<void>;
 }
@@ -19,8 +20,13 @@ interface SummaryWriter {
 export function createSummaryWriter(options: EnrichmentOptions): SummaryWriter {
   const {database, cache, onSummariesSaved, onSummariesCleared} = options;
   const enqueueTask = createTaskQueue();
+  let queuedTitles: Title[] = [];
+  let queuedCopy: Promise<void> | null = null;
 
-  async function copyFromCache(titles: Title[]): Promise<void> {
+  async function copyQueuedTitles(): Promise<void> {
+    const titles = queuedTitles;
+    queuedTitles = [];
+    queuedCopy = null;
     const entries = await readCacheEntries(options, titles);
     const updates = titles.flatMap<TitleSummaryUpdate>(
       ({contentKey, metaStatus}, index) => {
@@ -46,7 +52,11 @@ export function createSummaryWriter(options: EnrichmentOptions): SummaryWriter {
   }
 
   return {
-    copyFromCache: titles => enqueueTask(() => copyFromCache(titles)),
+    copyFromCache: titles => {
+      queuedTitles = queuedTitles.concat(titles);
+      queuedCopy ??= enqueueTask(copyQueuedTitles);
+      return queuedCopy;
+    },
     clearCache: () => enqueueTask(clearCache),
   };
 }

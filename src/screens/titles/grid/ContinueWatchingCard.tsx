@@ -68,7 +68,7 @@ export function ContinueWatchingCard({
 const styles = StyleSheet.create({
   card: {width: 272, flexDirection: 'row', borderRadius: radii.md},
   artwork: {width: 76, alignItems: 'center', justifyContent: 'center'},
-  poster: {position: 'absolute', width: '100%', borderRadius: 0},
+  poster: {position: 'absolute', top: 0, width: '100%', borderRadius: 0},
   playIcon: {
     padding: 5,
     borderRadius: radii.lg,

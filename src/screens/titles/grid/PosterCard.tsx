@@ -75,7 +75,7 @@ export function PosterCard({title}: {title: Title}): ReactElement {
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md},
-  poster: {marginBottom: 6},
+  poster: {marginBottom: 6, borderRadius: radii.sm, overflow: 'hidden'},
   name: {fontWeight: '600'},
   rating: {
     position: 'absolute',
@@ -98,11 +98,8 @@ const styles = StyleSheet.create({
   },
   progress: {
     position: 'absolute',
-    right: 6,
-    bottom: 6,
-    left: 6,
-    padding: 1,
-    borderRadius: 3,
+    bottom: 0,
+    width: '100%',
     backgroundColor: colors.player.button,
   },
 });

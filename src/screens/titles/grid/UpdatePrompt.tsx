@@ -16,8 +16,12 @@ interface Props {
 export function UpdatePrompt({kind, onUpdate}: Props): ReactElement | null {
   const {t} = useTranslation('titles');
   const [isOutdated, setOutdated] = useState(false);
-  useSummaryListener(changedKeys => {
-    if (changedKeys.some(key => getContentKind(key) === kind)) {
+  useSummaryListener(changes => {
+    const hasNewRecord = changes.some(
+      ({contentKey, summary}) =>
+        summary.metaStatus === 'found' && getContentKind(contentKey) === kind,
+    );
+    if (hasNewRecord) {
       setOutdated(true);
     }
   });
