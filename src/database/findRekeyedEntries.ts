@@ -2,7 +2,7 @@ import type {SqlConnection} from '../types/device';
 import {JSON_LIST} from './sql';
 
 /** What a stream URL identified in one import. */
-export interface EntryIdentity {
+interface EntryIdentity {
   /** The contentKey of the channel, movie or show. */
   itemKey: string;
   episodeKey: string | null;
@@ -23,7 +23,7 @@ interface RekeyQuery {
 
 /**
  * Finds the URLs of itemKeys that have exactly one contentKey in each import,
- * where the two differ.
+ * where the two keys differ.
  */
 export async function findRekeyedEntries(
   transaction: SqlConnection,

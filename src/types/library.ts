@@ -22,7 +22,7 @@ export interface ChannelRow {
   variantCount: number;
 }
 
-export type MetaStatus = 'pending' | 'found' | 'notFound';
+type MetaStatus = 'pending' | 'found' | 'notFound';
 
 /** The part of a title's metadata that the grid displays, filters and sorts. */
 export interface TitleSummary {
