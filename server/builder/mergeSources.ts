@@ -17,13 +17,6 @@ const SOURCE_PRECEDENCE: SourceName[] = [
   'omdb',
   'wikipedia',
 ];
-/** Wikipedia's posters are larger than omdb.org's. */
-const POSTER_PRECEDENCE: SourceName[] = [
-  'curated',
-  'tvmaze',
-  'wikipedia',
-  'omdb',
-];
 
 export function hasValue(
   value: TitleFields[keyof TitleFields] | undefined,
@@ -41,15 +34,15 @@ function providesField(title: SourceTitle, field: keyof TitleFields): boolean {
 }
 
 function mergeGroup(group: TitleGroup): CatalogTitle {
+  const rankedTitles = SOURCE_PRECEDENCE.flatMap(name =>
+    group.filter(title => title.sourceName === name),
+  );
   const attributions = new Map<SourceName, SourceTitle['attribution']>();
 
   function selectField<Field extends keyof TitleFields>(
     field: Field,
-    precedence = SOURCE_PRECEDENCE,
   ): SourceTitle[Field] | undefined {
-    const provider = precedence
-      .flatMap(name => group.filter(title => title.sourceName === name))
-      .find(title => providesField(title, field));
+    const provider = rankedTitles.find(title => providesField(title, field));
     if (provider) {
       attributions.set(provider.sourceName, provider.attribution);
     }
@@ -63,7 +56,7 @@ function mergeGroup(group: TitleGroup): CatalogTitle {
     plot: selectField('plot') ?? null,
     genres: selectField('genres') ?? [],
     cast: [...new Set(selectField('cast'))].slice(0, MAX_CAST_COUNT),
-    posterUrl: selectField('posterUrl', POSTER_PRECEDENCE) ?? null,
+    posterUrl: selectField('posterUrl') ?? null,
     trailerUrl: selectField('trailerUrl') ?? null,
   };
   return {

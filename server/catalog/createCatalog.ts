@@ -29,24 +29,12 @@ type TitleRow = [
 ];
 
 interface Candidate {
-  titleId: number;
+  titleId?: number;
   yearDifference: number;
-  /** 0 for the query's strict key, 1 for its loose key. */
-  keyIndex: number;
   score: number;
 }
 
-/**
- * keyIndex precedes score so that "The Batman" without a year selects that
- * movie and not the more popular "Batman".
- */
-function compareCandidates(a: Candidate, b: Candidate): number {
-  return (
-    a.yearDifference - b.yearDifference ||
-    a.keyIndex - b.keyIndex ||
-    b.score - a.score
-  );
-}
+const NO_CANDIDATE: Candidate = {yearDifference: Infinity, score: 0};
 
 export function createCatalog(database: Database): Catalog {
   // Candidates are ranked in JavaScript: IN and ORDER BY each build a temporary
@@ -77,19 +65,32 @@ export function createCatalog(database: Database): Catalog {
     return {publicId, posterUrl, trailerUrl, detailsJson};
   }
 
-  function findByKeys({title, year, kind}: MetadataQuery): CatalogMatch | null {
-    const {strictKey, looseKey} = createTitleKeys(title);
-    const keys = strictKey === looseKey ? [strictKey] : [strictKey, looseKey];
-    const candidates: Candidate[] = [];
-    for (const [keyIndex, key] of keys.entries()) {
-      for (const [titleId, titleYear, score] of selectKeyRows.all(key, kind)) {
-        const yearDifference = year ? getYearDifference(year, titleYear) : 0;
-        if (yearDifference <= MAX_YEAR_DIFFERENCE) {
-          candidates.push({titleId, yearDifference, keyIndex, score});
-        }
+  /** The nearest year wins, then the highest score. */
+  function findCandidate(key: string, {year, kind}: MetadataQuery): Candidate {
+    let best = NO_CANDIDATE;
+    for (const [titleId, titleYear, score] of selectKeyRows.all(key, kind)) {
+      const yearDifference = year ? getYearDifference(year, titleYear) : 0;
+      const order = yearDifference - best.yearDifference || best.score - score;
+      if (yearDifference <= MAX_YEAR_DIFFERENCE && order < 0) {
+        best = {titleId, yearDifference, score};
       }
     }
-    return readTitle(candidates.sort(compareCandidates)[0]?.titleId);
+    return best;
+  }
+
+  /**
+   * The loose key wins only with a nearer year, so "The Batman" without a year
+   * selects that movie and not the more popular "Batman".
+   */
+  function findByKeys(query: MetadataQuery): CatalogMatch | null {
+    const {strictKey, looseKey} = createTitleKeys(query.title);
+    const strict = findCandidate(strictKey, query);
+    if (strict.yearDifference === 0 || looseKey === strictKey) {
+      return readTitle(strict.titleId);
+    }
+    const loose = findCandidate(looseKey, query);
+    const best = loose.yearDifference < strict.yearDifference ? loose : strict;
+    return readTitle(best.titleId);
   }
 
   function findByQuery(query: MetadataQuery): CatalogMatch | null {

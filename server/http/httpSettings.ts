@@ -17,7 +17,12 @@ export interface HttpSettings {
 export const DEFAULT_HTTP_SETTINGS: HttpSettings = {
   publicUrl: null,
   trustedProxies: [],
-  imageHosts: ['upload.wikimedia.org', 'static.tvmaze.com', 'www.omdb.org'],
+  imageHosts: [
+    'upload.wikimedia.org',
+    'thumb.wikimedia.org',
+    'static.tvmaze.com',
+    'www.omdb.org',
+  ],
   imageTimeoutMs: 8000,
   maxImageBytes: 5 * 1024 * 1024,
   // A phone with 4 requests in flight and a 20 ms round trip sends 12,000.

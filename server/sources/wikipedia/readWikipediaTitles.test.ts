@@ -39,6 +39,17 @@ test('a lead written before the release is not a plot', async () => {
   expect(await readMovies({extract})).toMatchObject([{plot: null}]);
 });
 
+test.each([
+  ['/thumb/a/A.jpg/320px-A.jpg', '/thumb/a/A.jpg/330px-A.jpg'],
+  ['/thumb/a/A.pdf/page1-320px-A.jpg', '/thumb/a/A.pdf/page1-330px-A.jpg'],
+  ['/a/220px-Original.jpg', '/a/220px-Original.jpg'],
+])('the image %s is requested as %s', async (urlPath, expectedPath) => {
+  const origin = 'https://images.invalid';
+  expect(await readMovies({thumbnail: origin + urlPath})).toMatchObject([
+    {posterUrl: origin + expectedPath},
+  ]);
+});
+
 test('a landscape image is not a poster', async () => {
   expect(await readMovies({thumbnail_width: 400})).toMatchObject([
     {posterUrl: null},

@@ -17,6 +17,10 @@ const CELL_MARKUP = /\.mw-parser-output.*\}|\[\w{1,3}\]/g;
 const CAST_NOTE = /\([^()]*\)/g;
 const PERSON_NAME = /^[\p{Lu}\d][^():;]+$/u;
 
+/** Wikimedia serves only standard widths, and the files' 320 px is not one. */
+const POSTER_WIDTH_PX = 330;
+const THUMBNAIL_WIDTH = /(?<=\/thumb\/.*[/-])\d+(?=px-[^/]+$)/;
+
 const movieSchema = z.object({
   title: z.string(),
   year: z.int(),
@@ -33,6 +37,14 @@ type Movie = z.infer<typeof movieSchema>;
 
 function cleanCell(text: string): string {
   return collapseWhitespace(text.replace(CELL_MARKUP, ''));
+}
+
+function getPosterUrl(movie: Movie): string | null {
+  // A landscape thumbnail is a still, a lobby card or a logo.
+  if (!movie.thumbnail || movie.thumbnail_width > movie.thumbnail_height) {
+    return null;
+  }
+  return movie.thumbnail.replace(THUMBNAIL_WIDTH, `${POSTER_WIDTH_PX}`);
 }
 
 function assessAdultContent(
@@ -53,8 +65,6 @@ function convertMovie(movie: Movie): SourceTitle {
   const articleType = classifyArticle(lead, movie.year);
   const href = articleType === 'unrelated' ? null : movie.href;
   const articleName = href ? decodeArticleName(href) : null;
-  // A landscape thumbnail is a still, a lobby card or a logo.
-  const isPortrait = movie.thumbnail_height >= movie.thumbnail_width;
   return {
     sourceName: 'wikipedia',
     attribution: {
@@ -80,7 +90,7 @@ function convertMovie(movie: Movie): SourceTitle {
     cast: movie.cast
       .map(name => cleanCell(name.replace(CAST_NOTE, '')))
       .filter(name => PERSON_NAME.test(name)),
-    posterUrl: href && isPortrait ? movie.thumbnail : null,
+    posterUrl: href ? getPosterUrl(movie) : null,
   };
 }
 
