@@ -10,7 +10,7 @@ export interface Subscription {
 }
 
 /** The facts that the app store reports. */
-export interface StoreEntitlement {
+interface StoreEntitlement {
   /** Null unless the subscription is active. */
   subscription: Subscription | null;
   /** Survives a reinstall. Null when unknown. */
