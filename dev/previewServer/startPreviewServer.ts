@@ -31,6 +31,8 @@ export async function startPreviewServer({
   const server = await createServer({
     configFile: false,
     root: path.join(__dirname, '../preview'),
+    // One cache per port, so that tests do not invalidate a running preview's.
+    cacheDir: path.join(__dirname, `../../node_modules/.vite/port-${port}`),
     logLevel: 'warn',
     server: {host: HOST, port, strictPort: true, hmr: reloadsOnChange},
     plugins: [createWorkletsPlugin(), createDownloadProxyPlugin()],

@@ -25,7 +25,7 @@ export async function enterText(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function waitForTabs() {
+async function waitForTabs() {
   await screen.findByRole('tab', {name: 'Settings'});
 }
 
@@ -48,7 +48,7 @@ export async function submitPlaylistUrl(url: string, name = 'Library') {
 }
 
 /** Submits the form and does not wait for the result. */
-export async function submitPlaylistFile(
+async function submitPlaylistFile(
   {files}: TestDependencies,
   content: string | Uint8Array,
   name = 'Library',
