@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {AppState, Text} from 'react-native';
+import {Text} from 'react-native';
+import {emitAppState} from '../support/appState';
 import {
   closePlayer,
   emitPlayerEvents,
@@ -57,15 +58,10 @@ describe('render counts', () => {
 });
 
 test('progress survives when the app is killed in the background', async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   const dependencies = await renderMoviePlayer();
   await playToPosition({positionSec: 300, durationSec: 3600});
 
-  await act(async () =>
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.forEach(([, listener]) => listener('background')),
-  );
+  await emitAppState('background');
   // A killed app cannot write, unlike the unmount in restartApp.
   jest.spyOn(dependencies.recordStorage, 'setMany').mockResolvedValue();
   await restartApp(dependencies);

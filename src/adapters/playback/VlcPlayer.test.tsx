@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 import CueshelfDevice from 'cueshelf-device';
-import {AppState} from 'react-native';
+import {emitAppState} from '../../../test/support/appState';
 import {createVideoSource} from '../../../test/support/playbackFixtures';
 import {renderPlayerAdapter} from '../../../test/support/renderPlayerAdapter';
 import type {VideoPlayerProps} from '../../types/playback';
@@ -126,8 +126,8 @@ test('keeps the display awake only while playing', () => {
   expect(CueshelfDevice.setKeepAwake).toHaveBeenLastCalledWith(false);
 });
 
-test('requests a pause in the background', () => {
+test('requests a pause in the background', async () => {
   const {events} = renderVlcPlayer();
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('background');
+  await emitAppState('background');
   expect(events).toEqual([{type: 'pauseChanged', isPaused: true}]);
 });

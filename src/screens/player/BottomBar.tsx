@@ -30,13 +30,18 @@ export function BottomBar({
 }: Props): ReactElement {
   const {t} = useTranslation('player');
   const {entry, isLive, isCasting} = useStore(session.store);
+  const hasSeekBar = useStore(
+    session.retryStore,
+    retry => !isLive && retry.phase !== 'unavailable',
+  );
   return (
     <View style={styles.wrappingRow}>
-      <View style={[styles.statusRow, !isLive && styles.fullWidth]}>
-        <View style={isLive ? styles.liveStatus : styles.seekStatus}>
-          {content.kind === 'channel' && isLive ? (
+      <View style={[styles.statusRow, hasSeekBar && styles.fullWidth]}>
+        <View style={hasSeekBar ? styles.seekStatus : styles.liveStatus}>
+          {content.kind === 'channel' && isLive && (
             <LiveIndicator logoUrl={content.logoUrl} />
-          ) : (
+          )}
+          {hasSeekBar && (
             <SeekBar session={session} onScrubbingChange={onScrubbingChange} />
           )}
         </View>

@@ -44,7 +44,10 @@ export function UnavailablePanel({
         <Button
           icon="refresh"
           label={t('retry.action')}
-          onPress={session.open}
+          onPress={() => {
+            session.setPaused(false);
+            session.open();
+          }}
         />
         {canUseSystemDecoder(entry, playback.platform) && (
           <Button

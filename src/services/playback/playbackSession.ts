@@ -19,8 +19,6 @@ import {createStreamConnection} from './streamConnection';
 import {isLiveEntry} from './streamFormat';
 
 const SKIP_OFFSETS_SEC = {back: -10, forward: 10};
-/** A stream that opens at its very end plays nothing, which counts as a failure. */
-const SEEK_END_MARGIN_SEC = 1;
 
 interface PlaybackSessionOptions {
   contentKind: Content['kind'];
@@ -93,12 +91,7 @@ export function createPlaybackSession(
   }
 
   function seek(positionSec: number): void {
-    const {durationSec} = progress.timelineStore.getState();
-    const targetSec = Math.max(
-      0,
-      Math.min(positionSec, durationSec - SEEK_END_MARGIN_SEC),
-    );
-    progress.beginSeek(targetSec);
+    const targetSec = progress.beginSeek(positionSec);
     const {source, hasEnded} = store.getState();
     // VLC cannot seek after the end, and AVPlayer drops a seek while it loads.
     if (hasEnded || retry.store.getState().phase === 'loading') {

@@ -79,6 +79,19 @@ test('saves the target of a seek that has not landed', () => {
   expect(savedPositions).toEqual([700]);
 });
 
+test.each([
+  [-5, 0],
+  [1005, 999],
+])('limits a seek to %i s to %i s', (positionSec, expectedSec) => {
+  expect(startTracker().tracker.beginSeek(positionSec)).toBe(expectedSec);
+});
+
+test('reopens a finished stream before its end', () => {
+  const {tracker, reportPosition} = startTracker();
+  reportPosition(1000);
+  expect(tracker.beginStream()).toBe(999);
+});
+
 test('does not rewrite an unchanged position', () => {
   const {tracker, reportPosition, savedPositions} = startTracker();
   reportPosition(400);

@@ -15,6 +15,8 @@ const SEEK_TOLERANCE_SEC = 15;
 const STALE_EVENT_RANGE_SEC = 3;
 /** The last reported position of a complete stream is this close to its end. */
 const END_TOLERANCE_SEC = 15;
+/** A stream that opens at its very end plays nothing, which counts as a failure. */
+const END_MARGIN_SEC = 1;
 
 interface Seek {
   originSec: number;
@@ -33,11 +35,18 @@ export interface ProgressTracker {
   timelineStore: StoreApi<Timeline>;
   /** Returns the start position of a new stream, and awaits its resume seek. */
   beginStream: () => number;
-  beginSeek: (targetSec: number) => void;
+  /** Returns the target: positionSec, limited to the stream's duration. */
+  beginSeek: (positionSec: number) => number;
   reportTimeline: (timeline: Timeline) => void;
   /** True when a stream that ends now has not delivered all of its content. */
   hasRemainingContent: () => boolean;
   saveProgress: () => void;
+}
+
+function clampPosition({positionSec, durationSec}: Timeline): number {
+  const maxPositionSec =
+    durationSec > 0 ? durationSec - END_MARGIN_SEC : Infinity;
+  return Math.max(0, Math.min(positionSec, maxPositionSec));
 }
 
 function hasSeekLanded(
@@ -112,17 +121,18 @@ export function createProgressTracker({
   return {
     timelineStore,
     beginStream: () => {
-      pendingSeek = {originSec: 0, targetSec: resumePoint.positionSec};
+      const targetSec = clampPosition(resumePoint);
+      pendingSeek = {originSec: 0, targetSec};
       timelineStore.setState(resumePoint);
-      return resumePoint.positionSec;
+      return targetSec;
     },
-    beginSeek: targetSec => {
-      pendingSeek = {
-        originSec: timelineStore.getState().positionSec,
-        targetSec,
-      };
+    beginSeek: positionSec => {
+      const {positionSec: originSec, durationSec} = timelineStore.getState();
+      const targetSec = clampPosition({positionSec, durationSec});
+      pendingSeek = {originSec, targetSec};
       timelineStore.setState({positionSec: targetSec});
       updateResumePoint(timelineStore.getState());
+      return targetSec;
     },
     reportTimeline,
     hasRemainingContent: () =>
