@@ -84,6 +84,17 @@ describe('casting', () => {
     expect(screen.getByText('Casting to Den TV')).toBeOnTheScreen();
   });
 
+  test('opens the paywall when the trial has ended meanwhile', async () => {
+    const {clock, billing, playback} = await renderMoviePlayer();
+    await act(async () => billing.setStatus('expired'));
+    await act(async () => playback.cast.setStatus('connected', 'Den TV'));
+    await waitForNextStream(clock);
+    expect(
+      await screen.findByText('Keep watching with Cueshelf Premium'),
+    ).toBeOnTheScreen();
+    expect(playback.cast.stream).toBeNull();
+  });
+
   test('sends the controls to the receiver', async () => {
     const {cast} = await startCasting();
     await pressButton('Pause');
