@@ -18,6 +18,10 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'test/e2e'},
-    {name: 'screenshots', testDir: 'test/screenshots'},
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      use: {deviceScaleFactor: 1.5},
+    },
   ],
 });

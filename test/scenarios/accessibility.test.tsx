@@ -1,0 +1,174 @@
+import {
+  act,
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import Modal from 'react-native-modal';
+import {buildPlaylist} from '../support/buildPlaylist';
+import {createTestDependencies} from '../support/createTestDependencies';
+import {closePlayer, playToPosition} from '../support/playback';
+import {registerCleanup} from '../support/registerCleanup';
+import {renderApp, renderAppWithPlaylist} from '../support/renderApp';
+import {enterText, pressButton, selectTab} from '../support/userActions';
+
+const PLAYLIST = buildPlaylist({
+  channels: ['Harbor HD', 'Harbor SD'],
+  movies: ['Heat (1995)'],
+  episodes: ['Haven S01E01', 'Haven S02E01'],
+});
+
+async function renderLibrary() {
+  const dependencies = createTestDependencies();
+  dependencies.metadataClient.addRecord({
+    title: 'Heat',
+    rating: 8,
+    genres: ['Crime'],
+    cast: ['A. Actor'],
+    trailerUrl: 'https://backend.test/t/heat',
+  });
+  return renderAppWithPlaylist(PLAYLIST, dependencies);
+}
+
+/** Native text fields and sliders have their role built in. */
+const NATIVE_CONTROL_TYPES = ['TextInput', 'RNCSlider'];
+
+function expectLabeledControls() {
+  const controls = screen.root.findAll(
+    element =>
+      typeof element.type === 'string' &&
+      (element.props.onClick || NATIVE_CONTROL_TYPES.includes(element.type)) &&
+      !isHiddenFromAccessibility(element),
+  );
+  const descriptions = controls.map(({type, props}) => ({
+    label: props['aria-label'] ?? props.accessibilityLabel,
+    role:
+      props.role ??
+      props.accessibilityRole ??
+      NATIVE_CONTROL_TYPES.find(name => name === type),
+  }));
+
+  expect(descriptions).not.toEqual([]);
+  expect(descriptions.filter(({label, role}) => !label || !role)).toEqual([]);
+}
+
+describe('every control has a label and a role', () => {
+  test('Welcome', async () => {
+    await renderApp();
+
+    expectLabeledControls();
+  });
+
+  test.each([
+    ['Channels', 'Channels', [], 'All channels'],
+    ['the channel list', 'Channels', ['All channels'], /^Harbor/],
+    ['the quality sheet', 'Channels', ['All channels', /^Harbor/], /^HD,/],
+    [
+      'the live player',
+      'Channels',
+      ['All channels', /^Harbor/, /^HD,/],
+      'Close player',
+    ],
+    ['Movies', 'Movies', [], /^Heat/],
+    ['the filter sheet', 'Movies', ['Filter'], 'Minimum rating'],
+    ['the sort sheet', 'Movies', [/^Sort:/], 'Recently added'],
+    ['Movie Detail', 'Movies', [/^Heat/], 'Trailer'],
+    ['Wrong match', 'Movies', [/^Heat/, 'Wrong match?'], 'Find details'],
+    ['the movie player', 'Movies', [/^Heat/, 'Play'], 'Seek bar'],
+    [
+      'the track sheet',
+      'Movies',
+      [/^Heat/, 'Play', 'Audio and subtitles'],
+      /^VLC/,
+    ],
+    ['Shows', 'Shows', [], /^Haven/],
+    ['Show Detail', 'Shows', [/^Haven/], 'Season 2'],
+    ['the episode sheet', 'Shows', [/^Haven/, /^Options for/], 'Close'],
+    ['Settings', 'Settings', [], 'Cloud Sync'],
+    ['Add Playlist', 'Settings', ['Add Playlist'], 'Playlist URL'],
+    ['Playlist Detail', 'Settings', ['Library'], 'Edit'],
+    ['the delete dialog', 'Settings', ['Library', 'Delete'], 'Delete playlist'],
+    ['Edit Playlist', 'Settings', ['Library', 'Edit'], 'Save'],
+    ['Paywall', 'Settings', ['Free trial'], 'Terms of Use'],
+    ['Backup', 'Settings', ['Backup and restore'], 'Save backup file'],
+    ['Privacy', 'Settings', ['Privacy and data'], /^Erase all data/],
+    ['About', 'Settings', ['About'], 'Open-source licenses'],
+    ['Licenses', 'Settings', ['About', 'Open-source licenses'], 'Back'],
+  ])('%s', async (_, tabName, buttonNames, expectedLabel) => {
+    await renderLibrary();
+
+    await selectTab(tabName);
+    for (const buttonName of buttonNames) {
+      await pressButton(buttonName);
+    }
+    await screen.findByLabelText(expectedLabel);
+
+    expectLabeledControls();
+  });
+
+  test.each(['Favorites', 'Recents'])('%s', async tabName => {
+    await renderLibrary();
+    await selectTab('Movies');
+    for (const buttonName of [/^Heat/, 'Favorite', 'Play']) {
+      await pressButton(buttonName);
+    }
+    await playToPosition({positionSec: 60, durationSec: 600});
+    await closePlayer();
+    await pressButton('Back');
+
+    await selectTab(tabName);
+    await screen.findByLabelText('Play Heat');
+
+    expectLabeledControls();
+  });
+
+  test.each([
+    ['Search suggestions', []],
+    ['Search results', ['See all results']],
+  ])('%s', async (_, buttonNames) => {
+    await renderLibrary();
+    await pressButton('Search');
+
+    await enterText('Search channels, movies, shows', 'ha');
+    await Promise.all(buttonNames.map(pressButton));
+    await screen.findByLabelText(/^Haven/);
+
+    expectLabeledControls();
+  });
+});
+
+describe('reduced motion', () => {
+  async function renderWithReducedMotion() {
+    const {accessibility} = await renderLibrary();
+    await act(async () => accessibility.reducedMotion.setEnabled(true));
+  }
+
+  test('screens fade', async () => {
+    await renderWithReducedMotion();
+
+    const [stack] = screen.root.findAll(element => element.props.screenOptions);
+    expect(stack.props.screenOptions.animation).toBe('fade');
+  });
+
+  test('sheets fade', async () => {
+    await renderWithReducedMotion();
+
+    await pressButton('All channels');
+    await pressButton(/^Harbor/);
+    await screen.findByText('Choose a quality');
+
+    expect(screen.UNSAFE_getByType(Modal).props.animationIn).toBe('fadeIn');
+  });
+});
+
+test('the six tabs take two rows at 200% text', async () => {
+  const window = Dimensions.get('window');
+  registerCleanup(() => Dimensions.set({window}));
+  Dimensions.set({window: {...window, width: 390, fontScale: 2}});
+
+  await renderLibrary();
+
+  expect(screen.getByRole('tab', {name: 'Favorites'})).toHaveStyle({
+    flexBasis: '33%',
+  });
+});
