@@ -21,7 +21,6 @@ export interface ItemReference {
 
 interface ExistingItem {
   id: number;
-  contentKey: string;
   name: string;
 }
 
@@ -137,14 +136,23 @@ async function dropItemIndexes(transaction: SqlConnection): Promise<string[]> {
   return indexes.map(index => index.sql);
 }
 
+/** One JSON value crosses the native boundary faster than a row per item. */
 async function findExistingItems(
   transaction: SqlConnection,
   items: ImportedItem[],
 ): Promise<Map<string, ExistingItem>> {
-  const rows = await transaction.execute<ExistingItem>(
-    `SELECT id, content_key AS contentKey, name FROM items
-    WHERE content_key IN ${JSON_LIST}`,
-    [JSON.stringify(items.map(item => item.contentKey))],
+  const contentKeys = items.map(item => item.contentKey);
+  const [row] = await transaction.execute<{matches: string}>(
+    `SELECT json_group_array(json_array(key, items.id, name)) AS matches
+    FROM json_each(?) CROSS JOIN items ON content_key = value`,
+    [JSON.stringify(contentKeys)],
   );
-  return new Map(rows.map(row => [row.contentKey, row]));
+  const matches = JSON.parse(row?.matches ?? '[]') as [
+    number,
+    number,
+    string,
+  ][];
+  return new Map(
+    matches.map(([index, id, name]) => [contentKeys[index] ?? '', {id, name}]),
+  );
 }

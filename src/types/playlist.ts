@@ -17,7 +17,7 @@ export type SkipReason =
   | 'blockedScheme'
   | 'relativeUrl';
 
-export interface SkippedLine {
+interface SkippedLine {
   /** One-based. */
   lineNumber: number;
   reason: SkipReason;

@@ -32,17 +32,20 @@ function formatChannelField(text: string): string {
   return escapeField(text.toLowerCase().replace(/\s+/g, ' ').trim());
 }
 
-/** Returns the key of the entry's channel or movie, or of an episode's show. */
-export function createItemKey({
-  kind,
-  baseName,
-  group,
-  year,
-  language,
-}: Pick<
-  ClassifiedEntry,
-  'kind' | 'baseName' | 'group' | 'year' | 'language'
->): string {
+/**
+ * Returns the key of the entry's channel or movie, or of an episode's show. A
+ * caller that already has `normalizeTitle(baseName)` passes it as normalizedName.
+ */
+export function createItemKey(
+  {
+    kind,
+    baseName,
+    group,
+    year,
+    language,
+  }: Pick<ClassifiedEntry, 'kind' | 'baseName' | 'group' | 'year' | 'language'>,
+  normalizedName = normalizeTitle(baseName),
+): string {
   if (kind === 'channel') {
     const name = formatChannelField(baseName);
     return [kind, KEY_VERSION, formatChannelField(group), name].join(':');
@@ -51,7 +54,7 @@ export function createItemKey({
   return [
     kind === 'movie' ? 'movie' : 'show',
     KEY_VERSION,
-    formatTitleField(baseName),
+    escapeField(normalizedName),
     year ?? '',
     year === null ? formatTitleField(qualifier) : '',
   ].join(':');

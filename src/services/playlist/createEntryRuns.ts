@@ -1,8 +1,9 @@
 import type {EntryRun} from '../../database/createImportWriter';
 import type {ImportedItem} from '../../database/createItemWriter';
-import {foldSearchText} from '../search/foldSearchText';
+import {foldNormalizedName} from '../search/foldSearchText';
 import {createEpisodeKey, createItemKey} from './contentKey';
 import type {ClassifiedEntry} from './entryTypes';
+import {normalizeTitle} from './normalizeTitle';
 
 const GROUP_SEPARATOR = /(?<!&amp);/;
 /** A group with more parts than this is one name, not a list. */
@@ -54,11 +55,12 @@ function createEmptyRun(entry: ClassifiedEntry): EntryRun {
 
 function createItem(entry: ClassifiedEntry): ImportedItem {
   const {kind, baseName, group, year, language} = entry;
+  const normalizedName = normalizeTitle(baseName);
   return {
-    contentKey: createItemKey(entry),
+    contentKey: createItemKey(entry, normalizedName),
     kind: kind === 'episode' ? 'show' : kind,
     name: baseName,
-    foldedName: foldSearchText(baseName),
+    foldedName: foldNormalizedName(baseName, normalizedName),
     channelGroup: kind === 'channel' ? group : null,
     year,
     language: kind === 'episode' && year === null ? language : null,

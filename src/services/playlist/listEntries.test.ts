@@ -149,6 +149,16 @@ describe('after a redirect to another origin', () => {
     ]);
   });
 
+  test('a relative path is classified by its directory there', async () => {
+    await importThroughRedirect('#EXTM3U\n#EXTINF:-1,Heat\nheat.mkv\n');
+
+    expect(
+      await listEntries(library.context.database, {
+        contentKey: 'movie:1:heat::',
+      }),
+    ).toHaveLength(1);
+  });
+
   test('an HLS manifest keeps the source URL as its stream', async () => {
     const {sourceUrl} = await importThroughRedirect(
       '#EXTM3U\n#EXT-X-TARGETDURATION:6\n#EXTINF:6,\n0.ts\n',

@@ -79,6 +79,7 @@ export async function indexPlaylistFile(
     files,
     fileName: file.storedFileName,
     sourceUrl: file.sourceUrl,
+    baseUrl: file.baseUrl,
     playlistName,
     onBatch: async (entries, {readByteCount, totalByteCount, ...counts}) => {
       throwIfCanceled(signal);

@@ -23,9 +23,24 @@ const UNSPACED_CHARACTER =
  * so a change here needs a migration.
  */
 export function foldSearchText(text: string): string {
-  const words = normalizeTitle(
-    text.slice(0, MAX_INPUT_LENGTH).replace(ELIDED_ARTICLE, '$1 '),
-  );
+  return foldWords(normalizeTitle(prepareInput(text)));
+}
+
+/** Equals foldSearchText(name), and reuses `normalizeTitle(name)` where it can. */
+export function foldNormalizedName(
+  name: string,
+  normalizedName: string,
+): string {
+  return prepareInput(name) === name
+    ? foldWords(normalizedName)
+    : foldSearchText(name);
+}
+
+function prepareInput(text: string): string {
+  return text.slice(0, MAX_INPUT_LENGTH).replace(ELIDED_ARTICLE, '$1 ');
+}
+
+function foldWords(words: string): string {
   if (!NON_ASCII.test(words)) {
     return words;
   }

@@ -28,6 +28,8 @@ interface ReadPlaylistOptions {
   fileName: string;
   /** A valid absolute URL, or null for a picked file. */
   sourceUrl: string | null;
+  /** sourceUrl after redirects. Defaults to sourceUrl. */
+  baseUrl?: string | null;
   /** Names the single channel of an HLS manifest. */
   playlistName: string;
   /**
@@ -74,7 +76,7 @@ export async function readPlaylist(
 
   const decoder = new TextDecoder();
   const parser = createPlaylistParser({allowsRelativeUrls: sourceUrl !== null});
-  const classifyEntry = createEntryClassifier(sourceUrl);
+  const classifyEntry = createEntryClassifier(options.baseUrl ?? sourceUrl);
   const counts: EntryCounts = {channelCount: 0, movieCount: 0, episodeCount: 0};
   let invalidNameCount = 0;
   let readByteCount = 0;
