@@ -1,23 +1,41 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {SystemPlayer} from '../../src/adapters/playback/SystemPlayer';
 import type {IconName} from '../../src/components/base/Icon';
 import {IconButton} from '../../src/components/controls/IconButton';
 import {useShowToast} from '../../src/hooks/appContexts';
+import {formatBasicAuthorization} from '../../src/services/playlist/credentials';
 import type {
   CastStatus,
   PlaybackDependencies,
   ReceiverButtonProps,
   VideoPlayerProps,
+  VideoSource,
 } from '../../src/types/playback';
 
 const CAST_STATUS: CastStatus = {state: 'noDevices', deviceName: null};
+
+/** A video element ignores URL credentials, so the preview server sends them. */
+function toPreviewSource(source: VideoSource): VideoSource {
+  if (!source.credentials) {
+    return source;
+  }
+  const authorization = encodeURIComponent(
+    formatBasicAuthorization(source.credentials),
+  );
+  const url = `${location.origin}/stream/${authorization}/${source.url}`;
+  return {...source, url, credentials: null};
+}
 
 /**
  * The phone's adapter on the web build of react-native-video. A video element
  * plays on when its source is emptied, so it is unmounted between streams.
  */
 function PreviewPlayer(props: VideoPlayerProps): ReactElement | null {
-  return props.source && <SystemPlayer {...props} />;
+  const source = useMemo(
+    () => props.source && toPreviewSource(props.source),
+    [props.source],
+  );
+  return source && <SystemPlayer {...props} source={source} />;
 }
 
 function PreviewReceiverButton(

@@ -1,7 +1,7 @@
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
 import type {PreviewSettings} from '../preview/PreviewSettings';
-import {createDownloadProxyPlugin} from './downloadProxyPlugin';
+import {createProxyPlugin} from './proxyPlugin';
 import {createWorkletsPlugin} from './workletsPlugin';
 
 const HOST = '127.0.0.1';
@@ -35,7 +35,7 @@ export async function startPreviewServer({
     cacheDir: path.join(__dirname, `../../node_modules/.vite/port-${port}`),
     logLevel: 'warn',
     server: {host: HOST, port, strictPort: true, hmr: reloadsOnChange},
-    plugins: [createWorkletsPlugin(), createDownloadProxyPlugin()],
+    plugins: [createWorkletsPlugin(), createProxyPlugin()],
     define: {
       __DEV__: 'true',
       global: 'globalThis',

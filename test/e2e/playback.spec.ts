@@ -65,3 +65,11 @@ test('a movie continues from its position after its server returns', async ({
     await server.close();
   }
 });
+
+test('a movie behind basic authentication plays', async ({page}) => {
+  await importPlaylist(page, process.env.PRIVATE_PLAYLIST_URL);
+  await openSampleMovie(page);
+  await getButton(page, 'Play').click();
+
+  expect(await waitForPlayback(page)).toBe(0);
+});

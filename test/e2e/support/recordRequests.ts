@@ -6,11 +6,16 @@ export interface RecordedRequest {
   headers: Record<string, string>;
 }
 
+/** The preview server forwards /stream/AUTHORIZATION/URL to URL. */
+function getTargetUrl(request: Request) {
+  return new URL(request.url().replace(/^.*?\/stream\/Basic[^/]+\//, ''));
+}
+
 /** The preview's code, fonts and WebAssembly, which a phone has in its bundle. */
 function isAssetRequest(request: Request) {
   return (
     request.method() === 'GET' &&
-    new URL(request.url()).origin === process.env.PREVIEW_URL
+    getTargetUrl(request).origin === process.env.PREVIEW_URL
   );
 }
 
@@ -22,7 +27,7 @@ async function toRecordedRequest(request: Request): Promise<RecordedRequest> {
   }
   return {
     method: request.method(),
-    url: new URL(request.url()),
+    url: getTargetUrl(request),
     headers: await request.allHeaders(),
   };
 }
