@@ -11,7 +11,6 @@ const entitlementRecordSchema = z.object({
     .object({expiresAt: timestampSchema.nullable(), familyShared: z.boolean()})
     .nullable(),
   firstInstallAt: timestampSchema.nullable(),
-  hasTrialEnded: z.boolean(),
 });
 
 export function loadEntitlementStore(
@@ -20,10 +19,6 @@ export function loadEntitlementStore(
   return loadValueStore<EntitlementRecord>(context, {
     name: 'entitlement',
     schema: entitlementRecordSchema,
-    defaultValue: {
-      subscription: null,
-      firstInstallAt: null,
-      hasTrialEnded: false,
-    },
+    defaultValue: {subscription: null, firstInstallAt: null},
   });
 }

@@ -9,18 +9,12 @@ export interface Subscription {
   familyShared: boolean;
 }
 
-/** The facts that the app store reports. */
-interface StoreEntitlement {
+/** The facts that the app store reports. The device stores the last known ones. */
+export interface EntitlementRecord {
   /** Null unless the subscription is active. */
   subscription: Subscription | null;
   /** Survives a reinstall. Null when unknown. */
   firstInstallAt: number | null;
-}
-
-/** The last known facts, as stored on the device. */
-export interface EntitlementRecord extends StoreEntitlement {
-  /** Once true, an earlier clock value does not reopen the trial. */
-  hasTrialEnded: boolean;
 }
 
 export interface Entitlement extends Subscription {
@@ -34,7 +28,7 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'canceled';
 /** Every promise rejects when the app store is unreachable or refuses. */
 export interface Billing {
   provider: 'appStore' | 'googlePlay';
-  getEntitlement: () => Promise<StoreEntitlement>;
+  getEntitlement: () => Promise<EntitlementRecord>;
   /** Formatted for the user's storefront, with its currency. */
   getYearlyPrice: () => Promise<string>;
   purchaseYearly: () => Promise<PurchaseOutcome>;

@@ -108,6 +108,19 @@ describe('the Paywall', () => {
     await pressButton(buttonName);
     expect(await screen.findByText(PAYWALL_TITLE)).toBeOnTheScreen();
   });
+
+  test('blocks a paused movie, which resumes after a purchase', async () => {
+    const {clock} = await renderMoviePlayer();
+    await playToPosition({positionSec: 300, durationSec: 3600});
+    await pressButton('Pause');
+    clock.setTime(clock.now() + 91 * millisecondsInDay);
+
+    await pressButton('Play');
+    await screen.findByText('14,99 €');
+    await pressButton('Subscribe');
+
+    expect((await waitForPlayer()).source.startPositionSec).toBe(300);
+  });
 });
 
 test('reinstalling does not reset the trial', async () => {

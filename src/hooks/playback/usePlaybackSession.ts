@@ -73,6 +73,20 @@ export function usePlaybackSession(
     }, [session, isCastConnected, authorizePlayback, contentKey]),
   );
 
+  // The trial can end while the player is paused or has reached the end.
+  useEffect(
+    () =>
+      session.store.subscribe(({isPaused, hasEnded, entry}, previous) => {
+        if (
+          (previous.isPaused && !isPaused) ||
+          (previous.hasEnded && !hasEnded)
+        ) {
+          authorizePlayback({contentKey, entryId: entry.id});
+        }
+      }),
+    [session, authorizePlayback, contentKey],
+  );
+
   useEffect(() => {
     const {activeRecords, setValues} = recents.getState();
     setValues(listRecentChanges(activeRecords.keys(), contentKey, clock.now()));

@@ -56,17 +56,19 @@ describe('the trial', () => {
     expect(checkPlaybackAccess(device)).toBe(false);
   });
 
-  test('stays ended when the clock is set back', async () => {
-    await device.refreshEntitlement();
-    device.setDay(91);
-    await device.refreshEntitlement();
-    device.setDay(10);
-    expect(checkPlaybackAccess(device)).toBe(false);
-  });
+  test.each([91, 375])(
+    'continues after a clock that was wrongly at day %d is corrected',
+    async dayIndex => {
+      await device.refreshEntitlement();
+      device.setDay(dayIndex);
+      await device.refreshEntitlement();
+      device.setDay(10);
+      expect(checkPlaybackAccess(device)).toBe(true);
+    },
+  );
 
-  test('continues after a clock that was a year ahead is corrected', async () => {
-    await device.refreshEntitlement();
-    device.setDay(375);
+  test('continues after a clock that was behind at the first launch is corrected', async () => {
+    device.setDay(-200);
     await device.refreshEntitlement();
     device.setDay(10);
     expect(checkPlaybackAccess(device)).toBe(true);

@@ -5,11 +5,7 @@ import type {
 } from '../../types/billing';
 import type {Clock} from '../../types/device';
 import type {ValueAccess} from '../../types/storeAccess';
-import {
-  computeEntitlement,
-  selectFirstInstallAt,
-  updateTrial,
-} from './entitlement';
+import {computeEntitlement, selectFirstInstallAt} from './entitlement';
 
 export interface BillingContext {
   billing: Billing;
@@ -19,13 +15,14 @@ export interface BillingContext {
 
 export type RestoreOutcome = 'restored' | 'notFound' | 'canceled';
 
-/** Applies `changes` and the current time. An unchanged record is not written. */
+/** Applies `changes` and starts the trial. An unchanged record is not written. */
 function updateRecord(
   {entitlement, clock}: BillingContext,
   changes?: Partial<EntitlementRecord>,
 ): EntitlementRecord {
   const {value, setValue} = entitlement.getState();
-  const record = updateTrial({...value, ...changes}, clock.now());
+  const record = {...value, ...changes};
+  record.firstInstallAt ??= selectFirstInstallAt(clock.now(), null);
   if (JSON.stringify(record) !== JSON.stringify(value)) {
     setValue(record);
   }

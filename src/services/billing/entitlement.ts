@@ -7,50 +7,38 @@ const TRIAL_DURATION_MS = TRIAL_DAY_COUNT * millisecondsInDay;
 /** An earlier install date predates the app, so it comes from an unset clock. */
 const MIN_INSTALL_AT = Date.UTC(2026, 0, 1);
 
-/**
- * A clock value this soon after trialEndsAt ends the trial permanently. A later
- * value can be a clock error, so it blocks playback only while it lasts.
- */
-const TRIAL_END_WINDOW_MS = 14 * millisecondsInDay;
+function isValidInstallAt(timestamp: number | null): timestamp is number {
+  return timestamp !== null && timestamp >= MIN_INSTALL_AT;
+}
 
-/** Returns the earliest valid timestamp, or null when none is valid. */
+/** Returns the earlier valid timestamp, or null when neither is valid. */
 export function selectFirstInstallAt(
-  ...timestamps: (number | null)[]
+  localAt: number | null,
+  platformAt: number | null,
 ): number | null {
-  const validTimestamps = timestamps
-    .filter(timestamp => timestamp !== null)
-    .filter(timestamp => timestamp >= MIN_INSTALL_AT);
-  return validTimestamps.length > 0 ? Math.min(...validTimestamps) : null;
+  if (!isValidInstallAt(platformAt)) {
+    return isValidInstallAt(localAt) ? localAt : null;
+  }
+  // A trial that ends before platformAt started on a wrong clock.
+  return isValidInstallAt(localAt) && localAt + TRIAL_DURATION_MS > platformAt
+    ? Math.min(localAt, platformAt)
+    : platformAt;
 }
 
 function getTrialEndsAt(firstInstallAt: number | null, now: number): number {
   return (firstInstallAt ?? now) + TRIAL_DURATION_MS;
 }
 
-/** Starts the trial at the first clock value, and records its end. */
-export function updateTrial(
-  record: EntitlementRecord,
-  now: number,
-): EntitlementRecord {
-  const firstInstallAt = record.firstInstallAt ?? selectFirstInstallAt(now);
-  const overdueMs = now - getTrialEndsAt(firstInstallAt, now);
-  const isInEndWindow = overdueMs >= 0 && overdueMs < TRIAL_END_WINDOW_MS;
-  return {
-    ...record,
-    firstInstallAt,
-    hasTrialEnded: record.hasTrialEnded || isInEndWindow,
-  };
-}
-
+/** The trial's end is not stored, so a wrong clock blocks only while it is wrong. */
 export function computeEntitlement(
-  {subscription, firstInstallAt, hasTrialEnded}: EntitlementRecord,
+  {subscription, firstInstallAt}: EntitlementRecord,
   now: number,
 ): Entitlement {
   const trialEndsAt = getTrialEndsAt(firstInstallAt, now);
   if (subscription) {
     return {status: 'active', trialEndsAt, ...subscription};
   }
-  const status = now < trialEndsAt && !hasTrialEnded ? 'trial' : 'expired';
+  const status = now < trialEndsAt ? 'trial' : 'expired';
   return {status, trialEndsAt, expiresAt: null, familyShared: false};
 }
 
