@@ -82,6 +82,8 @@ export async function loadAppStores(context: StoreContext): Promise<AppStores> {
       name: 'preferences',
       schema: preferencesSchema,
       defaultValue: DEFAULT_PREFERENCES,
+      // The invalid record may have held enrichEnabled: false.
+      invalidRecordValue: {...DEFAULT_PREFERENCES, enrichEnabled: false},
     }),
     searchHistory: await loadValueStore(context, {
       name: 'searchHistory',

@@ -17,17 +17,26 @@ interface ValueStoreOptions<Value> {
   name: string;
   schema: ZodType<Value>;
   defaultValue: Value;
+  /** Replaces defaultValue when a record is stored but invalid. */
+  invalidRecordValue?: Value;
 }
 
 export async function loadValueStore<Value>(
   {storage, onWriteError}: StoreContext,
-  {name, schema, defaultValue}: ValueStoreOptions<Value>,
+  {name, schema, defaultValue, invalidRecordValue}: ValueStoreOptions<Value>,
 ): Promise<ValueStore<Value>> {
   const collection = createCollection(storage, 'settings', schema);
-  const storedValues = await collection.readMany([name]);
+  let storedValue = (await collection.readMany([name])).get(name);
+  if (
+    !storedValue &&
+    invalidRecordValue &&
+    (await collection.listIds()).includes(name)
+  ) {
+    storedValue = invalidRecordValue;
+  }
 
   return createStore<ValueState<Value>>(set => ({
-    value: storedValues.get(name) ?? defaultValue,
+    value: storedValue ?? defaultValue,
     setValue: value => {
       set({value});
       collection.writeMany([[name, value]]).catch(onWriteError);

@@ -111,6 +111,7 @@ export interface Orientation {
 }
 
 export interface ImageCache {
+  /** Also deletes cookies, which images, downloads and streams share. */
   clear: () => Promise<void>;
 }
 

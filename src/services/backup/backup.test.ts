@@ -118,6 +118,18 @@ describe('records', () => {
     );
   });
 
+  test('newer preferences do not turn Enrich on', async () => {
+    setEnrichEnabled(target, false);
+    source.clock.advanceTime(1000);
+    setEnrichEnabled(source, true);
+
+    await restoreFile(target, await exportText(source));
+
+    expect(target.stores.preferences.getState().value.enrichEnabled).toBe(
+      false,
+    );
+  });
+
   test('a removed record leaves no title in the file', async () => {
     await source.stores.favorites.getState().removeAllValues();
     await source.stores.progress.getState().removeAllValues();

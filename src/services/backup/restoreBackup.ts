@@ -82,7 +82,10 @@ export async function restoreBackup(
   // Before the playlists, so that no title is sent when enrichEnabled is false.
   const preferences = stores.preferences.getState();
   if (backup.preferences.updatedAt > preferences.value.updatedAt) {
-    preferences.setValue(backup.preferences);
+    // Only the user's toggle turns Enrich on.
+    const enrichEnabled =
+      backup.preferences.enrichEnabled && preferences.value.enrichEnabled;
+    preferences.setValue({...backup.preferences, enrichEnabled});
   }
 
   const playlists: PlaylistRestoreResult[] = [];
