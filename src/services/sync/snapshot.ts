@@ -21,7 +21,6 @@ type SnapshotRow = [hashedKey: string, updatedAt: number, value: object | null];
 interface RowCandidate {
   storeName: keyof SyncedStores;
   record: UserRecord<object>;
-  priority: number;
 }
 
 function createRowsSchema<Value>(
@@ -53,17 +52,15 @@ export function parseSnapshot(text: string): Snapshot | undefined {
   return parseJson(text, snapshotSchema);
 }
 
-/** Favorites first, then every other record from newest to oldest. */
+/** Favorites and their tombstones, then every other record; each newest first. */
 function listRowCandidates(stores: SyncedStores): RowCandidate[] {
   return SYNCED_STORE_NAMES.flatMap(storeName =>
-    listRecords(stores, storeName).map(record => {
-      const isFavorite = storeName === 'favorites' && record.value !== null;
-      const priority = isFavorite ? Number.MAX_SAFE_INTEGER : record.updatedAt;
-      return {storeName, record, priority};
-    }),
+    listRecords(stores, storeName).map(record => ({storeName, record})),
   ).sort(
     (first, second) =>
-      second.priority - first.priority ||
+      Number(second.storeName === 'favorites') -
+        Number(first.storeName === 'favorites') ||
+      second.record.updatedAt - first.record.updatedAt ||
       Number(first.record.hashedKey > second.record.hashedKey) -
         Number(first.record.hashedKey < second.record.hashedKey),
   );

@@ -1,6 +1,7 @@
 import {
   addFavorite,
   createSyncDevice,
+  type SyncDevice,
 } from '../../../test/support/createSyncDevice';
 import {clearWatchHistory} from '../../stores/eraseUserData';
 import {hashContentKey} from '../records/hashContentKey';
@@ -12,6 +13,18 @@ const MOVIE_KEY = 'movie:1:heat:1995:';
 
 function createMovieKey(index: number) {
   return `movie:1:film ${index}:2000:`;
+}
+
+/** Adds more records than a snapshot holds, each newer than the clock. */
+async function addExcessProgress({stores, clock}: SyncDevice) {
+  const records = Array.from({length: 3000}, (_, index) => ({
+    hashedKey: hashContentKey(createMovieKey(index)),
+    contentKey: createMovieKey(index),
+    updatedAt: clock.now() + 100 + index,
+    value: {positionSec: 300, durationSec: 6000, isWatched: false},
+  }));
+  await stores.progress.getState().importRecords(records);
+  return records;
 }
 
 test('a snapshot holds hashed keys and no title or correction', async () => {
@@ -60,13 +73,7 @@ test.each([
 test('a full snapshot omits the oldest progress and keeps an older favorite', async () => {
   const device = await createSyncDevice();
   addFavorite(device, MOVIE_KEY);
-  const records = Array.from({length: 3000}, (_, index) => ({
-    hashedKey: hashContentKey(createMovieKey(index)),
-    contentKey: createMovieKey(index),
-    updatedAt: device.clock.now() + 1 + index,
-    value: {positionSec: 300, durationSec: 6000, isWatched: false},
-  }));
-  await device.stores.progress.getState().importRecords(records);
+  const records = await addExcessProgress(device);
 
   const text = await syncRecords(device);
 
@@ -75,6 +82,21 @@ test('a full snapshot omits the oldest progress and keeps an older favorite', as
   expect(text).toContain(records[2999].hashedKey);
   expect(text).not.toContain(records[0].hashedKey);
   expect(device.stores.progress.getState().records.size).toBe(3000);
+});
+
+test('a full snapshot still carries the removal of a favorite', async () => {
+  const tablet = await createSyncDevice();
+  addFavorite(tablet, MOVIE_KEY);
+  await syncRecords(tablet);
+  const phone = await createSyncDevice(tablet.syncStore.snapshots);
+  await syncRecords(phone);
+  phone.stores.favorites.getState().setValue(MOVIE_KEY, null);
+  await addExcessProgress(phone);
+
+  await syncRecords(phone);
+  await syncRecords(tablet);
+
+  expect(tablet.stores.favorites.getState().activeRecords.size).toBe(0);
 });
 
 test('snapshots of earlier installations are deleted without losing records', async () => {
@@ -123,4 +145,18 @@ test('cleared history does not return from a stale snapshot', async () => {
     const records = [...device.stores.recents.getState().records.values()];
     expect(records.filter(({value}) => value !== null)).toEqual([]);
   }
+});
+
+test('history cleared while the clock was ahead does not remove later recents', async () => {
+  const device = await createSyncDevice();
+  const {stores, clock} = device;
+  updateSyncSettings(stores.syncSettings, {lastSyncAt: clock.now()});
+  await clearWatchHistory(stores, clock.now() + 5000);
+
+  stores.recents.getState().setValue(MOVIE_KEY, {playedAt: clock.now()});
+  await syncRecords(device);
+  clock.advanceTime(10_000);
+  await syncRecords(device);
+
+  expect(stores.recents.getState().activeRecords.size).toBe(1);
 });

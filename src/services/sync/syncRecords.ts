@@ -9,6 +9,7 @@ import {
   type Snapshot,
 } from './snapshot';
 import {SyncError} from './SyncError';
+import {updateSyncSettings} from './syncSettings';
 
 export const SYNC_TIMEOUT_MS = 60_000;
 
@@ -116,7 +117,11 @@ function selectExcessSnapshots(
  * snapshot and returns its text. After a failure, the stores are the retry queue.
  */
 export async function syncRecords(options: SyncOptions): Promise<string> {
-  const {syncStore, stores, installationId} = options;
+  const {syncStore, stores, clock, installationId} = options;
+  // A value from a clock that was ahead would remove every new recent.
+  if (stores.syncSettings.getState().value.historyClearedAt > clock.now()) {
+    updateSyncSettings(stores.syncSettings, {historyClearedAt: 0});
+  }
   const snapshots = await readSnapshots(options);
   await mergeSnapshots(stores, snapshots);
 
