@@ -36,7 +36,10 @@ export function invalidateLibrary(queryClient: QueryClient): Promise<void> {
 export function useLibraryQuery<Data>(
   key: readonly unknown[],
   readData: (database: Database) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'>,
+  options?: Pick<
+    UseQueryOptions<Data>,
+    'enabled' | 'placeholderData' | 'staleTime'
+  >,
 ): UseQueryResult<Data> {
   const database = useDatabase();
   return useQuery({

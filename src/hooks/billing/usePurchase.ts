@@ -1,10 +1,7 @@
-import {
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {purchaseSubscription} from '../../services/billing/billingWorkflows';
 import type {PurchaseOutcome} from '../../types/billing';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 import {useBillingContext} from './useBillingContext';
 
 interface PurchaseState {
@@ -20,7 +17,7 @@ export function usePurchase(): PurchaseState {
     queryKey: ['yearlyPrice'],
     queryFn: () => context.billing.getYearlyPrice(),
   });
-  const {mutate, isPending, isError, data} = useMutation({
+  const {mutate, isPending, isError, data} = useExclusiveMutation({
     mutationFn: () => purchaseSubscription(context),
   });
   return {

@@ -1,7 +1,7 @@
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {restorePurchases} from '../../services/billing/billingWorkflows';
 import {useShowToast} from '../appContexts';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 import {useBillingContext} from './useBillingContext';
 
 interface RestoreState {
@@ -15,7 +15,7 @@ export function useRestorePurchases(): RestoreState {
   const showToast = useShowToast();
   const {provider} = context.billing;
 
-  const {mutate, isPending} = useMutation({
+  const {mutate, isPending} = useExclusiveMutation({
     mutationFn: () => restorePurchases(context),
     onSuccess: outcome => {
       if (outcome === 'restored') {

@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {useId} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
@@ -12,6 +12,7 @@ import type {
 } from '../../types/playlist';
 import {useImportStore, useShowToast} from '../appContexts';
 import {invalidateLibrary} from '../libraryQueries';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 import {usePlaylistContext} from './usePlaylistContext';
 
 interface NewPlaylist {
@@ -35,7 +36,11 @@ export function useAddPlaylist(
   const showToast = useShowToast();
   const taskId = useId();
 
-  const {mutate, error} = useMutation<Playlist, PlaylistError, NewPlaylist>({
+  const {mutate, error} = useExclusiveMutation<
+    Playlist,
+    PlaylistError,
+    NewPlaylist
+  >({
     mutationFn: playlist =>
       importStore
         .getState()

@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {
   deletePlaylist,
@@ -6,6 +6,7 @@ import {
 } from '../../services/playlist/managePlaylists';
 import {useShowToast} from '../appContexts';
 import {invalidateLibrary} from '../libraryQueries';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 import {usePlaylistContext} from './usePlaylistContext';
 
 interface PlaylistChanges {
@@ -20,7 +21,7 @@ export function usePlaylistChanges(playlistId: string): PlaylistChanges {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
 
-  const {mutate, isPending} = useMutation({
+  const {mutate, isPending} = useExclusiveMutation({
     mutationFn: (writeChange: () => Promise<void>) => writeChange(),
     onError: () =>
       showToast({status: 'error', message: t('errors.saveFailed')}),

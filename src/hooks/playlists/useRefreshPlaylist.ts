@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import type {PlaylistError} from '../../services/playlist/PlaylistError';
@@ -12,6 +12,7 @@ import type {
 } from '../../types/playlist';
 import {useImportStore, useShowToast, useStores} from '../appContexts';
 import {invalidateLibrary} from '../libraryQueries';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 import {usePlaylistContext} from './usePlaylistContext';
 
 interface RefreshState {
@@ -30,7 +31,7 @@ export function useRefreshPlaylist({id, name}: Playlist): RefreshState {
   const showToast = useShowToast();
   const {runTask, confirmShrink} = importStore.getState();
 
-  const {mutate, error} = useMutation<
+  const {mutate, error} = useExclusiveMutation<
     Playlist,
     PlaylistError,
     PlaylistSource | undefined
@@ -59,7 +60,7 @@ export function useRefreshPlaylist({id, name}: Playlist): RefreshState {
         showToast({status: 'error', message: t('refreshFailed', {name})});
       }
     },
-    onSettled: () => invalidateLibrary(queryClient),
+    onSettled: () => void invalidateLibrary(queryClient),
   });
 
   return {

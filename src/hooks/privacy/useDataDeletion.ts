@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {eraseLibrary} from '../../services/playlist/managePlaylists';
 import {disableSync} from '../../services/sync/syncSettings';
@@ -7,6 +7,7 @@ import {useImportStore, useShowToast, useStores} from '../appContexts';
 import {invalidateLibrary} from '../libraryQueries';
 import {useClearMetadata} from '../metadata/useClearMetadata';
 import {usePlaylistContext} from '../playlists/usePlaylistContext';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 import {useRootNavigation} from '../useRootNavigation';
 
 export type DeletionScope = 'history' | 'allData';
@@ -39,7 +40,7 @@ export function useDataDeletion(scope: DeletionScope): DataDeletion {
     }
   }
 
-  const {mutate, isPending} = useMutation({
+  const {mutate, isPending} = useExclusiveMutation({
     mutationFn: () =>
       scope === 'history'
         ? clearWatchHistory(stores, context.clock.now())

@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {
   getBackupFailure,
@@ -7,6 +6,7 @@ import {
 import {exportBackup} from '../../services/backup/exportBackup';
 import {useShowToast, useStores} from '../appContexts';
 import {usePlaylistContext} from '../playlists/usePlaylistContext';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 
 interface ExportState {
   startExport: (includesPlaylistUrls: boolean) => void;
@@ -20,7 +20,7 @@ export function useExportBackup(): ExportState {
   const stores = useStores();
   const showToast = useShowToast();
 
-  const {mutate, isPending, error} = useMutation({
+  const {mutate, isPending, error} = useExclusiveMutation({
     mutationFn: (includesPlaylistUrls: boolean) =>
       exportBackup(context, stores, {includesPlaylistUrls}),
     onSuccess: outcome => {

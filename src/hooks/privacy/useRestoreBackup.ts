@@ -1,8 +1,4 @@
-import {
-  useIsMutating,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {useIsMutating, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {
@@ -18,6 +14,7 @@ import type {ImportTask} from '../../stores/importStore';
 import {useImportStore, useShowToast, useStores} from '../appContexts';
 import {invalidateLibrary} from '../libraryQueries';
 import {usePlaylistContext} from '../playlists/usePlaylistContext';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 
 /** Constant, because a restore outlives the screen that starts it. */
 const RESTORE_TASK_ID = 'restoreBackup';
@@ -64,7 +61,7 @@ export function useRestoreBackup(): RestoreState {
     return report;
   }
 
-  const {mutate, data, error} = useMutation({
+  const {mutate, data, error} = useExclusiveMutation({
     mutationKey: [RESTORE_TASK_ID],
     mutationFn: pickAndRestoreBackup,
   });

@@ -1,8 +1,8 @@
-import {useMutation} from '@tanstack/react-query';
 import {useStore} from 'zustand';
 import {disableSync, enableSync} from '../../services/sync/syncSettings';
 import type {SyncSettings} from '../../types/sync';
 import {useDependencies, useStores} from '../appContexts';
+import {useExclusiveMutation} from '../useExclusiveMutation';
 
 interface SyncToggle extends SyncSettings {
   isConnecting: boolean;
@@ -12,7 +12,7 @@ interface SyncToggle extends SyncSettings {
 export function useSyncToggle(): SyncToggle {
   const {syncStore} = useDependencies();
   const {syncSettings} = useStores();
-  const {mutate, isPending} = useMutation({
+  const {mutate, isPending} = useExclusiveMutation({
     mutationFn: () => enableSync(syncSettings, syncStore),
   });
   return {
