@@ -47,6 +47,8 @@ const CREATE_LIBRARY = [
     ON items (kind, rating_order, folded_name, id, filter_year, genre_mask, genres)`,
   `CREATE INDEX items_by_id
     ON items (kind, id, filter_year, rating_order, genre_mask, genres, meta_status)`,
+  `CREATE INDEX items_by_genre
+    ON items (kind, genre_mask, filter_year, rating_order, genres)`,
   // folded_name is already tokenized, and 'ascii' splits it at spaces only.
   `CREATE VIRTUAL TABLE item_search USING fts5 (
     folded_name, content = items, content_rowid = id,

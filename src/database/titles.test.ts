@@ -79,20 +79,31 @@ describe.each<[TitleSort, string[]]>([
     expect(await listMovieNames(sort)).toEqual(expectedNames);
   });
 
-  test('pages through equal sort values without gaps or repeats', async () => {
-    const movies = Array.from(
-      {length: 100},
-      (_, index) => `Remake (${1920 + index})`,
-    );
-    await library.addPlaylistText(buildPlaylist({movies}));
+  test.each([100, 1200])(
+    'pages through %i titles with equal sort values, without gaps or repeats',
+    async titleCount => {
+      const movies = Array.from(
+        {length: titleCount},
+        (_, index) =>
+          `Remake ${Math.floor(index / 100)} (${1920 + (index % 100)})`,
+      );
+      await library.addPlaylistText(buildPlaylist({movies}));
 
-    const titles = await readAllPages(cursor =>
-      listTitles(database, {kind: 'movie', sort, filter: EMPTY_FILTER, cursor}),
-    );
+      const titles = await readAllPages(cursor =>
+        listTitles(database, {
+          kind: 'movie',
+          sort,
+          filter: EMPTY_FILTER,
+          cursor,
+        }),
+      );
 
-    expect(titles).toHaveLength(103);
-    expect(new Set(titles.map(title => title.contentKey)).size).toBe(103);
-  });
+      expect(titles).toHaveLength(titleCount + MOVIES.length);
+      expect(new Set(titles.map(title => title.contentKey)).size).toBe(
+        titles.length,
+      );
+    },
+  );
 });
 
 test.each<[Partial<TitleFilter>, string[]]>([
@@ -187,4 +198,16 @@ test('resetting all summaries restores the year in the name and clears ratings',
   expect(await listMovieNames('name', {...EMPTY_FILTER, minRating: 1})).toEqual(
     [],
   );
+});
+
+test('a filter with over a thousand matches lists only those', async () => {
+  const movies = Array.from(
+    {length: 1200},
+    (_, index) => `Part ${index} (2020)`,
+  );
+  await library.addPlaylistText(buildPlaylist({movies}));
+
+  expect(
+    await listMovieNames('name', {...EMPTY_FILTER, minYear: 2020}),
+  ).toHaveLength(1200);
 });

@@ -1,4 +1,3 @@
-import type {SqlValue} from '../types/device';
 import type {
   Page,
   PageCursor,
@@ -7,10 +6,15 @@ import type {
   TitleKind,
   TitleSort,
 } from '../types/library';
-import {getGenreMask} from './getGenreMask';
 import type {Database} from './openDatabase';
 import {createPage, JSON_LIST, PAGE_SIZE, selectNumber} from './sql';
 import {TITLE_COLUMNS, type TitleColumns, toTitle} from './titleColumns';
+import {
+  createFilterConditions,
+  createMatchClauses,
+  joinConditions,
+  type SqlFragment,
+} from './titleFilterSql';
 
 interface SortColumns {
   id: number;
@@ -24,14 +28,15 @@ interface SortOrder {
   direction: 'ASC' | 'DESC';
 }
 
-type Condition = [sql: string, ...parameters: SqlValue[]];
-
 interface TitleQuery {
   kind: TitleKind;
   sort: TitleSort;
   filter: TitleFilter;
   cursor: PageCursor | null;
 }
+
+/** Sorting this many matches is faster than scanning a sort index for them. */
+const MAX_SPARSE_MATCH_COUNT = 1000;
 
 const SORT_ORDERS: Record<TitleSort, SortOrder> = {
   name: {
@@ -53,7 +58,10 @@ export async function listTitles(
   {kind, sort, filter, cursor}: TitleQuery,
 ): Promise<Page<Title>> {
   const {index, columns, direction} = SORT_ORDERS[sort];
-  const conditions = createFilterConditions(kind, filter);
+  const sparseMatches = await findSparseMatches(database, kind, filter);
+  const conditions = sparseMatches
+    ? [sparseMatches]
+    : createFilterConditions(kind, filter);
   if (cursor) {
     const operator = direction === 'ASC' ? '>' : '<';
     const placeholders = columns.map(() => '?').join();
@@ -65,7 +73,8 @@ export async function listTitles(
   const [where, ...parameters] = joinConditions(conditions, 'AND');
   const rows = await database.reader.execute<TitleColumns & SortColumns>(
     `SELECT ${TITLE_COLUMNS}, folded_name, rating_order
-    FROM items INDEXED BY ${index} WHERE ${where}
+    FROM items ${sparseMatches ? 'NOT INDEXED' : `INDEXED BY ${index}`}
+    WHERE ${where}
     ORDER BY ${columns.map(column => `${column} ${direction}`).join()}
     LIMIT ${PAGE_SIZE + 1}`,
     parameters,
@@ -80,13 +89,10 @@ export function countTitles(
   kind: TitleKind,
   filter: TitleFilter,
 ): Promise<number> {
-  const conditions = createFilterConditions(kind, filter);
-  const [where, ...parameters] = joinConditions(conditions, 'AND');
-  const {index} =
-    SORT_ORDERS[filter.minRating > 0 ? 'rating' : 'recentlyAdded'];
+  const [clauses, ...parameters] = createMatchClauses(kind, filter);
   return selectNumber(
     database.reader,
-    `SELECT count(*) AS value FROM items INDEXED BY ${index} WHERE ${where}`,
+    `SELECT count(*) AS value ${clauses}`,
     parameters,
   );
 }
@@ -103,48 +109,18 @@ export async function findTitles(
   return rows.map(toTitle);
 }
 
-function createFilterConditions(
+/** Returns null when over MAX_SPARSE_MATCH_COUNT titles match `filter`. */
+async function findSparseMatches(
+  database: Database,
   kind: TitleKind,
-  {genres, minYear, maxYear, minRating, group}: TitleFilter,
-): Condition[] {
-  const conditions: Condition[] = [['kind = ?', kind]];
-  if (minYear !== null) {
-    conditions.push(['filter_year >= ?', minYear]);
-  }
-  if (maxYear !== null) {
-    conditions.push(['filter_year <= ?', maxYear]);
-  }
-  if (minRating > 0) {
-    conditions.push(['rating_order <= ?', -minRating]);
-  }
-  if (genres.length > 0) {
-    // genres is a JSON array, so a quoted genre matches a whole element.
-    const genreConditions = genres.map<Condition>(genre => [
-      'instr(genres, ?)',
-      JSON.stringify(genre),
-    ]);
-    conditions.push(
-      ['genre_mask & ?', getGenreMask(genres)],
-      joinConditions(genreConditions, 'OR'),
-    );
-  }
-  if (group !== null) {
-    conditions.push([
-      `id IN (SELECT item_id FROM group_members WHERE group_id IN (
-        SELECT id FROM item_groups WHERE kind = ? AND name = ?))`,
-      kind,
-      group,
-    ]);
-  }
-  return conditions;
-}
-
-function joinConditions(
-  conditions: Condition[],
-  operator: 'AND' | 'OR',
-): Condition {
-  return [
-    `(${conditions.map(([sql]) => sql).join(` ${operator} `)})`,
-    ...conditions.flatMap(([, ...parameters]) => parameters),
-  ];
+  filter: TitleFilter,
+): Promise<SqlFragment | null> {
+  const [clauses, ...parameters] = createMatchClauses(kind, filter);
+  const [row] = await database.reader.execute<{ids: string}>(
+    `SELECT json_group_array(id) AS ids
+    FROM (SELECT id ${clauses} LIMIT ${MAX_SPARSE_MATCH_COUNT + 1})
+    HAVING count(*) <= ${MAX_SPARSE_MATCH_COUNT}`,
+    parameters,
+  );
+  return row ? [`id IN ${JSON_LIST}`, row.ids] : null;
 }
