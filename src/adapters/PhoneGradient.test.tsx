@@ -1,5 +1,5 @@
 import {render, screen} from '@testing-library/react-native';
-import {Text} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import {PhoneGradient} from './PhoneGradient';
 
@@ -17,11 +17,22 @@ test.each([
   });
 });
 
-test('renders its children', () => {
+test('renders its children outside the native gradient view', () => {
   render(
     <PhoneGradient colors={COLORS}>
       <Text>Play</Text>
     </PhoneGradient>,
   );
   expect(screen.getByText('Play')).toBeOnTheScreen();
+  expect(
+    screen.UNSAFE_getByType(LinearGradient).props.children,
+  ).toBeUndefined();
+});
+
+test('applies padding to the container, not to the native gradient view', () => {
+  render(<PhoneGradient colors={COLORS} style={{padding: 16}} />);
+  expect(screen.root).toHaveStyle({padding: 16});
+  expect(screen.UNSAFE_getByType(LinearGradient).props.style).toEqual(
+    StyleSheet.absoluteFill,
+  );
 });

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import type {GradientProps} from '../types/views';
 
@@ -7,6 +8,10 @@ const ENDPOINTS = {
   diagonal: {start: {x: 0, y: 1}, end: {x: 1, y: 0}},
 };
 
+/**
+ * LinearGradient is only a background. On iOS, the legacy view interop insets it
+ * by its own padding, which offsets its children twice and clips them.
+ */
 export function PhoneGradient({
   colors,
   direction = 'vertical',
@@ -14,11 +19,17 @@ export function PhoneGradient({
   children,
 }: GradientProps): ReactElement {
   return (
-    <LinearGradient
-      colors={[...colors]}
-      {...ENDPOINTS[direction]}
-      style={style}>
+    <View style={[styles.container, style]}>
+      <LinearGradient
+        colors={[...colors]}
+        {...ENDPOINTS[direction]}
+        style={StyleSheet.absoluteFill}
+      />
       {children}
-    </LinearGradient>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {overflow: 'hidden'},
+});
