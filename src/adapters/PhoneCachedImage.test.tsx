@@ -31,3 +31,10 @@ test.each([
   fireEvent(screen.root, eventName, {nativeEvent});
   expect(callbackNames).toEqual([expectedCallback]);
 });
+
+test('completes the percent-encoding of a partly encoded URL', () => {
+  renderImage({url: 'http://nas.test/Kids%20TV [é📺].png'});
+  expect(screen.root.props.source.uri).toBe(
+    'http://nas.test/Kids%20TV%20%5B%C3%A9%F0%9F%93%BA%5D.png',
+  );
+});

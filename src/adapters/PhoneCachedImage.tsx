@@ -2,6 +2,7 @@ import FastImage, {type OnLoadEvent} from '@d11/react-native-fast-image';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {CachedImageProps} from '../types/views';
+import {encodeRfc3986Url} from './encodeRfc3986Url';
 
 export function PhoneCachedImage({
   url,
@@ -21,7 +22,10 @@ export function PhoneCachedImage({
 
   return (
     <FastImage
-      source={{uri: url, cache: isCacheOnly ? 'cacheOnly' : 'immutable'}}
+      source={{
+        uri: encodeRfc3986Url(url),
+        cache: isCacheOnly ? 'cacheOnly' : 'immutable',
+      }}
       resizeMode={resizeMode}
       onLoad={handleLoad}
       onError={onError}

@@ -95,8 +95,8 @@ test.each([302, 401, 500])(
 );
 
 test('percent-encodes characters that NSURL rejects, once', async () => {
-  await downloadUrl('http://[fd00::1]:8080/my list.m3u?password=a|b%{%40#top');
+  await downloadUrl('http://[fd00::1]:8080/my [tv].m3u?password=a|b%{%40#top');
   expect(getLastRequest().url).toBe(
-    'http://[fd00::1]:8080/my%20list.m3u?password=a%7Cb%25%7B%40',
+    'http://[fd00::1]:8080/my%20%5Btv%5D.m3u?password=a%7Cb%25%7B%40',
   );
 });

@@ -1,21 +1,16 @@
 import {URL} from 'whatwg-url-minimum';
 import type {DownloadResponse} from '../../types/device';
+import {encodeRfc3986Url} from '../encodeRfc3986Url';
 import {runDownloadJob, type DownloadJob} from './runDownloadJob';
 
 const MAX_REDIRECT_COUNT = 20;
 const REDIRECT_STATUS_CODES = [301, 302, 303, 307, 308];
-/** WHATWG serialization keeps these characters; NSURL on iOS 16 rejects them. */
-const NON_RFC_3986_CHARACTERS = /[\\^`{|}]|%(?![\da-f]{2})/gi;
 
 function serializeUrl(url: URL): string {
   if (url.protocol !== 'http:' && url.protocol !== 'https:') {
     throw new Error('The URL scheme must be http or https');
   }
-  const requestTarget = (url.pathname + url.search).replace(
-    NON_RFC_3986_CHARACTERS,
-    encodeURIComponent,
-  );
-  return url.origin + requestTarget;
+  return encodeRfc3986Url(url.origin + url.pathname + url.search);
 }
 
 /** Follows redirects, and sends job.headers only to the origin of job.url. */

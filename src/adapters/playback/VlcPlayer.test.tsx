@@ -131,3 +131,15 @@ test('requests a pause in the background', async () => {
   await emitAppState('background');
   expect(events).toEqual([{type: 'pauseChanged', isPaused: true}]);
 });
+
+test.each([
+  [
+    'http://nas.test/Heat [1080p].mkv',
+    'http://nas.test/Heat%20%5B1080p%5D.mkv',
+  ],
+  ['http://nas.test/100% Wolf.mkv', 'http://nas.test/100%25%20Wolf.mkv'],
+  ['udp://@[ff3e::1]:1234', 'udp://@[ff3e::1]:1234'],
+])('opens %s as %s', (url, expectedUri) => {
+  const {getNativeProps} = renderVlcPlayer({source: createVideoSource({url})});
+  expect(getNativeProps().source.uri).toBe(expectedUri);
+});

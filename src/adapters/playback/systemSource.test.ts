@@ -56,3 +56,14 @@ test('omits the start position of a live stream', () => {
     createSystemSource(createVideoSource({isLive: true}), 'ios').startPosition,
   ).toBeUndefined();
 });
+
+test.each([
+  ['ios', 'http://nas.test/Heat%20%5B1080p%5D.mp4'],
+  ['android', 'http://nas.test/Heat%20[1080p].mp4'],
+] as const)(
+  'on %s, a path with brackets becomes %s',
+  (platform, expectedUri) => {
+    const source = createVideoSource({url: 'http://nas.test/Heat [1080p].mp4'});
+    expect(createSystemSource(source, platform).uri).toBe(expectedUri);
+  },
+);

@@ -4,6 +4,7 @@ import {formatPlayerUrl} from '../../services/playback/playerUrl';
 import {getStreamFormat} from '../../services/playback/streamFormat';
 import {formatBasicAuthorization} from '../../services/playlist/credentials';
 import type {PhonePlatform, VideoSource} from '../../types/playback';
+import {encodeRfc3986Url} from '../encodeRfc3986Url';
 
 /**
  * Credentials stay with their origin in two ways. On Android they are a header
@@ -20,7 +21,10 @@ export function createSystemSource(
     headers.Authorization = formatBasicAuthorization(credentials);
   }
   return {
-    uri: formatPlayerUrl(url, platform === 'ios' ? credentials : null),
+    uri:
+      platform === 'ios'
+        ? encodeRfc3986Url(formatPlayerUrl(url, credentials))
+        : formatPlayerUrl(url, null),
     // ExoPlayer recognizes HLS only by the extension ".m3u8".
     type: getStreamFormat(url) === 'hls' ? 'm3u8' : undefined,
     headers,

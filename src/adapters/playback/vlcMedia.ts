@@ -5,6 +5,7 @@ import type {
 } from 'react-native-vlc-media-player';
 import {formatPlayerUrl} from '../../services/playback/playerUrl';
 import type {Track, Tracks, VideoSource} from '../../types/playback';
+import {encodeRfc3986Url} from '../encodeRfc3986Url';
 
 /** libVLC lists "Disable" as a track with this id. */
 export const DISABLED_TRACK_ID = -1;
@@ -20,7 +21,7 @@ export function createVlcSource({
 }: VideoSource): VlcSource {
   const {'User-Agent': userAgent, Referer: referer} = httpHeaders;
   return {
-    uri: formatPlayerUrl(url, credentials),
+    uri: encodeRfc3986Url(formatPlayerUrl(url, credentials)),
     mediaOptions: [
       ...(userAgent === undefined ? [] : [`:http-user-agent=${userAgent}`]),
       ...(referer === undefined ? [] : [`:http-referrer=${referer}`]),
