@@ -64,6 +64,13 @@ test('requests a pause when headphones disconnect', () => {
   expect(events).toEqual([{type: 'pauseChanged', isPaused: true}]);
 });
 
+test('requests a pause when a phone call takes the audio focus', () => {
+  const {emitNativeEvent, events} = renderPlayerAdapter(SystemPlayer);
+  emitNativeEvent('onAudioFocusChanged', {hasAudioFocus: false});
+  emitNativeEvent('onAudioFocusChanged', {hasAudioFocus: true});
+  expect(events).toEqual([{type: 'pauseChanged', isPaused: true}]);
+});
+
 test('selects tracks by index', () => {
   const trackSelection = {audioId: 1, subtitleId: null};
   expect(

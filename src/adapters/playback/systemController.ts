@@ -52,6 +52,12 @@ export function createSystemController(
       ...handlers,
       onAudioBecomingNoisy: () =>
         onEvent({type: 'pauseChanged', isPaused: true}),
+      // On Android, the library keeps playing through a phone call or an alarm.
+      onAudioFocusChanged: ({hasAudioFocus}) => {
+        if (!hasAudioFocus) {
+          onEvent({type: 'pauseChanged', isPaused: true});
+        }
+      },
       onRestoreUserInterfaceForPictureInPictureStop: () =>
         video?.restoreUserInterfaceForPictureInPictureStopCompleted(true),
       // The answer above is a prop, so it reaches iOS again only after a reset.
