@@ -7,6 +7,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {IconName} from '../components/base/Icon';
 import {Text} from '../components/base/Text';
 import {Touchable} from '../components/controls/Touchable';
+import {useTabRole} from '../components/controls/useTabRole';
 import {colors} from '../themes/theme';
 import type {TabParamList} from '../types/navigation';
 
@@ -29,6 +30,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
+  const getTabRole = useTabRole(state.routes.length);
   const {width, fontScale} = useWindowDimensions();
   const isSingleRow = width / state.routes.length >= MIN_TAB_WIDTH * fontScale;
 
@@ -51,7 +53,7 @@ export function TabBar({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            {...getTabRole(index)}
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}

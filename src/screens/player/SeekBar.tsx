@@ -1,15 +1,15 @@
-import Slider from '@react-native-community/slider';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Text} from '../../components/base/Text';
+import {Slider} from '../../components/controls/Slider';
 import {formatTimecode} from '../../i18n/formatText';
 import type {PlaybackSession} from '../../services/playback/playbackSession';
-import {colors, sizes, spacing} from '../../themes/theme';
+import {spacing} from '../../themes/theme';
 
-/** The native slider reports no completed slide for a screen reader's gesture. */
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+/** At fontScale 1. In a narrower window, the times go below the slider. */
+const MIN_INLINE_WIDTH_DP = 240;
 
 interface Props {
   session: PlaybackSession;
@@ -34,6 +34,8 @@ export function SeekBar({
   const durationSec = useStore(timelineStore, timeline =>
     Math.floor(timeline.durationSec),
   );
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width < MIN_INLINE_WIDTH_DP * fontScale;
   const [scrub, setScrub] = useState<Scrub | null>(null);
   if (durationSec === 0) {
     return null;
@@ -44,52 +46,53 @@ export function SeekBar({
     duration: formatTimecode(durationSec),
   });
 
-  return (
-    <View
-      accessible
-      role="slider"
-      aria-label={t('controls.seekBar')}
-      aria-valuetext={positionText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({nativeEvent: {actionName}}) =>
-        session.skip(actionName === 'increment' ? 'forward' : 'back')
+  const slider = (
+    <Slider
+      testID="seek-slider"
+      label={t('controls.seekBar')}
+      valueText={positionText}
+      value={scrub?.startSec ?? positionSec}
+      maximumValue={durationSec}
+      onAdjust={direction => session.skip(direction > 0 ? 'forward' : 'back')}
+      onSlidingStart={() => {
+        setScrub({startSec: positionSec, targetSec: positionSec});
+        onScrubbingChange(true);
+      }}
+      onValueChange={targetSec =>
+        setScrub(current => current && {...current, targetSec})
       }
-      style={styles.row}>
-      <Text variant="smallLabel" style={styles.time}>
-        {formatTimecode(displayedSec)}
-      </Text>
-      <Slider
-        testID="seek-slider"
-        importantForAccessibility="no-hide-descendants"
-        value={scrub?.startSec ?? positionSec}
-        maximumValue={durationSec}
-        tapToSeek
-        onSlidingStart={() => {
-          setScrub({startSec: positionSec, targetSec: positionSec});
-          onScrubbingChange(true);
-        }}
-        onValueChange={targetSec =>
-          setScrub(current => current && {...current, targetSec})
-        }
-        onSlidingComplete={targetSec => {
-          session.seek(targetSec);
-          setScrub(null);
-          onScrubbingChange(false);
-        }}
-        minimumTrackTintColor={colors.accent.primary}
-        maximumTrackTintColor={colors.line.border}
-        thumbTintColor={colors.text.primary}
-        style={styles.slider}
-      />
-      <Text variant="smallLabel" style={styles.time}>
-        −{formatTimecode(durationSec - displayedSec)}
-      </Text>
-    </View>
+      onSlidingComplete={targetSec => {
+        session.seek(targetSec);
+        setScrub(null);
+        onScrubbingChange(false);
+      }}
+      style={!isStacked && styles.inlineSlider}
+    />
+  );
+
+  return (
+    <>
+      {isStacked && slider}
+      <View style={styles.row}>
+        <Text variant="smallLabel" style={styles.time}>
+          {formatTimecode(displayedSec)}
+        </Text>
+        {!isStacked && slider}
+        <Text variant="smallLabel" style={styles.time}>
+          −{formatTimecode(durationSec - displayedSec)}
+        </Text>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  slider: {flex: 1, height: sizes.touchTarget},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  inlineSlider: {flex: 1},
   time: {fontVariant: ['tabular-nums']},
 });

@@ -1,10 +1,10 @@
-import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/base/Icon';
 import {Text} from '../../../components/base/Text';
-import {colors, sizes, spacing} from '../../../themes/theme';
+import {Slider} from '../../../components/controls/Slider';
+import {spacing} from '../../../themes/theme';
 import {formatRating} from '../formatRating';
 import type {FilterFieldProps} from './FilterFieldProps';
 
@@ -21,6 +21,11 @@ export function RatingField({
     filter.minRating > 0
       ? t('filter.ratingAndUp', {rating: formatRating(filter.minRating)})
       : t('filter.ratingOff');
+
+  function setMinRating(rating: number): void {
+    onChange({...filter, minRating: Math.min(Math.max(rating, 0), MAX_RATING)});
+  }
+
   return (
     <View>
       <View style={styles.row}>
@@ -33,20 +38,15 @@ export function RatingField({
         </View>
       </View>
       <Slider
-        role="slider"
-        aria-label={t('filter.minRating')}
-        accessibilityLabel={t('filter.minRating')}
-        accessibilityValue={{text: valueText}}
-        minimumValue={0}
+        label={t('filter.minRating')}
+        valueText={valueText}
         maximumValue={MAX_RATING}
         step={RATING_STEP}
         value={filter.minRating}
-        tapToSeek
-        minimumTrackTintColor={colors.accent.primary}
-        maximumTrackTintColor={colors.line.border}
-        thumbTintColor={colors.text.primary}
-        onValueChange={minRating => onChange({...filter, minRating})}
-        style={styles.slider}
+        onValueChange={setMinRating}
+        onAdjust={direction =>
+          setMinRating(filter.minRating + direction * RATING_STEP)
+        }
       />
       <View aria-hidden style={styles.row}>
         {SCALE_MARKS.map(mark => (
@@ -66,5 +66,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   value: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  slider: {height: sizes.touchTarget},
 });

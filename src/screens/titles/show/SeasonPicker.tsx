@@ -2,6 +2,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LayoutChangeEvent, ScrollView} from 'react-native';
 import {Chip} from '../../../components/controls/Chip';
+import {useTabRole} from '../../../components/controls/useTabRole';
 import {SPECIALS_SEASON} from '../../../services/playback/nextEpisode';
 import type {SeasonNumber} from '../../../services/titles/seasons';
 import {ChipScroller} from '../ChipScroller';
@@ -21,6 +22,7 @@ export function SeasonPicker({
   onSelect,
 }: Props): ReactElement {
   const {t} = useTranslation('titles');
+  const getTabRole = useTabRole(seasons.length);
   const scrollRef = useRef<ScrollView>(null);
 
   function formatSeason(season: SeasonNumber): string {
@@ -39,10 +41,10 @@ export function SeasonPicker({
 
   return (
     <ChipScroller ref={scrollRef}>
-      {seasons.map(season => (
+      {seasons.map((season, index) => (
         <Chip
           key={String(season)}
-          role="tab"
+          {...getTabRole(index)}
           label={formatSeason(season)}
           isSelected={season === selectedSeason}
           onLayout={season === selectedSeason ? scrollToChip : undefined}
