@@ -20,8 +20,12 @@ export function PlayerScreen({route}: RootScreenProps<'Player'>): ReactElement {
   const {getVariantChoice} = useVariantChoices();
   const isFocused = useIsFocused();
   const rotateScreen = usePlayerOrientation();
-  const query = useLibraryQuery(['playable', request], database =>
-    loadPlayable(database, request, getVariantChoice(request.contentKey)),
+  const query = useLibraryQuery(
+    ['playable', request],
+    database =>
+      loadPlayable(database, request, getVariantChoice(request.contentKey)),
+    // A refresh must not interrupt a stream that is playing.
+    {staleTime: 'static'},
   );
 
   if (query.isLoadingError) {
