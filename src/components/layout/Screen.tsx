@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDependencies} from '../../hooks/appContexts';
@@ -40,11 +40,16 @@ export function Screen({
   );
 }
 
-export function ScrollScreen({children, ...screenProps}: Props): ReactElement {
+export function ScrollScreen({
+  scrollRef,
+  children,
+  ...screenProps
+}: Props & {scrollRef?: Ref<ScrollView>}): ReactElement {
   const contentPadding = useContentPadding();
   return (
     <Screen {...screenProps}>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.scrollContent, contentPadding]}>
         {children}

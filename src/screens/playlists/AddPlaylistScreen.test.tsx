@@ -76,6 +76,18 @@ describe('failures', () => {
   });
 });
 
+test('the form stays visible and read-only during the import', async () => {
+  const server = await startPlaylistServer((_, response) =>
+    response.write(PLAYLIST),
+  );
+  await renderApp();
+
+  await submitPlaylistUrl(server.url);
+
+  await screen.findByText('Downloading playlist…');
+  expect(screen.getByLabelText('Playlist URL')).toBeDisabled();
+});
+
 test('Cancel returns to the form and leaves no file', async () => {
   const server = await startPlaylistServer((_, response) =>
     response.write(PLAYLIST),

@@ -1,6 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, type ScrollView} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {EnrichSwitchRow} from '../../components/controls/EnrichSwitchRow';
 import {Card, ListCard} from '../../components/layout/Card';
@@ -17,6 +17,7 @@ import {DiscardDialog} from './DiscardDialog';
 import {FailureNotice} from './FailureNotice';
 import {ImportProgressCard} from './ImportProgressCard';
 import {FileField, NameField, StorageNote, UrlField} from './PlaylistFields';
+import {ScrollTarget} from './ScrollTarget';
 import {SourceTypeTabs} from './SourceTypeTabs';
 
 export function AddPlaylistScreen({
@@ -24,6 +25,7 @@ export function AddPlaylistScreen({
   route,
 }: RootScreenProps<'AddPlaylist'>): ReactElement {
   const {t} = useTranslation('playlists');
+  const scrollRef = useRef<ScrollView>(null);
   const initialUrl = route.params.url ?? '';
   const [sourceType, setSourceType] = useState(route.params.sourceType);
   const [url, setUrl] = useState(initialUrl);
@@ -44,6 +46,7 @@ export function AddPlaylistScreen({
   function submitForm(): void {
     if (!source || nameError || sourceError) {
       setSubmitted(true);
+      scrollRef.current?.scrollTo({y: 0, animated: false});
       return;
     }
     setSubmitted(false);
@@ -55,40 +58,53 @@ export function AddPlaylistScreen({
   }
 
   return (
-    <ScrollScreen header={<StackHeader title={t('form.addTitle')} />}>
-      {task ? (
-        <ImportProgressCard task={task} />
-      ) : (
-        <>
-          <FailureNotice failure={failure} />
-          <Card>
-            <SourceTypeTabs value={sourceType} onChange={setSourceType} />
-            {sourceType === 'url' ? (
-              <UrlField
-                value={url}
-                errorMessage={isSubmitted ? sourceError : null}
-                onChangeText={setUrl}
-              />
-            ) : (
-              <FileField
-                file={file}
-                errorMessage={isSubmitted ? sourceError : null}
-                onPress={pickFile}
-              />
-            )}
-            <NameField
-              value={name}
-              errorMessage={isSubmitted ? nameError : null}
-              onChangeText={setTypedName}
-            />
-            <StorageNote />
-          </Card>
-        </>
-      )}
+    <ScrollScreen
+      scrollRef={scrollRef}
+      header={<StackHeader title={t('form.addTitle')} />}>
+      <Card>
+        <SourceTypeTabs
+          value={sourceType}
+          editable={!task}
+          onChange={setSourceType}
+        />
+        {sourceType === 'url' ? (
+          <UrlField
+            value={url}
+            editable={!task}
+            errorMessage={isSubmitted ? sourceError : null}
+            onChangeText={setUrl}
+          />
+        ) : (
+          <FileField
+            file={file}
+            editable={!task}
+            errorMessage={isSubmitted ? sourceError : null}
+            onPress={pickFile}
+          />
+        )}
+        <NameField
+          value={name}
+          editable={!task}
+          errorMessage={isSubmitted ? nameError : null}
+          onChangeText={setTypedName}
+        />
+        <StorageNote />
+      </Card>
       <ListCard>
         <EnrichSwitchRow />
       </ListCard>
-      {!task && <Button label={t('form.submit')} onPress={submitForm} />}
+      {failure && failure.code !== 'canceled' && (
+        <ScrollTarget scrollRef={scrollRef}>
+          <FailureNotice failure={failure} />
+        </ScrollTarget>
+      )}
+      {task ? (
+        <ScrollTarget scrollRef={scrollRef}>
+          <ImportProgressCard task={task} />
+        </ScrollTarget>
+      ) : (
+        <Button label={t('form.submit')} onPress={submitForm} />
+      )}
       <DiscardDialog
         hasChanges={
           task !== undefined || url !== initialUrl || Boolean(typedName)

@@ -16,6 +16,7 @@ const MAX_NAME_LENGTH = 100;
 
 interface TextFieldProps {
   value: string;
+  editable?: boolean;
   errorMessage: string | null;
   onChangeText: (text: string) => void;
 }
@@ -66,12 +67,14 @@ export function UrlField(props: TextFieldProps): ReactElement {
 
 interface FileFieldProps {
   file: LocalFile | undefined;
+  editable: boolean;
   errorMessage: string | null;
   onPress: () => void;
 }
 
 export function FileField({
   file,
+  editable,
   errorMessage,
   onPress,
 }: FileFieldProps): ReactElement {
@@ -84,6 +87,7 @@ export function FileField({
           iconColor="orange"
           label={file?.displayName ?? t('form.chooseFile')}
           description={file && t('form.chooseAnotherFile')}
+          disabled={!editable}
           onPress={onPress}
         />
       </ListCard>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/controls/Chip';
+import {useTabRole} from '../../components/controls/useTabRole';
 import {colors, radii} from '../../themes/theme';
 import type {Playlist} from '../../types/playlist';
 
@@ -12,20 +13,27 @@ const SOURCE_TYPES = [
 
 interface Props {
   value: Playlist['sourceType'];
+  editable: boolean;
   onChange: (sourceType: Playlist['sourceType']) => void;
 }
 
-export function SourceTypeTabs({value, onChange}: Props): ReactElement {
+export function SourceTypeTabs({
+  value,
+  editable,
+  onChange,
+}: Props): ReactElement {
   const {t} = useTranslation('playlists');
+  const getTabRole = useTabRole(SOURCE_TYPES.length);
   return (
     <View role="tablist" style={styles.tabs}>
-      {SOURCE_TYPES.map(({type, icon}) => (
+      {SOURCE_TYPES.map(({type, icon}, index) => (
         <Chip
           key={type}
-          role="tab"
+          {...getTabRole(index)}
           icon={icon}
           label={t(`form.${type}`)}
           isSelected={type === value}
+          disabled={!editable}
           onPress={() => onChange(type)}
           style={[styles.tab, type !== value && styles.unselected]}
         />
