@@ -45,12 +45,13 @@ function PlaylistDetails({playlist}: {playlist: Playlist}): ReactElement {
       </>
     );
   }
+  const lastFailure = failure ?? playlist.lastFailure;
   const isUrl = playlist.sourceType === 'url';
   return (
     <>
       <PlaylistSummaryCard playlist={playlist} />
-      <FailureNotice failure={failure ?? playlist.lastFailure} />
-      <ReportCounts report={report} />
+      <FailureNotice failure={lastFailure} />
+      {!lastFailure && <ReportCounts report={report} />}
       <Button
         icon={isUrl ? 'refresh' : 'file-replace-outline'}
         label={t(isUrl ? 'detail.refresh' : 'detail.replaceFile')}
@@ -73,6 +74,8 @@ function PlaylistDetails({playlist}: {playlist: Playlist}): ReactElement {
           onPress={() => setConfirmingDelete(true)}
         />
       </ButtonRow>
+      {/* After a failure, the buttons that resolve it come first. */}
+      {lastFailure && <ReportCounts report={report} />}
       <ReportProblems report={report} />
       <ConfirmDialog
         isVisible={isConfirmingDelete}
