@@ -80,6 +80,12 @@ test('white is readable on filled buttons and toasts', () => {
   expect(findLowContrastPairs([colors.text.primary], fills)).toEqual([]);
 });
 
+test('white is readable on a scrim above white artwork', () => {
+  const layers = ['white', colors.surface.overlay];
+
+  expect(findLowContrastPairs([colors.text.primary], [layers])).toEqual([]);
+});
+
 test('the rating badge is readable', () => {
   expect(findLowContrastPairs([inverse], [colors.accent.rating])).toEqual([]);
 });

@@ -11,7 +11,8 @@ export const colors = {
     primary: 'rgba(255, 255, 255, 0.12)',
     raised: 'rgba(255, 255, 255, 0.16)',
     inset: 'rgba(0, 0, 0, 0.35)',
-    overlay: 'rgba(0, 0, 0, 0.5)',
+    /** Behind white text on video and artwork. */
+    overlay: 'rgba(0, 0, 0, 0.55)',
     selected: 'rgba(74, 144, 226, 0.2)',
     error: 'rgba(244, 67, 54, 0.14)',
     genre: 'rgba(0, 229, 170, 0.12)',
@@ -62,8 +63,18 @@ export const gradients = {
   progress: ['#1A2440', '#1E3A5F'],
   logo: ['#4A90E2', '#1D4ED8'],
   backdrop: ['rgba(10, 14, 26, 0.4)', 'rgba(10, 14, 26, 0.75)', '#0A0E1A'],
-  topScrim: ['rgba(0, 0, 0, 0.8)', 'rgba(0, 0, 0, 0)'],
-  bottomScrim: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.95)'],
+  topScrim: [
+    colors.surface.overlay,
+    'rgba(0, 0, 0, 0.45)',
+    'rgba(0, 0, 0, 0.12)',
+    'rgba(0, 0, 0, 0)',
+  ],
+  bottomScrim: [
+    'rgba(0, 0, 0, 0)',
+    'rgba(0, 0, 0, 0.12)',
+    'rgba(0, 0, 0, 0.45)',
+    colors.surface.overlay,
+  ],
 } as const;
 
 export const toastGradients = {
@@ -109,5 +120,7 @@ export const sizes = {
   /** Lists and forms are centered at this width on tablets. */
   maxContentWidth: 720,
 } as const;
+
+export const LARGE_FONT_SCALE = 1.3;
 
 export const FADE_DURATION_MS = 200;

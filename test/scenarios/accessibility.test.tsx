@@ -1,9 +1,10 @@
 import {
   act,
+  fireEventAsync,
   isHiddenFromAccessibility,
   screen,
 } from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {Dimensions, Platform} from 'react-native';
 import Modal from 'react-native-modal';
 import {buildPlaylist} from '../support/buildPlaylist';
 import {createTestDependencies} from '../support/createTestDependencies';
@@ -30,14 +31,22 @@ async function renderLibrary() {
   return renderAppWithPlaylist(PLAYLIST, dependencies);
 }
 
-/** Native text fields and sliders have their role built in. */
-const NATIVE_CONTROL_TYPES = ['TextInput', 'RNCSlider'];
+async function renderMoviePlayer() {
+  await renderLibrary();
+  await selectTab('Movies');
+  for (const buttonName of [/^Heat/, 'Favorite', 'Play']) {
+    await pressButton(buttonName);
+  }
+  await playToPosition({positionSec: 60, durationSec: 600});
+}
 
 function expectLabeledControls() {
   const controls = screen.root.findAll(
     element =>
       typeof element.type === 'string' &&
-      (element.props.onClick || NATIVE_CONTROL_TYPES.includes(element.type)) &&
+      (element.props.onClick ||
+        element.props.onAccessibilityAction ||
+        element.type === 'TextInput') &&
       !isHiddenFromAccessibility(element),
   );
   const descriptions = controls.map(({type, props}) => ({
@@ -45,7 +54,8 @@ function expectLabeledControls() {
     role:
       props.role ??
       props.accessibilityRole ??
-      NATIVE_CONTROL_TYPES.find(name => name === type),
+      // A native text field has its role built in.
+      (type === 'TextInput' && 'textbox'),
   }));
 
   expect(descriptions).not.toEqual([]);
@@ -74,7 +84,6 @@ describe('every control has a label and a role', () => {
     ['the sort sheet', 'Movies', [/^Sort:/], 'Recently added'],
     ['Movie Detail', 'Movies', [/^Heat/], 'Trailer'],
     ['Wrong match', 'Movies', [/^Heat/, 'Wrong match?'], 'Find details'],
-    ['the movie player', 'Movies', [/^Heat/, 'Play'], 'Seek bar'],
     [
       'the track sheet',
       'Movies',
@@ -106,13 +115,14 @@ describe('every control has a label and a role', () => {
     expectLabeledControls();
   });
 
+  test('the movie player', async () => {
+    await renderMoviePlayer();
+
+    expectLabeledControls();
+  });
+
   test.each(['Favorites', 'Recents'])('%s', async tabName => {
-    await renderLibrary();
-    await selectTab('Movies');
-    for (const buttonName of [/^Heat/, 'Favorite', 'Play']) {
-      await pressButton(buttonName);
-    }
-    await playToPosition({positionSec: 60, durationSec: 600});
+    await renderMoviePlayer();
     await closePlayer();
     await pressButton('Back');
 
@@ -134,6 +144,40 @@ describe('every control has a label and a role', () => {
     await screen.findByLabelText(/^Haven/);
 
     expectLabeledControls();
+  });
+});
+
+describe('screen readers', () => {
+  test('the seek bar has the adjustable trait', async () => {
+    await renderMoviePlayer();
+
+    const slider = screen.getByLabelText('Seek bar');
+    expect(slider).toHaveProp('accessibilityRole', 'adjustable');
+    expect(slider).not.toHaveProp('role');
+  });
+
+  test('the minimum rating is adjusted in steps from zero', async () => {
+    await renderLibrary();
+    await selectTab('Movies');
+    await pressButton('Filter');
+    const slider = await screen.findByLabelText('Minimum rating');
+
+    for (const actionName of ['decrement', 'increment']) {
+      await fireEventAsync(slider, 'accessibilityAction', {
+        nativeEvent: {actionName},
+      });
+    }
+
+    expect(slider).toHaveAccessibilityValue({text: '0.5 and up'});
+  });
+
+  test('a tab states its role as a value on iOS only', async () => {
+    await renderLibrary();
+
+    const {props} = screen.getByRole('tab', {name: 'Movies'});
+    expect(props.accessibilityValue.text).toBe(
+      Platform.select({ios: 'Tab, 2 of 6'}),
+    );
   });
 });
 
@@ -161,14 +205,23 @@ describe('reduced motion', () => {
   });
 });
 
-test('the six tabs take two rows at 200% text', async () => {
-  const window = Dimensions.get('window');
-  registerCleanup(() => Dimensions.set({window}));
-  Dimensions.set({window: {...window, width: 390, fontScale: 2}});
+describe('200% text', () => {
+  beforeEach(async () => {
+    const window = Dimensions.get('window');
+    registerCleanup(() => Dimensions.set({window}));
+    Dimensions.set({window: {...window, width: 390, fontScale: 2}});
+    await renderLibrary();
+  });
 
-  await renderLibrary();
+  test('the six tabs take two rows', () => {
+    expect(screen.getByRole('tab', {name: 'Favorites'})).toHaveStyle({
+      flexBasis: '33%',
+    });
+  });
 
-  expect(screen.getByRole('tab', {name: 'Favorites'})).toHaveStyle({
-    flexBasis: '33%',
+  test('a name in a list has twice as many lines', async () => {
+    await pressButton('All channels');
+
+    expect(await screen.findByText('Harbor')).toHaveProp('numberOfLines', 6);
   });
 });

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../themes/theme';
+import {ClampedText} from '../base/ClampedText';
 import {Icon, type IconName} from '../base/Icon';
-import {Text} from '../base/Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
 interface Props extends Partial<TouchableProps> {
@@ -27,9 +27,9 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}>
       {icon && <Icon name={icon} size={18} />}
-      <Text variant="smallLabel" numberOfLines={2} style={styles.label}>
+      <ClampedText variant="smallLabel" numberOfLines={2} style={styles.label}>
         {label}
-      </Text>
+      </ClampedText>
       {trailingIcon && <Icon name={trailingIcon} size={18} />}
     </Touchable>
   );

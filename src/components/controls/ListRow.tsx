@@ -5,6 +5,7 @@ import {spacing, type TextColor, type TileColor} from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {IconTile} from '../base/IconTile';
 import {Text} from '../base/Text';
+import {useIsTextLarge} from '../base/useIsTextLarge';
 import {Touchable, type TouchableProps} from './Touchable';
 
 export interface ListRowProps extends Partial<TouchableProps> {
@@ -29,12 +30,13 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={joinLabels(label, description, value)}
       style={[styles.row, style]}
       {...touchableProps}>
-      {icon && <IconTile icon={icon} color={iconColor} />}
+      {icon && !isTextLarge && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.texts}>
         <Text variant="rowLabel" color={labelColor}>
           {label}

@@ -9,6 +9,7 @@ import {
 } from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {Text} from '../base/Text';
+import {useIsTextLarge} from '../base/useIsTextLarge';
 import {GradientCard} from '../layout/GradientCard';
 import {Touchable} from './Touchable';
 
@@ -29,6 +30,7 @@ export function TileButton({
   isDisabled,
   onPress,
 }: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const {textColor} = tiles[color];
   return (
     <Touchable
@@ -37,9 +39,11 @@ export function TileButton({
       disabled={isDisabled}
       onPress={() => onPress()}>
       <GradientCard color={color} style={styles.content}>
-        <View style={styles.icon}>
-          <Icon name={icon} size={30} color={textColor} />
-        </View>
+        {!isTextLarge && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={30} color={textColor} />
+          </View>
+        )}
         <View style={styles.texts}>
           <Text variant="heading" color={textColor}>
             {label}

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {sizes, spacing} from '../../themes/theme';
 import {Text} from '../base/Text';
+import {useIsTextLarge} from '../base/useIsTextLarge';
 import {IconButton} from '../controls/IconButton';
 
 export function BackButton({
@@ -31,10 +32,11 @@ interface Props {
 }
 
 export function StackHeader({title, detail, action}: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.header}>
       <BackButton />
-      <View style={styles.titles}>
+      <View style={[styles.titles, isTextLarge && styles.stacked]}>
         <Text
           variant="heading"
           role="heading"
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  title: {flexShrink: 1},
+  stacked: {flexDirection: 'column', gap: 0},
+  title: {flexShrink: 1, minWidth: 0},
   action: {minWidth: sizes.touchTarget},
 });

@@ -7,7 +7,7 @@ import {joinLabels} from '../../i18n/formatText';
 import {spacing} from '../../themes/theme';
 import type {ChannelRow} from '../../types/library';
 import {Badge} from '../base/Badge';
-import {Text} from '../base/Text';
+import {ClampedText} from '../base/ClampedText';
 import {IconButton} from '../controls/IconButton';
 import {Touchable} from '../controls/Touchable';
 import {cardStyles} from '../layout/Card';
@@ -54,9 +54,9 @@ export function ChannelListItem({
         style={styles.channel}>
         <ChannelLogo url={channel.logoUrl} isCacheOnly={isCacheOnly} />
         <View style={styles.texts}>
-          <Text variant="rowLabel" numberOfLines={3}>
+          <ClampedText variant="rowLabel" numberOfLines={3}>
             {name}
-          </Text>
+          </ClampedText>
           <View style={styles.details}>
             {qualities.map((quality, index) => (
               <Badge
@@ -66,9 +66,9 @@ export function ChannelListItem({
               />
             ))}
             {detail ? (
-              <Text variant="caption" color="tertiary" numberOfLines={1}>
+              <ClampedText variant="caption" color="tertiary" numberOfLines={1}>
                 {detail}
-              </Text>
+              </ClampedText>
             ) : null}
           </View>
         </View>

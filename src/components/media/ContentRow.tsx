@@ -6,6 +6,7 @@ import {joinDetails, joinLabels} from '../../i18n/formatText';
 import {splitByMatches} from '../../services/search/splitByMatches';
 import {spacing} from '../../themes/theme';
 import type {ChannelRow, Title} from '../../types/library';
+import {ClampedText} from '../base/ClampedText';
 import {Text} from '../base/Text';
 import {Touchable, type TouchableProps} from '../controls/Touchable';
 import {ChannelLogo} from './ChannelLogo';
@@ -71,14 +72,14 @@ export function ContentRow({
           )}
         </View>
         <View style={styles.texts}>
-          <Text variant="rowLabel" numberOfLines={3}>
+          <ClampedText variant="rowLabel" numberOfLines={3}>
             {searchQuery === undefined
               ? name
               : highlightMatches(name, searchQuery)}
-          </Text>
-          <Text variant="caption" color="tertiary" numberOfLines={3}>
+          </ClampedText>
+          <ClampedText variant="caption" color="tertiary" numberOfLines={3}>
             {joinDetails(...details)}
-          </Text>
+          </ClampedText>
           {children}
         </View>
       </Touchable>

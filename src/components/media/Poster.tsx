@@ -2,11 +2,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
 import {usePosterSource} from '../../hooks/metadata/usePosterSource';
-import {colors, gradients, radii, spacing, tiles} from '../../themes/theme';
+import {colors, radii, spacing, tiles} from '../../themes/theme';
 import type {Title} from '../../types/library';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
 import {Artwork} from './Artwork';
+import {Scrim} from './Scrim';
 
 export const POSTER_ASPECT_RATIO = 2 / 3;
 
@@ -67,10 +68,9 @@ export function Poster({
         style={StyleSheet.absoluteFill}
       />
       {isLogo && !isThumbnail && (
-        <View style={styles.caption}>
-          <Gradient colors={gradients.bottomScrim} style={styles.scrim} />
+        <Scrim edge="bottom" style={styles.caption}>
           {name}
-        </View>
+        </Scrim>
       )}
     </View>
   );
@@ -99,5 +99,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent.shelf,
   },
   caption: {paddingBottom: spacing.sm},
-  scrim: {position: 'absolute', top: -64, right: 0, bottom: 0, left: 0},
 });

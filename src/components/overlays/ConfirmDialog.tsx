@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {Text} from '../base/Text';
+import {useIsTextLarge} from '../base/useIsTextLarge';
 import {Button} from '../controls/Button';
 import {ButtonRow} from '../controls/ButtonRow';
 import {ModalSurface, type ModalProps} from './ModalSurface';
@@ -19,44 +20,47 @@ interface Props extends ModalProps {
 
 /** Asks before a destructive action. */
 export function ConfirmDialog({
-  isVisible,
-  onClose,
   icon,
   title,
   message,
   confirmLabel,
   cancelLabel,
   onConfirm,
+  ...modalProps
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
-    <ModalSurface
-      isVisible={isVisible}
-      onClose={onClose}
-      position="center"
-      style={styles.dialog}>
+    <ModalSurface {...modalProps} position="center" style={styles.dialog}>
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.scroll}
         contentContainerStyle={styles.content}>
-        <View style={styles.icon}>
-          <Icon name={icon} size={36} color="error" />
-        </View>
-        <Text variant="title" role="heading" isCentered>
+        {!isTextLarge && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={36} color="error" />
+          </View>
+        )}
+        <Text
+          variant={isTextLarge ? 'heading' : 'title'}
+          role="heading"
+          isCentered>
           {title}
         </Text>
         <Text color="secondary" isCentered>
           {message}
         </Text>
+      </ScrollView>
+      <View style={styles.buttons}>
         <ButtonRow>
           <Button
             variant="secondary"
             label={cancelLabel ?? t('actions.cancel')}
-            onPress={onClose}
+            onPress={modalProps.onClose}
           />
           <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
         </ButtonRow>
-      </ScrollView>
+      </View>
     </ModalSurface>
   );
 }
@@ -69,7 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
   },
   scroll: {flexGrow: 0},
-  content: {gap: spacing.lg, padding: spacing.xl},
+  content: {gap: spacing.lg, padding: spacing.xl, paddingBottom: 0},
+  buttons: {padding: spacing.xl, paddingTop: spacing.lg},
   icon: {
     alignSelf: 'center',
     padding: 18,

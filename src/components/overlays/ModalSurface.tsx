@@ -18,6 +18,8 @@ export interface ModalProps {
   isVisible: boolean;
   /** Called for the backdrop, the Android back button and the escape gesture. */
   onClose: () => void;
+  /** False renders over the parent view instead of in a native modal. */
+  coverScreen?: boolean;
 }
 
 interface Props extends ModalProps {
@@ -30,6 +32,7 @@ interface Props extends ModalProps {
 export function ModalSurface({
   isVisible,
   onClose,
+  coverScreen = true,
   position,
   style,
   children,
@@ -41,6 +44,7 @@ export function ModalSurface({
   return (
     <Modal
       isVisible={isVisible}
+      coverScreen={coverScreen}
       onBackButtonPress={onClose}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, spacing} from '../../themes/theme';
 import {Text} from '../base/Text';
+import {useIsTextLarge} from '../base/useIsTextLarge';
 import {IconButton} from '../controls/IconButton';
 import {ModalSurface, type ModalProps} from './ModalSurface';
 
@@ -31,33 +32,42 @@ export function Sheet({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
+  // With large text and the keyboard, a fixed header would leave no room for the content.
+  const isTextLarge = useIsTextLarge();
+  const header = (
+    <View style={styles.header}>
+      {!isTextLarge && image}
+      <View style={styles.titles}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={isTextLarge ? 4 : 2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="smallBody" color="tertiary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {headerAction}
+      <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+    </View>
+  );
+
   return (
     <ModalSurface
       isVisible={isVisible}
       onClose={onClose}
       position="bottom"
       style={[styles.sheet, {paddingBottom: bottom + spacing.lg}]}>
-      <View style={styles.header}>
-        {image}
-        <View style={styles.titles}>
-          <Text variant="heading" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="smallBody" color="tertiary">
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {headerAction}
-        <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-      </View>
+      {!isTextLarge && header}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        style={styles.scroll}
-        contentContainerStyle={styles.content}>
-        {children}
+        style={styles.scroll}>
+        {isTextLarge && header}
+        <View style={styles.content}>{children}</View>
       </ScrollView>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </ModalSurface>

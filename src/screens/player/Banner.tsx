@@ -32,7 +32,7 @@ export function Banner({
             {title}
           </Text>
           {description ? (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
+            <Text variant="caption" color="secondary" numberOfLines={1}>
               {description}
             </Text>
           ) : null}

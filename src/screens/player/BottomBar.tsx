@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import type {IconName} from '../../components/base/Icon';
+import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {Chip} from '../../components/controls/Chip';
 import {IconButton} from '../../components/controls/IconButton';
 import {joinDetails} from '../../i18n/formatText';
@@ -20,6 +22,21 @@ interface Props {
   onRotate: () => void;
 }
 
+interface MenuButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+/** With large text, labeled chips would cover the video. */
+function MenuButton(props: MenuButtonProps): ReactElement {
+  return useIsTextLarge() ? (
+    <IconButton {...props} background="overlay" />
+  ) : (
+    <Chip {...props} style={styles.chip} />
+  );
+}
+
 export function BottomBar({
   session,
   playable: {content, entries},
@@ -34,6 +51,16 @@ export function BottomBar({
     session.retryStore,
     retry => !isLive && retry.phase !== 'unavailable',
   );
+  const isTextLarge = useIsTextLarge();
+  const rotateButton = (
+    <IconButton
+      icon="screen-rotation"
+      label={t('controls.rotate')}
+      background="overlay"
+      onPress={onRotate}
+    />
+  );
+
   return (
     <View style={styles.wrappingRow}>
       <View style={[styles.statusRow, hasSeekBar && styles.fullWidth]}>
@@ -45,30 +72,24 @@ export function BottomBar({
             <SeekBar session={session} onScrubbingChange={onScrubbingChange} />
           )}
         </View>
-        <IconButton
-          icon="screen-rotation"
-          label={t('controls.rotate')}
-          background="overlay"
-          onPress={onRotate}
-        />
+        {!isTextLarge && rotateButton}
       </View>
       <View style={styles.wrappingRow}>
         {entries.length > 1 && (
-          <Chip
+          <MenuButton
             icon="tune-variant"
             label={joinDetails(t('controls.quality'), entry.quality)}
             onPress={onOpenQuality}
-            style={styles.chip}
           />
         )}
         {!isCasting && (
-          <Chip
+          <MenuButton
             icon="subtitles-outline"
             label={t('tracks.title')}
             onPress={onOpenTracks}
-            style={styles.chip}
           />
         )}
+        {isTextLarge && rotateButton}
       </View>
     </View>
   );

@@ -1,8 +1,11 @@
 import {type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
+import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {Touchable} from '../../components/controls/Touchable';
+import {Scrim} from '../../components/media/Scrim';
 import {useControlsVisibility} from '../../hooks/playback/useControlsVisibility';
 import type {Playable} from '../../services/playback/loadPlayable';
 import type {PlaybackSession} from '../../services/playback/playbackSession';
@@ -11,7 +14,6 @@ import {spacing} from '../../themes/theme';
 import {CastBanner} from './CastBanner';
 import {ControlsFade} from './ControlsFade';
 import {ReconnectBanner} from './ReconnectBanner';
-import {Scrim} from './Scrim';
 import {TopBar} from './TopBar';
 import {TransportControls} from './TransportControls';
 import {UnavailablePanel} from './UnavailablePanel';
@@ -42,6 +44,13 @@ export function PlayerOverlay({
     isPlaybackSuspended(state) || isUnavailable || isInteracting,
   );
   const fadeProps = {isVisible, onInteraction: restartHideTimer};
+  const {width, height} = useWindowDimensions();
+  const isCenterRow = useIsTextLarge() && width > height;
+  const {top, right, bottom, left} = useSafeAreaInsets();
+  const sidePadding = {
+    paddingLeft: left + spacing.lg,
+    paddingRight: right + spacing.lg,
+  };
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -53,26 +62,32 @@ export function PlayerOverlay({
         />
       )}
       <ControlsFade {...fadeProps}>
-        <Scrim edge="top">
+        <Scrim edge="top" style={[sidePadding, {paddingTop: top + spacing.md}]}>
           <TopBar session={session} content={content} />
         </Scrim>
       </ControlsFade>
       {isUnavailable ? (
         <UnavailablePanel session={session} />
       ) : (
-        <View style={styles.center}>
+        <View style={[styles.center, isCenterRow && styles.row, sidePadding]}>
           <ControlsFade {...fadeProps}>
             <TransportControls session={session} />
           </ControlsFade>
-          <ReconnectBanner session={session} />
-          {state.isCasting && !state.hasEnded && <CastBanner />}
-          {followingEpisode && (
-            <UpNextPrompt session={session} episode={followingEpisode} />
-          )}
+          <View style={[styles.banners, isCenterRow && styles.shrinking]}>
+            <ReconnectBanner session={session} />
+            {state.isCasting && !state.hasEnded && <CastBanner />}
+            {followingEpisode && (
+              <UpNextPrompt session={session} episode={followingEpisode} />
+            )}
+          </View>
         </View>
       )}
       <ControlsFade {...fadeProps}>
-        <Scrim edge="bottom">{bottomBar}</Scrim>
+        <Scrim
+          edge="bottom"
+          style={[sidePadding, {paddingBottom: bottom + spacing.md}]}>
+          {bottomBar}
+        </Scrim>
       </ControlsFade>
     </View>
   );
@@ -84,9 +99,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
     // On a short screen its content overflows, and must stay above the scrims.
     zIndex: 1,
   },
+  row: {flexDirection: 'row'},
+  banners: {maxWidth: '100%', alignItems: 'center', gap: spacing.sm},
+  shrinking: {flexShrink: 1},
 });

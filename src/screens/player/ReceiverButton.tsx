@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/base/Text';
 import {joinLabels} from '../../i18n/formatText';
-import {colors, radii, sizes, spacing} from '../../themes/theme';
+import {colors, sizes} from '../../themes/theme';
 
 interface Props {
   name: string;
@@ -25,7 +25,7 @@ export function ReceiverButton({
         {renderButton(joinLabels(name, caption))}
       </View>
       {caption !== null && (
-        <Text variant="tab" isCentered aria-hidden style={styles.caption}>
+        <Text variant="tab" isCentered aria-hidden>
           {caption}
         </Text>
       )}
@@ -34,18 +34,11 @@ export function ReceiverButton({
 }
 
 const styles = StyleSheet.create({
-  column: {alignItems: 'center', maxWidth: 84},
+  column: {alignItems: 'center', gap: 2, maxWidth: 84},
   frame: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.surface.overlay,
-  },
-  caption: {
-    marginTop: 2,
-    paddingHorizontal: spacing.xs,
-    overflow: 'hidden',
-    borderRadius: radii.sm,
-    backgroundColor: colors.player.button,
   },
 });

@@ -63,7 +63,7 @@ export function UnavailablePanel({
 }
 
 const styles = StyleSheet.create({
-  panel: {flex: 1, backgroundColor: colors.player.button},
+  panel: {flex: 1, zIndex: 1, backgroundColor: colors.player.button},
   content: {
     flexGrow: 1,
     alignItems: 'center',

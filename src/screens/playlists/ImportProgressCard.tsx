@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator, Divider} from 'react-native-paper';
 import {Circle} from 'react-native-progress';
 import {Text} from '../../components/base/Text';
+import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {Button} from '../../components/controls/Button';
 import {cardStyles} from '../../components/layout/Card';
 import {useDependencies} from '../../hooks/appContexts';
@@ -47,6 +48,7 @@ export function ImportProgressCard({task}: {task: ImportTask}): ReactElement {
   const {t} = useTranslation(['playlists', 'common']);
   const {Gradient} = useDependencies();
   const {formatNumber} = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const {progress, cancel} = task;
   const entryCount =
     progress.channelCount + progress.movieCount + progress.episodeCount;
@@ -58,7 +60,7 @@ export function ImportProgressCard({task}: {task: ImportTask}): ReactElement {
       <Gradient colors={gradients.progress} style={StyleSheet.absoluteFill} />
       <View style={styles.row}>
         <ProgressRing fraction={progress.fraction} />
-        <View style={styles.cell}>
+        <View style={isTextLarge ? styles.fullRow : styles.cell}>
           <Text color="secondary">{phaseLabel}</Text>
           <Text variant="title">
             {progress.phase === 'download'
@@ -70,7 +72,7 @@ export function ImportProgressCard({task}: {task: ImportTask}): ReactElement {
         </View>
       </View>
       <Divider bold />
-      <View style={[styles.row, styles.counts]}>
+      <View style={styles.row}>
         {COUNT_NAMES.map(countName => (
           <View key={countName} accessible style={styles.count}>
             <Text variant="heading">{formatNumber(progress[countName])}</Text>
@@ -90,9 +92,14 @@ export function ImportProgressCard({task}: {task: ImportTask}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
   cell: {flex: 1},
-  counts: {flexWrap: 'wrap'},
+  fullRow: {width: '100%'},
   count: {flexGrow: 1, alignItems: 'center'},
   percent: {...typography.label, color: colors.text.primary},
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../components/base/Icon';
 import {Text} from '../../components/base/Text';
+import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {IconButton} from '../../components/controls/IconButton';
 import {ListCard} from '../../components/layout/Card';
 import {useDependencies} from '../../hooks/appContexts';
@@ -68,6 +69,7 @@ export function PlaylistSummaryCard({
 }): ReactElement {
   const {t} = useTranslation('playlists');
   const {Gradient} = useDependencies();
+  const isTextLarge = useIsTextLarge();
   const refreshTime = useFormatters().formatTimestamp(playlist.refreshedAt);
   return (
     <ListCard>
@@ -75,9 +77,11 @@ export function PlaylistSummaryCard({
         colors={tiles.blue.gradient}
         direction="diagonal"
         style={[styles.row, styles.header]}>
-        <View style={styles.icon}>
-          <Icon name="playlist-play" size={32} />
-        </View>
+        {!isTextLarge && (
+          <View style={styles.icon}>
+            <Icon name="playlist-play" size={32} />
+          </View>
+        )}
         <View style={styles.texts}>
           <Text variant="title">{playlist.name}</Text>
           <Text variant="smallBody">

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListCard} from '../../components/layout/Card';
+import {InfoRow} from '../../components/layout/InfoRow';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {StackHeader} from '../../components/layout/StackHeader';
 import {DeletionRow} from './DeletionRow';
-import {InfoRow} from './InfoRow';
 import {SummaryCard} from './SummaryCard';
 
 const LOCAL_TOPICS = [

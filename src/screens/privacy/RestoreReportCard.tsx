@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ListCard} from '../../components/layout/Card';
+import {InfoRow} from '../../components/layout/InfoRow';
 import {usePlaylists} from '../../hooks/playlists/usePlaylists';
 import {joinDetails} from '../../i18n/formatText';
 import type {
@@ -10,7 +11,6 @@ import type {
 } from '../../services/backup/restoreBackup';
 import {spacing} from '../../themes/theme';
 import {FailureNotice} from '../playlists/FailureNotice';
-import {InfoRow} from './InfoRow';
 
 const COUNT_NAMES = [
   'favorites',

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../components/base/Icon';
 import {Text} from '../../components/base/Text';
+import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {GradientCard} from '../../components/layout/GradientCard';
 import {spacing} from '../../themes/theme';
 
@@ -12,11 +13,12 @@ interface Props {
 }
 
 export function SummaryCard({icon, title, message}: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   // The outer View keeps GradientCard from growing to fill a short screen.
   return (
     <View>
       <GradientCard color="blue" style={styles.card}>
-        <Icon name={icon} size={40} />
+        {!isTextLarge && <Icon name={icon} size={40} />}
         <View style={styles.texts}>
           <Text variant="heading">{title}</Text>
           <Text variant="smallBody">{message}</Text>

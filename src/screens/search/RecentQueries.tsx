@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/base/Text';
 import {Chip} from '../../components/controls/Chip';
+import {ChipGroup} from '../../components/controls/ChipGroup';
 import {Touchable} from '../../components/controls/Touchable';
 import {SectionHeading} from '../../components/layout/Section';
-import {spacing} from '../../themes/theme';
 
 interface Props {
   queries: string[];
@@ -32,7 +32,7 @@ export function RecentQueries({
           </Text>
         </Touchable>
       </View>
-      <View style={styles.chips}>
+      <ChipGroup>
         {queries.map(query => (
           <Chip
             key={query}
@@ -42,7 +42,7 @@ export function RecentQueries({
             onPress={() => onSelect(query)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </>
   );
 }
@@ -55,5 +55,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   clear: {alignItems: 'center', justifyContent: 'center'},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

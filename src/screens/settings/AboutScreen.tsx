@@ -3,15 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {version} from '../../../package.json';
 import {AppLogo} from '../../components/base/AppLogo';
-import {Icon} from '../../components/base/Icon';
 import {Text} from '../../components/base/Text';
+import {LinkRow} from '../../components/controls/LinkRow';
 import {ListRow} from '../../components/controls/ListRow';
 import {Notice} from '../../components/feedback/Notice';
 import {ListCard} from '../../components/layout/Card';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {StackHeader} from '../../components/layout/StackHeader';
-import {useOpenLink} from '../../hooks/useOpenLink';
 import type {RootScreenProps} from '../../types/navigation';
 import {spacing} from '../../themes/theme';
 
@@ -23,24 +22,6 @@ const CREDIT_LINKS = [
   {name: 'ccBySa', url: 'https://creativecommons.org/licenses/by-sa/4.0/'},
 ] as const;
 const VLC_SOURCE_URL = 'https://code.videolan.org/videolan';
-
-interface LinkRowProps {
-  label: string;
-  description?: string;
-  url: string;
-}
-
-function LinkRow({url, ...texts}: LinkRowProps): ReactElement {
-  const openLink = useOpenLink();
-  return (
-    <ListRow
-      {...texts}
-      role="link"
-      accessory={<Icon name="open-in-new" size={18} color="tertiary" />}
-      onPress={() => openLink(url)}
-    />
-  );
-}
 
 export function AboutScreen({
   navigation,

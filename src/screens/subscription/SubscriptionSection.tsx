@@ -1,14 +1,13 @@
 import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Icon} from '../../components/base/Icon';
+import {LinkRow} from '../../components/controls/LinkRow';
 import {ListRow} from '../../components/controls/ListRow';
 import {ListCard} from '../../components/layout/Card';
 import {Section} from '../../components/layout/Section';
 import {useDependencies} from '../../hooks/appContexts';
 import {useEntitlement} from '../../hooks/billing/useEntitlement';
 import {useRestorePurchases} from '../../hooks/billing/useRestorePurchases';
-import {useOpenLink} from '../../hooks/useOpenLink';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {Subscription} from '../../types/billing';
 import {STORE_LINKS} from './storeLinks';
@@ -19,21 +18,18 @@ function ActiveStatusRow({
 }: Subscription): ReactElement {
   const {t} = useTranslation('subscription');
   const {billing, clock} = useDependencies();
-  const openLink = useOpenLink();
   const ownDescription =
     expiresAt !== null && expiresAt > clock.now()
       ? t('status.paidUntil', {date: format(expiresAt, 'PP')})
       : t('status.yearlyPlan');
   return (
-    <ListRow
+    <LinkRow
       icon="star-four-points"
       iconColor="violet"
       label={t('status.active')}
       description={familyShared ? t('status.familyShared') : ownDescription}
-      role="link"
       accessibilityHint={t('status.manageHint')}
-      accessory={<Icon name="open-in-new" size={18} color="tertiary" />}
-      onPress={() => openLink(STORE_LINKS[billing.provider].subscriptionsUrl)}
+      url={STORE_LINKS[billing.provider].subscriptionsUrl}
     />
   );
 }

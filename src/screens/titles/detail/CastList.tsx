@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/base/Text';
+import {ChipGroup} from '../../../components/controls/ChipGroup';
 import {cardStyles} from '../../../components/layout/Card';
 import {useDependencies} from '../../../hooks/appContexts';
 import {radii, spacing, tiles} from '../../../themes/theme';
-import {ChipGroup} from '../ChipGroup';
 import {ChipScroller} from '../ChipScroller';
 
 const MAX_CAST_COUNT = 10;

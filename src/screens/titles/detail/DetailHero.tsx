@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsTextLarge} from '../../../components/base/useIsTextLarge';
 import {Button} from '../../../components/controls/Button';
 import {Poster} from '../../../components/media/Poster';
 import {useDependencies} from '../../../hooks/appContexts';
@@ -9,7 +10,6 @@ import {usePosterSource} from '../../../hooks/metadata/usePosterSource';
 import {usePreference} from '../../../hooks/usePreference';
 import {gradients, spacing} from '../../../themes/theme';
 import type {Title} from '../../../types/library';
-import {LARGE_FONT_SCALE} from '../grid/gridLayout';
 import {TitleFacts} from './TitleFacts';
 
 /** The height of the backdrop between the status bar and the poster. */
@@ -33,7 +33,7 @@ export function DetailHero({
   const {t} = useTranslation('titles');
   const {CachedImage, Gradient} = useDependencies();
   const {top} = useSafeAreaInsets();
-  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   const [isEnrichEnabled] = usePreference('enrichEnabled');
   const [wasPosterRequested, setPosterRequested] = useState(false);
   const [missingUrl, setMissingUrl] = useState<string>();

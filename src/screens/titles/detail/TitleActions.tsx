@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ChipGroup} from '../../../components/controls/ChipGroup';
 import {useFavorite} from '../../../hooks/useFavorite';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {createTrailerSearchUrl} from '../../../services/metadata/createTrailerSearchUrl';
 import type {TitleDetails} from '../../../types/metadata';
-import {ChipGroup} from '../ChipGroup';
 import {ActionChip} from './ActionChip';
 
 interface Props {

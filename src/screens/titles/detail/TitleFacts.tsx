@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ClampedText} from '../../../components/base/ClampedText';
 import {Icon} from '../../../components/base/Icon';
 import {Text} from '../../../components/base/Text';
 import {joinDetails} from '../../../i18n/formatText';
@@ -21,14 +22,14 @@ export function TitleFacts({title, lengthText}: Props): ReactElement {
   const {displayTitle, rating, genres} = title;
   return (
     <View style={styles.facts}>
-      <Text
+      <ClampedText
         variant={
           displayTitle.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'
         }
         role="heading"
         numberOfLines={8}>
         {displayTitle}
-      </Text>
+      </ClampedText>
       <View style={styles.row}>
         {rating !== null && (
           <View

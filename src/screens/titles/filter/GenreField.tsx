@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/base/Text';
 import {Chip} from '../../../components/controls/Chip';
+import {ChipGroup} from '../../../components/controls/ChipGroup';
 import {toggleGenre} from '../../../services/titles/titleFilter';
 import {spacing} from '../../../themes/theme';
-import {ChipGroup} from '../ChipGroup';
 import type {FilterFieldProps} from './FilterFieldProps';
 
 /** Keeps the other fields within the first screen of the sheet. */

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ClampedText} from '../../../components/base/ClampedText';
 import {Icon} from '../../../components/base/Icon';
 import {Text} from '../../../components/base/Text';
 import {Touchable} from '../../../components/controls/Touchable';
@@ -35,9 +36,9 @@ export function SelectField({
         <Text variant="smallBody" color="secondary">
           {label}
         </Text>
-        <Text variant="label" numberOfLines={1}>
+        <ClampedText variant="label" numberOfLines={1}>
           {value}
-        </Text>
+        </ClampedText>
       </View>
       <Icon
         name={isExpanded ? 'chevron-up' : 'chevron-down'}

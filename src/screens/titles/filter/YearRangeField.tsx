@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/base/Text';
+import {useIsTextLarge} from '../../../components/base/useIsTextLarge';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
 import {
   setYearBound,
   type YearBound,
 } from '../../../services/titles/titleFilter';
 import {spacing} from '../../../themes/theme';
-import {LARGE_FONT_SCALE} from '../grid/gridLayout';
 import type {FilterFieldProps} from './FilterFieldProps';
 import {OptionList} from './OptionList';
 import {SelectField} from './SelectField';
@@ -21,7 +21,7 @@ export function YearRangeField({
   onChange,
 }: FilterFieldProps): ReactElement | null {
   const {t} = useTranslation('titles');
-  const {fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const [expandedBound, setExpandedBound] = useState<YearBound | null>(null);
   if (minYear === null || maxYear === null) {
     return null;
@@ -57,7 +57,7 @@ export function YearRangeField({
         <OptionList
           options={[null, ...years]}
           selectedOption={filter[expandedBound]}
-          columnCount={fontScale >= LARGE_FONT_SCALE ? 2 : 5}
+          columnCount={isTextLarge ? 2 : 5}
           formatOption={formatYear}
           onSelect={year => {
             setExpandedBound(null);

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ClampedText} from '../../../components/base/ClampedText';
 import {Icon} from '../../../components/base/Icon';
-import {Text} from '../../../components/base/Text';
 import {Touchable} from '../../../components/controls/Touchable';
 import {ProgressBar} from '../../../components/feedback/ProgressBar';
 import {cardStyles} from '../../../components/layout/Card';
-import {Poster} from '../../../components/media/Poster';
+import {Artwork} from '../../../components/media/Artwork';
 import {useStartPlayback} from '../../../hooks/billing/useStartPlayback';
+import {usePosterSource} from '../../../hooks/metadata/usePosterSource';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useProgress} from '../../../hooks/useProgress';
 import {joinDetails, joinLabels} from '../../../i18n/formatText';
@@ -28,6 +29,7 @@ export function ContinueWatchingCard({
   const startPlayback = useStartPlayback();
   const progress = useProgress(item.contentKey);
   const title = item.kind === 'episode' ? item.show : item;
+  const {url} = usePosterSource(title, true);
   const details = [
     item.kind === 'episode' && (formatEpisodeNumber(item) ?? item.name),
     progress && canResume(progress)
@@ -43,22 +45,28 @@ export function ContinueWatchingCard({
       onPress={() => startPlayback({contentKey: item.contentKey})}
       style={[cardStyles.card, styles.card]}>
       <View style={styles.artwork}>
-        <Poster title={title} isThumbnail isCacheOnly style={styles.poster} />
+        <Artwork
+          url={url}
+          isCacheOnly
+          resizeMode="cover"
+          placeholder={null}
+          style={styles.poster}
+        />
         <View style={styles.playIcon}>
           <Icon name="play" />
         </View>
       </View>
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <ClampedText variant="label" numberOfLines={1}>
           {title.displayTitle}
-        </Text>
-        <Text
+        </ClampedText>
+        <ClampedText
           variant="caption"
           color="tertiary"
           numberOfLines={2}
           style={styles.details}>
           {joinDetails(...details)}
-        </Text>
+        </ClampedText>
         <ProgressBar fraction={getProgressFraction(progress)} />
       </View>
     </Touchable>
@@ -68,7 +76,14 @@ export function ContinueWatchingCard({
 const styles = StyleSheet.create({
   card: {width: 272, flexDirection: 'row', borderRadius: radii.md},
   artwork: {width: 76, alignItems: 'center', justifyContent: 'center'},
-  poster: {position: 'absolute', top: 0, width: '100%', borderRadius: 0},
+  // Crops the lower part of the poster, which usually holds its lettering.
+  poster: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: '145%',
+    backgroundColor: colors.surface.raised,
+  },
   playIcon: {
     padding: 5,
     borderRadius: radii.lg,

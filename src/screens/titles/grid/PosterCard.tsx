@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ClampedText} from '../../../components/base/ClampedText';
 import {Icon} from '../../../components/base/Icon';
 import {Text} from '../../../components/base/Text';
 import {Touchable} from '../../../components/controls/Touchable';
@@ -63,12 +64,12 @@ export function PosterCard({title}: {title: Title}): ReactElement {
           </View>
         )}
       </View>
-      <Text variant="caption" numberOfLines={2} style={styles.name}>
+      <ClampedText variant="caption" numberOfLines={2} style={styles.name}>
         {displayTitle}
-      </Text>
-      <Text variant="caption" color="tertiary" numberOfLines={1}>
+      </ClampedText>
+      <ClampedText variant="caption" color="tertiary" numberOfLines={1}>
         {joinDetails(year, language) || NO_BREAK_SPACE}
-      </Text>
+      </ClampedText>
     </Touchable>
   );
 }

@@ -1,10 +1,8 @@
-import {spacing} from '../../../themes/theme';
+import {LARGE_FONT_SCALE, spacing} from '../../../themes/theme';
 
 const PHONE_COLUMN_COUNT = 3;
 const LARGE_TEXT_COLUMN_COUNT = 2;
 const TABLET_CELL_WIDTH = 150;
-
-export const LARGE_FONT_SCALE = 1.3;
 
 /** Half of the gap between two cards. */
 export const CELL_PADDING = 5;

@@ -38,7 +38,7 @@ export function VersionMenu({title}: {title: Title}): ReactElement | null {
         selectedEntryId={
           selectVariant(entries, getVariantChoice(contentKey))?.id
         }
-        icon="play-circle-outline"
+        icon="play-circle"
         onSelect={entry => {
           saveVariantChoice(contentKey, entry);
           startPlayback({contentKey, entryId: entry.id});

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ClampedText} from '../../../components/base/ClampedText';
 import {Icon} from '../../../components/base/Icon';
 import {Text} from '../../../components/base/Text';
 import {IconButton} from '../../../components/controls/IconButton';
@@ -56,9 +57,9 @@ export function EpisodeRow({
           </View>
         )}
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
+          <ClampedText variant="label" numberOfLines={2}>
             {name}
-          </Text>
+          </ClampedText>
           {progress && (
             <>
               <Text variant="caption" color="secondary" style={styles.status}>

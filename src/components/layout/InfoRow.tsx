@@ -1,31 +1,35 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, type IconName} from '../../components/base/Icon';
-import {Text} from '../../components/base/Text';
 import {spacing, type TextColor} from '../../themes/theme';
+import {Icon, type IconName} from '../base/Icon';
+import {Text} from '../base/Text';
 
 interface Props {
   icon: IconName;
   iconColor?: TextColor;
   title: string;
-  detail: string;
+  detail?: string;
+  role?: 'alert';
 }
 
-/** A ListCard row that is not a control. */
+/** An icon beside a title and its explanation. */
 export function InfoRow({
   icon,
   iconColor = 'accent',
   title,
   detail,
+  role,
 }: Props): ReactElement {
   return (
-    <View accessible style={styles.row}>
+    <View accessible role={role} style={styles.row}>
       <Icon name={icon} color={iconColor} />
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
-        <Text variant="smallBody" color="secondary">
-          {detail}
-        </Text>
+        {detail !== undefined && (
+          <Text variant="smallBody" color="secondary">
+            {detail}
+          </Text>
+        )}
       </View>
     </View>
   );
