@@ -27,6 +27,8 @@ test.each([
   ['PORT', 'http'],
   ['PUBLIC_URL', 'api.invalid'],
   ['IMAGE_HOSTS', 'https://a.invalid'],
+  ['IMAGE_TIMEOUT_MS', '9999999999'],
+  ['TRUSTED_PROXIES', 'true'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readServerOptions({[name]: value})).toThrow(name);

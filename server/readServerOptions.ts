@@ -5,6 +5,9 @@ import {DEFAULT_HTTP_SETTINGS as DEFAULTS} from './http/httpSettings';
 import {DEFAULT_CATALOG_PATH} from './paths';
 import type {ServerOptions} from './startServer';
 
+/** setTimeout treats a longer delay as 1 ms. */
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const listSchema = z.string().transform(text =>
   text
@@ -15,6 +18,10 @@ const listSchema = z.string().transform(text =>
 const hostSchema = z
   .string()
   .regex(/^[\w.:[\]-]+$/, 'Expected a host without a scheme, path or wildcard');
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Expected an IP address or CIDR range',
+);
 
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -23,11 +30,15 @@ const environmentSchema = z.object({
   PUBLIC_URL: httpUrlSchema
     .regex(/^[^?#]*$/, 'Expected no query or fragment')
     .optional(),
-  TRUSTED_PROXIES: listSchema.default(DEFAULTS.trustedProxies),
+  TRUSTED_PROXIES: listSchema
+    .pipe(z.array(proxySchema))
+    .default(DEFAULTS.trustedProxies),
   IMAGE_HOSTS: listSchema
     .pipe(z.array(hostSchema))
     .default(DEFAULTS.imageHosts),
-  IMAGE_TIMEOUT_MS: positiveIntegerSchema.default(DEFAULTS.imageTimeoutMs),
+  IMAGE_TIMEOUT_MS: positiveIntegerSchema
+    .max(MAX_TIMEOUT_MS)
+    .default(DEFAULTS.imageTimeoutMs),
   MAX_IMAGE_BYTES: positiveIntegerSchema.default(DEFAULTS.maxImageBytes),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(
     DEFAULTS.rateLimitPerMinute,

@@ -36,6 +36,9 @@ interface Candidate {
 
 const NO_CANDIDATE: Candidate = {yearDifference: Infinity, score: 0};
 
+/** The app names an entry without a name by its position in the playlist. */
+const ENTRY_POSITION = /^#\d+$/;
+
 export function createCatalog(database: Database): Catalog {
   // Candidates are ranked in JavaScript: IN and ORDER BY each build a temporary
   // table, which doubles the time of a lookup.
@@ -94,6 +97,9 @@ export function createCatalog(database: Database): Catalog {
   }
 
   function findByQuery(query: MetadataQuery): CatalogMatch | null {
+    if (ENTRY_POSITION.test(query.title)) {
+      return null;
+    }
     const match = findByKeys(query);
     if (match || query.year === undefined) {
       return match;

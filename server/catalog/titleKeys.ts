@@ -50,6 +50,11 @@ export function moveArticleToFront(title: string): string {
   return title.replace(TRAILING_ARTICLE, '$2 $1');
 }
 
+/** Turns "Die Brücke" into "Die Bruecke", as in German file names. */
+export function transliterateUmlauts(title: string): string {
+  return title.replace(/[äöü]/gi, umlaut => `${umlaut.normalize('NFD')[0]}e`);
+}
+
 function splitWords(text: string): string[] {
   const foldedText = text
     .replaceAll('™', '')

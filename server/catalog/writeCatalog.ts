@@ -1,6 +1,6 @@
 import type {Database} from 'better-sqlite3';
 import type {CatalogTitle} from './catalogTitle';
-import {createTitleKeys} from './titleKeys';
+import {createTitleKeys, transliterateUmlauts} from './titleKeys';
 
 /** Increase when the tables or the output of createTitleKeys change. */
 export const CATALOG_VERSION = 1;
@@ -41,7 +41,11 @@ function getKeyWeights({names, aliases}: CatalogTitle): Map<string, number> {
       weights.set(key, weight);
     }
   }
-  for (const name of new Set([...names, ...aliases])) {
+  const spellings = [...names, ...aliases].flatMap(name => [
+    name,
+    transliterateUmlauts(name),
+  ]);
+  for (const name of new Set(spellings)) {
     const weight = names.includes(name) ? 1 : ALIAS_WEIGHT;
     const {strictKey, looseKey} = createTitleKeys(name);
     addKey(strictKey, weight);

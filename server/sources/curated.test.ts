@@ -56,3 +56,8 @@ test('an invalid record names its file, index and field', async () => {
   const message = await readCuratedRecords(directory).catch(describeError);
   expect(message).toMatch(/own\.json.*\[1\]\.trailerUrl/s);
 });
+
+test('a directory without a .json file is refused', async () => {
+  const directory = writeJsonFile('own.json.txt', [RECORD]);
+  await expect(readCuratedRecords(directory)).rejects.toThrow('No .json file');
+});

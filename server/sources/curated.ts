@@ -14,7 +14,11 @@ export async function readCuratedRecords(
   directory: string,
 ): Promise<CuratedRecord[]> {
   const schema = z.array(curatedRecordSchema);
-  return (await readJsonFiles(directory, /^[^.].*\.json$/i, schema)).flat();
+  const files = await readJsonFiles(directory, /^[^.].*\.json$/i, schema);
+  if (files.length === 0) {
+    throw new Error(`No .json file in the curated directory ${directory}`);
+  }
+  return files.flat();
 }
 
 export function convertCuratedRecord(record: CuratedRecord): SourceTitle {

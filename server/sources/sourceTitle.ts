@@ -7,6 +7,10 @@ export const MAX_CAST_COUNT = 10;
 
 const HASHED_ID_LENGTH = 16;
 
+const FOOTNOTE_MARK = /\[\d{1,2}\]/g;
+/** Text with a link is spam or an editor's note. */
+const LINK_OR_NO_LETTER = /https?:\/\/|^\P{L}*$/u;
+
 export type SourceName = 'curated' | 'omdb' | 'tvmaze' | 'wikipedia';
 
 export type TitleFields = Omit<MetadataRecord, 'sources'>;
@@ -40,6 +44,12 @@ export function createHashedId(
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+export function cleanPlot(text: string): string | null {
+  return LINK_OR_NO_LETTER.test(text)
+    ? null
+    : collapseWhitespace(text.replace(FOOTNOTE_MARK, ''));
 }
 
 export function parseYear(isoDate: string | null): number | null {

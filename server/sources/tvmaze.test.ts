@@ -42,3 +42,11 @@ test('a downloaded cast file gives the cast', async () => {
     {cast: ['Ada Lead']},
   ]);
 });
+
+test.each([
+  ['<p>A ferry sails.[1] Fog follows.[12]</p>', 'A ferry sails. Fog follows.'],
+  ['<p>S02 of https://shows.invalid/6</p>', null],
+  ['<p>.</p>', null],
+])('the summary %s gives the plot %s', async (summary, plot) => {
+  expect(await readTvmazeTitles(writeIndex({summary}))).toMatchObject([{plot}]);
+});

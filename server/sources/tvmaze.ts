@@ -6,7 +6,12 @@ import {
 } from '../../src/services/metadata/metadataRecord';
 import {mapGenres} from '../catalog/genres';
 import {readJsonFiles} from './jsonFiles';
-import {collapseWhitespace, parseYear, type SourceTitle} from './sourceTitle';
+import {
+  cleanPlot,
+  collapseWhitespace,
+  parseYear,
+  type SourceTitle,
+} from './sourceTitle';
 
 const MAX_WEIGHT = 100;
 
@@ -37,7 +42,7 @@ function convertHtmlToText(html: string): string {
   const text = html
     .replace(/<\/?(?:p|br|li)\b[^>]*>/gi, ' ')
     .replace(/<[^>]*>/g, '');
-  return collapseWhitespace(decodeHTML(text));
+  return decodeHTML(text);
 }
 
 function convertShow(show: Show, cast: string[] | undefined): SourceTitle {
@@ -55,7 +60,7 @@ function convertShow(show: Show, cast: string[] | undefined): SourceTitle {
     popularity: MAX_WEIGHT / (MAX_WEIGHT + 1 - show.weight),
     adultContent: show.genres.includes('Adult') ? 'confirmed' : 'unknown',
     rating: show.rating.average,
-    plot: convertHtmlToText(show.summary ?? '') || null,
+    plot: cleanPlot(convertHtmlToText(show.summary ?? '')),
     genres: mapGenres([show.type ?? '', ...show.genres]),
     cast,
     posterUrl: show.image?.medium,

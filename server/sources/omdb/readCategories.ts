@@ -5,7 +5,8 @@ import {readTable} from './readTable';
 const LABELS = [
   ...GENRES,
   'pornographic',
-  'sexualContent',
+  'erotic',
+  'explicit',
   'ageRated',
 ] as const;
 
@@ -40,8 +41,9 @@ const CATEGORY_IDS: Record<CategoryLabel, number[]> = {
   Western: [37],
   // Sex film, sexploitation and the other subgenres of "Erotic Film".
   pornographic: [3107, 3108, 3109, 3110, 3112, 18215],
-  // "Erotic Film" itself and the audience note "Sexually Explicit".
-  sexualContent: [2916, 873],
+  erotic: [2916],
+  // The audience note "Sexually Explicit".
+  explicit: [873],
   // The American ratings G, PG, PG-13 and R.
   ageRated: [21017, 21018, 21019, 21020],
 };

@@ -1,12 +1,11 @@
 import {appendToList} from '../../appendToList';
 import {collapseWhitespace} from '../sourceTitle';
 import {decodeArticleName} from '../wikipedia/articleName';
+import {parseAbstract} from './parseAbstract';
 import {readTable} from './readTable';
 
 // Every function in this module returns a map whose keys are title ids.
 
-/** Shorter abstracts are notes such as "Season 1" or "i like this one!". */
-const MIN_PLOT_LENGTH = 50;
 const YOUTUBE_KEY = /^[\w-]{11}$/;
 
 export interface Alias {
@@ -44,8 +43,8 @@ export async function readPlots(
 ): Promise<Map<string, string>> {
   const plots = new Map<string, string>();
   await readTable(directory, 'movie_abstracts_en', row => {
-    const plot = collapseWhitespace(row.abstract);
-    if (plot.length >= MIN_PLOT_LENGTH) {
+    const plot = parseAbstract(row.abstract);
+    if (plot !== null) {
       plots.set(row.movie_id, plot);
     }
   });

@@ -3,8 +3,9 @@ import {mapGenres} from '../../catalog/genres';
 import {createStrictKey} from '../../catalog/titleKeys';
 import {collapseWhitespace, parseYear, type SourceTitle} from '../sourceTitle';
 import {removeDisambiguation} from '../wikipedia/articleName';
+import {assessAdultContent} from './assessAdultContent';
 import {readCasts} from './readCasts';
-import {type CategoryLabel, readCategories} from './readCategories';
+import {readCategories} from './readCategories';
 import {
   type Alias,
   readAliases,
@@ -18,7 +19,6 @@ import {readSeriesParts} from './readSeriesParts';
 import {readTable, type TableRow} from './readTable';
 
 const MIN_RATING_VOTE_COUNT = 2;
-const MIN_MAINSTREAM_VOTE_COUNT = 12;
 
 /**
  * `originalName` is in the original language. Some official English aliases are
@@ -36,21 +36,6 @@ function selectDisplayTitle(
     return articleTitle;
   }
   return aliases.find(alias => alias.isOfficialEnglish)?.name ?? originalName;
-}
-
-/** Mainstream movies such as "Fight Club" also have the sexualContent label. */
-function assessAdultContent(
-  labels: CategoryLabel[],
-  voteCount: number,
-): SourceTitle['adultContent'] {
-  if (labels.includes('pornographic')) {
-    return 'confirmed';
-  }
-  const isMainstream =
-    labels.includes('ageRated') || voteCount >= MIN_MAINSTREAM_VOTE_COUNT;
-  return labels.includes('sexualContent') && !isMainstream
-    ? 'suspected'
-    : 'unknown';
 }
 
 export async function readOmdbTitles(
@@ -88,7 +73,11 @@ export async function readOmdbTitles(
       year: parseYear(premiereDates.get(id) ?? date),
       aliases: [originalName, ...aliases.map(alias => alias.name)],
       popularity: 1 + votes.count,
-      adultContent: assessAdultContent(labels, votes.count),
+      adultContent: assessAdultContent({
+        labels,
+        voteCount: votes.count,
+        hasArticle: articleNames.has(id),
+      }),
       rating: votes.count >= MIN_RATING_VOTE_COUNT ? votes.average : null,
       plot: plots.get(id),
       genres: mapGenres(labels),

@@ -76,3 +76,15 @@ test('table markup is removed from the title and the cast', async () => {
 test('a movie listed under two years appears once', async () => {
   expect(await readMovies({}, {year: 2013})).toMatchObject([{year: 2012}]);
 });
+
+test.each([
+  'Narrated by',
+  'Voices of',
+  'Unknown',
+  'Sr.',
+  'Ben Support]]',
+  'The life of Ben Support',
+])('the cell "%s" is not a cast member', async cell => {
+  const cast = ['Olivia de Harbor', 'Ada Lead Jr.', 'Rex the Wonder Horse'];
+  expect(await readMovies({cast: [cell, ...cast]})).toMatchObject([{cast}]);
+});

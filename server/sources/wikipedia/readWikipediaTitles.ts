@@ -15,7 +15,9 @@ import {type ArticleType, classifyArticle} from './classifyArticle';
 // inline style sheets, footnote marks and notes such as "(voices)".
 const CELL_MARKUP = /\.mw-parser-output.*\}|\[\w{1,3}\]/g;
 const CAST_NOTE = /\([^()]*\)/g;
-const PERSON_NAME = /^[\p{Lu}\d][^():;]+$/u;
+const PERSON_NAME = /^[\p{Lu}\d][^():;<\]]+$/u;
+/** A heading, a documentary's subject, or a suffix that was split off a name. */
+const NON_PERSON = /^(?:Unknown|[JS]r\.?)$| (?:by|of)$|\blife of /;
 
 /** Wikimedia serves only standard widths, and the files' 320 px is not one. */
 const POSTER_WIDTH_PX = 330;
@@ -89,7 +91,7 @@ function convertMovie(movie: Movie): SourceTitle {
     genres: mapGenres(movie.genres),
     cast: movie.cast
       .map(name => cleanCell(name.replace(CAST_NOTE, '')))
-      .filter(name => PERSON_NAME.test(name)),
+      .filter(name => PERSON_NAME.test(name) && !NON_PERSON.test(name)),
     posterUrl: href ? getPosterUrl(movie) : null,
   };
 }
