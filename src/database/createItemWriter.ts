@@ -1,7 +1,7 @@
 import type {SqlConnection} from '../types/device';
 import type {ItemKind} from '../types/library';
 import {createRowBuffer} from './createRowBuffer';
-import {JSON_LIST, selectNumber} from './sql';
+import {selectNumber} from './sql';
 
 export interface ImportedItem {
   contentKey: string;
