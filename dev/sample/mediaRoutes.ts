@@ -43,9 +43,15 @@ export function registerMediaRoutes(
   for (const [route, clipPath] of Object.entries(CLIP_PATH_BY_ROUTE)) {
     app.get(route, (_request, reply) => reply.sendFile(clipPath));
   }
+}
+
+export function registerImageRoutes(
+  app: FastifyInstance,
+  prefix: string,
+): void {
   for (const directory of IMAGE_DIRECTORIES) {
     app.get<{Params: {fileName: string}}>(
-      `/${directory}/:fileName`,
+      `${prefix}/${directory}/:fileName`,
       (request, reply) =>
         reply.sendFile(`${directory}/${request.params.fileName}`),
     );

@@ -8,7 +8,11 @@ import {
   requireSampleCredentials,
   SAMPLE_CREDENTIALS,
 } from './basicAuthentication';
-import {PLAYLIST_PATH, registerMediaRoutes} from './mediaRoutes';
+import {
+  PLAYLIST_PATH,
+  registerImageRoutes,
+  registerMediaRoutes,
+} from './mediaRoutes';
 import {throttleStream} from './throttleStream';
 
 const MEDIA_DIRECTORY = path.join(__dirname, 'media');
@@ -49,6 +53,9 @@ export async function startMediaServer({
 
   // The Host header holds the address at which a phone or emulator reaches this server.
   registerMediaRoutes(app, request => `http://${request.host}/`);
+  registerImageRoutes(app, '');
+  // The app requests images without credentials.
+  registerImageRoutes(app, PRIVATE_PREFIX);
   await app.register(
     (privateApp, _options, done) => {
       privateApp.addHook('onRequest', requireSampleCredentials);

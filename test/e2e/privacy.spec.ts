@@ -89,11 +89,7 @@ async function playFavorites(page: Page) {
 
 test.beforeAll(async ({browser}) => {
   playlistUrl = new URL(process.env.PRIVATE_PLAYLIST_URL ?? '');
-  const {username, password, origin} = playlistUrl;
-  // Without httpCredentials, an <img> waits for Chromium's login dialog.
-  const context = await browser.newContext({
-    httpCredentials: {username, password, origin},
-  });
+  const context = await browser.newContext();
   const listRequests = recordRequests(context);
   const page = await context.newPage();
 
