@@ -1,6 +1,7 @@
+import type {ServerResponse} from 'node:http';
 import {screen} from '@testing-library/react-native';
 import {buildPlaylist} from '../support/buildPlaylist';
-import {closePlayer, playToPosition} from '../support/playback';
+import {closePlayer, playToPosition, waitForPlayer} from '../support/playback';
 import {renderAppWithServer, restartApp} from '../support/renderApp';
 import {
   importPlaylistUrl,
@@ -105,4 +106,25 @@ test('favorites and progress survive deleting and re-adding the playlist', async
   await importPlaylistUrl(server.url);
 
   await expectUserStateAfterRestart(dependencies);
+});
+
+test('a channel keeps playing when a refresh renames it', async () => {
+  const {server} = await renderAppWithServer(PLAYLIST);
+  const pendingResponse = new Promise<ServerResponse>(resolve =>
+    server.setResponse((_, response) => resolve(response)),
+  );
+  await openPlaylistDetail();
+  await pressButton('Refresh');
+  await pressButton('Back');
+  await selectTab('Channels');
+  await pressButton('All channels');
+  await pressButton(/^Harbor News/);
+  const {source} = await waitForPlayer();
+
+  (await pendingResponse).end(
+    buildPlaylist({...CONTENT, channels: ['Harbor One']}),
+  );
+  await screen.findAllByText('Harbor One', {includeHiddenElements: true});
+
+  expect((await waitForPlayer()).source).toBe(source);
 });
