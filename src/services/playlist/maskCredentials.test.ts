@@ -20,6 +20,8 @@ test.each([
   ['https://tv.test/k3Xb91Qz.m3u8#secret', 'https://tv.test/•••.m3u8'],
   ['rtsp://ann:secret@camera.test/stream', 'rtsp://•••@camera.test/stream'],
   ['ann:secret@tv.test', '•••'],
+  ['http://ann:P@ssw0rd?@tv.test/a.m3u', '•••'],
+  ['http://ann:123/ss@tv.test/a.m3u', '•••'],
 ])('masks %s as %s', (url, expected) => {
   expect(maskCredentials(url)).toBe(expected);
 });

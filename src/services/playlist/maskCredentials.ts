@@ -1,4 +1,5 @@
 import {URL} from 'whatwg-url-minimum';
+import {hasAmbiguousHost} from './credentials';
 
 const MASK = '•••';
 
@@ -14,7 +15,7 @@ const FILE_EXTENSION = /\.(?:m3u8?|php|txt|ts|mp4|mkv|avi|mov|m4v|webm)$/i;
 /** Hides userinfo, query values and path segments. Drops the fragment. */
 export function maskCredentials(url: string): string {
   const parsedUrl = URL.parse(url);
-  if (!parsedUrl?.host) {
+  if (!parsedUrl?.host || hasAmbiguousHost(parsedUrl.href)) {
     return MASK;
   }
   const {protocol, username, password, host, pathname, search} = parsedUrl;

@@ -21,6 +21,14 @@ describe('parseSourceUrl', () => {
     ['http://tv.test/get.php?a=1&amp;b=2', 'http://tv.test/get.php?a=1&b=2'],
     ['http://tv.test/get.php?a=1\r\n&b=2', 'http://tv.test/get.php?a=1&b=2'],
     ['http://tv.test/?username=a@b.test', 'http://tv.test/?username=a@b.test'],
+    [
+      'http://tv.test/?password=p#ss&type=m3u',
+      'http://tv.test/?password=p%23ss&type=m3u',
+    ],
+    [
+      'http://ann:secret@nas/ann@mail.test/a.m3u',
+      'http://nas/ann@mail.test/a.m3u',
+    ],
   ])('requests %j as %s', (text, expectedUrl) => {
     expect(parseSourceUrl(text)?.requestUrl).toBe(expectedUrl);
   });
@@ -33,6 +41,7 @@ describe('parseSourceUrl', () => {
     '12:30',
     '3.5/5',
     'http://',
+    'http://tv.test&username=ann&password=secret',
     'file:///a.m3u',
     'rtsp://tv.test/a',
     'javascript:alert(1)',
@@ -53,6 +62,12 @@ describe('parseSourceUrl', () => {
     ['ann:p%C3%A4ss', 'ann:päss'],
     ['ann:100%sure50%de', 'ann:100%sure50%de'],
     ['token', 'token:'],
+    ['ann:p#ss', 'ann:p#ss'],
+    ['ann:p/s?s', 'ann:p/s?s'],
+    ['ann:p\\ss', 'ann:p\\ss'],
+    ['ann:/ss', 'ann:/ss'],
+    ['ann:123#ss', 'ann:123#ss'],
+    ['ann:P@ssw0rd#1', 'ann:P@ssw0rd#1'],
   ])('sends the userinfo %s as Basic credentials', (userinfo, expected) => {
     const text = `http://${userinfo}@tv.test/a.m3u`;
 
@@ -74,6 +89,15 @@ describe('suggestPlaylistName', () => {
 
     expect(suggestPlaylistName({type: 'url', url})).toBe('tv.test');
   });
+
+  test.each(['ann:123/ss', 'ann:P@ssw0rd?'])(
+    'is empty when the host may be a part of the userinfo %s',
+    userinfo => {
+      const url = `http://${userinfo}@tv.test/a.m3u`;
+
+      expect(suggestPlaylistName({type: 'url', url})).toBe('');
+    },
+  );
 
   test('uses the file name without its extension', () => {
     const file = {fileName: 'stored', displayName: 'Home v1.2.M3U8'};

@@ -1,6 +1,10 @@
 import {URL} from 'whatwg-url-minimum';
 import type {PlaylistSource} from '../../types/playlist';
-import {formatBasicAuthorization, splitCredentials} from './credentials';
+import {
+  formatBasicAuthorization,
+  hasAmbiguousHost,
+  splitCredentials,
+} from './credentials';
 
 const MAX_SOURCE_URL_LENGTH = 8192;
 
@@ -13,6 +17,12 @@ const SCHEMELESS_ADDRESS =
   /^(?:[^\s/?#]*@)?(?=[\d.-]*\p{L}|(?:\d+\.){3})[^\s/@:.]+(?:(?:\.[^\s/@:]+)?:\d+(?:[/?]|$)|\.[^\s/@:]+\/)/u;
 /** The URL parser would join two addresses, and send the second to the first. */
 const SECOND_ADDRESS = /\shttps?:\/\//i;
+const HOSTNAME = /^[\w.:[\]-]+$/;
+/** Unlike a URL parser, this reads past delimiters, up to the first "@host/". */
+const RAW_USERINFO = /(?<=^https?:\/\/)[^/?#:[]*:.*?(?=@[\w.:-]+\/)/i;
+const EMPTY_PORT = /^https?:\/\/[^/?#:]*:[/?\\]/i;
+const URL_DELIMITERS = /[/?#\\]/g;
+const CREDENTIAL_PARAMETER = /[?&](?:username|password)=[^&]*/gi;
 const FILE_EXTENSION = /\.(?:m3u8?|txt)$/i;
 
 export interface SourceUrl {
@@ -33,8 +43,8 @@ export function parseSourceUrl(text: string): SourceUrl | null {
   const address = addMissingScheme(cleanPastedText(text));
   const isOneHttpUrl =
     HTTP_SCHEME.test(address) && !SECOND_ADDRESS.test(address);
-  const parsedUrl = isOneHttpUrl ? URL.parse(address) : null;
-  if (!parsedUrl) {
+  const parsedUrl = isOneHttpUrl ? URL.parse(escapeCredentials(address)) : null;
+  if (!parsedUrl || !HOSTNAME.test(parsedUrl.hostname)) {
     return null;
   }
   parsedUrl.hash = '';
@@ -49,10 +59,13 @@ export function parseSourceUrl(text: string): SourceUrl | null {
   };
 }
 
-/** Returns the host or the file name, or an empty string for an invalid URL. */
+/** Returns the host or the file name, or an empty string for an unknown host. */
 export function suggestPlaylistName(source: PlaylistSource): string {
   if (source.type === 'url') {
-    return parseSourceUrl(source.url)?.hostname.replace(/^www\./, '') ?? '';
+    const sourceUrl = parseSourceUrl(source.url);
+    return sourceUrl && !hasAmbiguousHost(sourceUrl.url)
+      ? sourceUrl.hostname.replace(/^www\./, '')
+      : '';
   }
   const {displayName} = source.file;
   return displayName.replace(FILE_EXTENSION, '').trim() || displayName;
@@ -65,6 +78,22 @@ function cleanPastedText(text: string): string {
     .replace(ENCLOSED_TEXT, '$1')
     .trim()
     .replaceAll('&amp;', '&');
+}
+
+/**
+ * Escapes the delimiters in a password. "#" is always literal there, because a
+ * playlist has no fragments; "/" and "?" only when the URL is otherwise invalid.
+ */
+function escapeCredentials(address: string): string {
+  const escapeHashes = (text: string): string => text.replaceAll('#', '%23');
+  const escapedAddress = address
+    .replace(RAW_USERINFO, escapeHashes)
+    .replace(CREDENTIAL_PARAMETER, escapeHashes);
+  return URL.parse(escapedAddress) && !EMPTY_PORT.test(address)
+    ? escapedAddress
+    : escapedAddress.replace(RAW_USERINFO, userinfo =>
+        userinfo.replace(URL_DELIMITERS, encodeURIComponent),
+      );
 }
 
 /** http, because providers and home servers often have no certificate. */
