@@ -28,3 +28,11 @@ describe('normalizeTitle', () => {
     expect(normalizeTitle('?!')).toBe('?!');
   });
 });
+
+test.each([
+  ['Fast & Furious', 'Fast and Furious'],
+  ['R.I.P.D.', 'RIPD'],
+  ['The LEGO™ Movie', 'The Lego Movie'],
+])('%s and %s are one title', (first, second) => {
+  expect(normalizeTitle(first)).toBe(normalizeTitle(second));
+});

@@ -1,6 +1,8 @@
 const NON_ASCII = /[^ -~]/;
 const ACCENTED_LATIN_LETTER = /([a-zæø])[\u0300-\u036f]+/g;
-const APOSTROPHES = /['`´‘’ʼ]/g;
+/** Apostrophes, the trademark sign, and the inner dots of "S.W.A.T.". */
+const IGNORED_CHARACTERS =
+  /['`´‘’ʼ™]|\.(?<=(?:^|[ .])[A-Z]\.)(?=[A-Z](?:[ .:]|$))/gi;
 
 /** Letters that Unicode decomposition and lowercasing leave unchanged. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -49,7 +51,7 @@ function foldUnicode(text: string): string {
  * has no word. A change to the result changes every stored contentKey.
  */
 export function normalizeTitle(title: string): string {
-  const text = title.replace(APOSTROPHES, '');
+  const text = title.replace(IGNORED_CHARACTERS, '').replaceAll(' & ', ' and ');
   const folded = NON_ASCII.test(text) ? foldUnicode(text) : text.toLowerCase();
   return folded.replace(SEPARATORS, ' ').trim() || title.trim();
 }

@@ -13,6 +13,17 @@ const ELIDED_ARTICLE = /\b([dl])['’]/gi;
 const OPTIONAL_MARKS =
   /[\u0300-\u036f\u0591-\u05bd\u05c1-\u05c2\u064b-\u065f]|\u0640/g;
 
+/** Letters that differ between Arabic and Persian keyboards, or in casual spelling. */
+const ARABIC_LETTER_REPLACEMENTS: Record<string, string> = {
+  '\u06cc': '\u064a', // Farsi yeh to yeh
+  '\u0649': '\u064a', // Alef maksura to yeh
+  '\u06a9': '\u0643', // Keheh to kaf
+  '\u0629': '\u0647', // Teh marbuta to heh
+};
+const REPLACED_ARABIC_LETTER = /[\u06cc\u0649\u06a9\u0629]/g;
+/** The last hexadecimal digit of each code point is the digit's value. */
+const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
 /** Thai, Lao, kana, Han and Hangul, where spaces do not delimit every word. */
 const UNSPACED_CHARACTER =
   / ?([\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]|[\ud840-\ud888][\udc00-\udfff]) ?/g;
@@ -48,6 +59,11 @@ function foldWords(words: string): string {
     .normalize('NFD')
     .replace(OPTIONAL_MARKS, '')
     .normalize('NFC')
+    .replace(
+      REPLACED_ARABIC_LETTER,
+      letter => ARABIC_LETTER_REPLACEMENTS[letter] ?? letter,
+    )
+    .replace(ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
     .replace(CONTROL_CHARACTERS, '')
     .replace(UNSPACED_CHARACTER, ' $1 ')
     .replaceAll('  ', ' ')
