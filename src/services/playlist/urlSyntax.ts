@@ -10,6 +10,7 @@ const SLASH_OR_EXTENSION = /\/|\S\.(?:[a-z][a-z\d]{1,4}|3gp)(?:$|[?#])/i;
 // A URL parser drops tabs and leading control characters, so it finds a scheme
 // in "fi\tle:/a".
 const CONTROL_CHARACTER = /[^ -\uffff]/;
+const LITERAL_DELIMITER = /[?#]|%(?![\da-f]{2})/gi;
 
 export function getUrlType(
   text: string,
@@ -41,6 +42,13 @@ export function hasVideoExtension(path: string): boolean {
 export function removeVideoExtension(name: string): string {
   const index = findVideoExtension(name);
   return index === -1 ? name : name.slice(0, index);
+}
+
+/** Scripts write file paths unescaped, as in "#Alive.mkv" and "100% Wolf.mkv". */
+export function escapeFilePath(relativeUrl: string): string {
+  return hasVideoExtension(relativeUrl) && !relativeUrl.includes('=')
+    ? relativeUrl.replace(LITERAL_DELIMITER, encodeURIComponent)
+    : relativeUrl;
 }
 
 function sliceBefore(text: string, delimiter: string): string {

@@ -86,6 +86,7 @@ describe('episode names', () => {
   it.each([
     'Tide Tables S02E05',
     'Tide Tables s2e5',
+    'Tide TablesS02E05',
     'EN\u00a0-\u00a0Tide\u00a0Tables\u00a0S02\u00a0E05\u00a0HD',
     'Tide Tables S02 E05',
     'Tide Tables S02 - E05',
@@ -130,6 +131,9 @@ describe('episode names', () => {
     ['Tide Tables T2 E5', 2],
     ['Tide Tables 2x5', 2],
     ['Tide Tables S2 - 05', 2],
+    ['Tide Tables S02 Tide Tables - Episode 5', 2],
+    ['Tide Tables (Season 2) Episode 5', 2],
+    ['Tide Tables [S02] [E05]', 2],
     ['Tide Tables Episode 5', 1],
     ['Tide Tables EP05', 1],
     ['Tide Tables 5. Bölüm', 1],

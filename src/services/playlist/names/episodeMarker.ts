@@ -38,7 +38,10 @@ const EXPLICIT_MARKERS = [
   `(?!${NON_EPISODE_FORMS})(\\d\\d?)[x×](\\d{2,3})`,
   `${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}${GAP}(\\d{1,4})`,
   `(\\d\\d?)${GAP}${SEASON_WORD}${GAP}(\\d{1,4})${GAP}${EPISODE_WORD}`,
-].map(compileMarker);
+]
+  .map(compileMarker)
+  // "LostS01E02": the full form needs no separator.
+  .concat(/s(\d\d)e(\d{2,4})/i);
 
 /** Adds markers that could also be a channel ("E4") or a movie ("Episode 1"). */
 const SERIES_MARKERS = [
@@ -55,6 +58,8 @@ const SERIES_MARKERS = [
 ];
 
 const HAS_DIGIT = /^\D*\d/;
+/** A season that is apart from its marker: "Dark (Season 2) Episode 8". */
+const SEPARATE_SEASON = /[ ._([](?:S(?=\d\d)|[Ss]eason[ .])(\d\d?)\b/;
 const DEFAULT_SEASON = 1;
 
 /** `isSeries` is true when the URL already shows that the entry is an episode. */
@@ -69,7 +74,9 @@ function findEpisodeMarker(
     const match = pattern.exec(name);
     if (match !== null) {
       return {
-        season: match[1] ? Number(match[1]) : DEFAULT_SEASON,
+        season: Number(
+          match[1] || (SEPARATE_SEASON.exec(name)?.[1] ?? DEFAULT_SEASON),
+        ),
         episode: Number(match[2]),
         showText: name.slice(0, match.index),
         episodeText: name.slice(match.index + match[0].length),

@@ -12,7 +12,7 @@ const LANGUAGE_CODES = new Set(
   TR TW UA UK UR US VI VN ZA ZH
   ALB ARA ARB BRA CHI DAN DEU DUT ENG ESP FIN FRA FRE GER GRE HEB HIN HUN IND
   ITA JAP JPN KOR LAT NLD NOR POL POR RUS SPA SWE TAM TEL TUR UKR USA
-  EXYU LATINO MULTI VF VFF VO VOSE VOST VOSTFR`.split(/\s+/),
+  EX-YU EXYU LATINO MULTI VF VFF VO VOSE VOST VOSTFR`.split(/\s+/),
 );
 
 /** Catalog and format labels that providers write in the same position. */
@@ -24,13 +24,16 @@ const CATALOG_CODES = new Set(
 
 const CODES = '([A-Z\\d+]{2,7}(?:[-/ ][A-Z\\d+]{2,7}){0,2})';
 const PREFIX_FORMS = [
-  `${CODES}\\s{0,2}(?:[:|┃•★]|[-–—]\\s)`,
+  `${CODES}\\s{0,2}(?:[:|┃▎•★]|[-–—]\\s)`,
   `[[(|┃] ?${CODES} ?[\\])|┃](?: ?[-:] )?`,
   // A release group, which "[REC] 2" is not.
   '\\[[A-Za-z][\\w.-]{3,30}\\](?= ?[A-Za-z])',
+  // A site's address.
+  'www\\.[\\w.-]{4,40} - ',
 ].join('|');
 /** "It", "Us" and "PK" are titles as well as codes. */
-const NOT_A_TITLE = '(?!(?:IT|US|PK)\\W{1,3}(?:20\\d\\d$|Chapter ))';
+const NOT_A_TITLE =
+  '(?!(?:IT|US|PK)\\W{1,3}(?:20\\d\\d$|Chapter |Welcome to Derry))';
 const PREFIX = new RegExp(`^${NOT_A_TITLE}(?:${PREFIX_FORMS})\\s*(?=\\S)`);
 const BRACKETED_CODE = /[[(]([A-Z]{2,6})[\])]/;
 const MAX_PREFIX_COUNT = 3;

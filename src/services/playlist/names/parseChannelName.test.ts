@@ -67,3 +67,13 @@ describe('parseChannelName', () => {
     });
   });
 });
+
+test.each(['湖南卫视HD', '湖南卫视（HD）', '湖南卫视【720p】'])(
+  'separates the quality from the unspaced name %s',
+  rawName => {
+    expect(parseChannelName(rawName)).toEqual({
+      baseName: '湖南卫视',
+      quality: 'HD',
+    });
+  },
+);

@@ -14,14 +14,18 @@ const MODIFIER = '(?:hevc|[hx]\\.?26[45]|hdr|raw|\\d\\d ?fps|\\+\\d)';
 const NOTE = '[[(][^[\\]()]{0,40}[\\])]';
 const SEPARATOR = '[ _|:–—-]{1,3}';
 
+const NO_BRACKET = /^[^[(（【]*$/;
 const BRACKETED_LABEL = new RegExp(
-  `(?: [-|])? ?[[(] ?${LABEL}(?:[ /](?:${LABEL}|${MODIFIER})){0,2} ?[\\])]`,
+  `(?: [-|])? ?[[(（【] ?${LABEL}(?:[ /](?:${LABEL}|${MODIFIER})){0,2} ?[\\])）】]`,
   'gi',
 );
 const TRAILING_NOTES = compileSuffix(
   `(?:${SEPARATOR}${MODIFIER}| ?${NOTE}){1,4}`,
 );
-const TRAILING_LABELS = compileSuffix(`(?:${SEPARATOR}${LABEL}){1,3}\\|?`);
+// Chinese and Japanese names have no space before a label.
+const TRAILING_LABELS = compileSuffix(
+  `(?:(?:${SEPARATOR}|(?<=[\\u3040-\\u9fff]))${LABEL}){1,3}\\|?`,
+);
 
 /**
  * Removes bracketed and trailing quality labels. A modifier or a bracketed note
@@ -30,7 +34,7 @@ const TRAILING_LABELS = compileSuffix(`(?:${SEPARATOR}${LABEL}){1,3}\\|?`);
 export function parseChannelName(rawName: string): ChannelName {
   let name = normalizeSpaces(rawName);
   let bracketedLabels = '';
-  if (name.includes('(') || name.includes('[')) {
+  if (!NO_BRACKET.test(name)) {
     name = name.replace(BRACKETED_LABEL, label => {
       bracketedLabels += label;
       return '';

@@ -3,7 +3,7 @@ import {trimSeparators} from './trimSeparators';
 
 /** Ends the show's name in "Dark S01 Dark - S01E02" and "Newsnight 2024-03-05". */
 const SEASON_OR_AIR_DATE =
-  /[ ._](?:S\d\d|[Ss]eason[ .]\d\d?|\d{4}[-.]\d\d[-.]\d\d)\b/;
+  /[ ._([](?:S\d\d|[Ss]eason[ .]\d\d?|\d{4}[-.]\d\d[-.]\d\d)\b/;
 
 /** Returns null when `showText` has nothing but separators. */
 export function parseShowTitle(showText: string): ParsedTitle | null {

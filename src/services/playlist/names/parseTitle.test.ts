@@ -11,6 +11,8 @@ describe('parseTitle', () => {
     'Paper Lanterns [2016]',
     'Paper Lanterns ( 2016 )',
     'Paper Lanterns（2016）',
+    'Paper Lanterns【2016】',
+    'Paper Lanterns (USA, 2016)',
     'Paper Lanterns 2016',
     'Paper Lanterns - 2016',
     'Paper Lanterns – 2016',
@@ -36,6 +38,9 @@ describe('parseTitle', () => {
     'Paper Lanterns HD - 2016',
     'Paper Lanterns [MULTI-SUB] - 2016',
     'Paper Lanterns 2016 HD',
+    'Paper Lanterns 2016 AAC 2.0',
+    'Paper Lanterns (Hindi Dubbed) (2016)',
+    'www.example.org - Paper Lanterns (2016) 1080p',
     'Paper Lanterns 2016 (Dual Audio)',
     "Paper Lanterns (Director's Cut) (2016)",
     'Paper Lanterns (2016) {tmdb-2019}',
@@ -70,6 +75,8 @@ describe('parseTitle', () => {
     ['FR 4K | Heat', 'FR'],
     ['VOD | TR | Heat', 'TR'],
     ['AR-SUBS - Heat', 'AR'],
+    ['EN ▎ Heat', 'EN'],
+    ['EX-YU - Heat', 'EX-YU'],
     ['NF - Heat', null],
     ['D+ - Heat', null],
     ['[4K] Heat', null],
@@ -94,6 +101,10 @@ describe('parseTitle', () => {
     'THX 1138',
     'AI: Artificial Intelligence',
     'IT: Chapter Two',
+    'IT: Welcome to Derry',
+    'Paris 1889',
+    'Wedding [Part 2]',
+    'Lecture [03]',
     'TRON: Legacy',
     'RRR - Rise Roar Revolt',
     'MI-5',
@@ -129,6 +140,19 @@ describe('parseTitle', () => {
     ['Up.2009.mkv', 'Up', 2009],
     ['M.1931.mkv', 'M', 1931],
   ])('tells the title from the year in %s', expectTitle);
+
+  it.each([
+    ['Che (2008) - Part Two [HD]', 'Che - Part Two', 2008],
+    ['Che.2008.Part.1.1080p', 'Che Part 1', 2008],
+    ['Che [Vol. II] (2008)', 'Che [Vol. II]', 2008],
+    ['Festival (2019) (Day 2)', 'Festival (Day 2)', 2019],
+    ['Town.Hall.2024.03.05.720p', 'Town Hall 2024 03 05', 2024],
+    ['Vacation 2019 - Rome 4K', 'Vacation 2019 - Rome', 2019],
+    ['Heat 1995 - FHD', 'Heat', 1995],
+    ['Heat 1995 - Special Edition', 'Heat', 1995],
+    ['Heat 1995 - EN', 'Heat', 1995],
+    ['Heat 1995 - Bluray-1080p', 'Heat', 1995],
+  ])('keeps only the text that identifies the work in %s', expectTitle);
 
   it.each([
     ['Heat (1995) 4K', 'UHD'],

@@ -5,6 +5,7 @@ import {normalizeSpaces} from './normalizeSpaces';
 import {findQuality} from './quality';
 import {
   isDottedName,
+  PART_PATTERN,
   removeReleaseTags,
   removeTrailingTags,
   restoreSpaces,
@@ -22,15 +23,23 @@ export interface ParsedTitle {
 // a stored key; it excludes the number in "Blade Runner 2049".
 const YEAR = '(?:18[89]|19\\d|20[0-3])\\d';
 export const BRACKETED_YEAR = new RegExp(
-  `[[(（] ?(${YEAR})(?: ?[-–] ?(?:${YEAR})?|, [^()]{1,30})? ?[\\])）]`,
+  `[[(（【] ?(?:[A-Za-z ]{2,20}, )?(${YEAR})(?: ?[-–] ?(?:${YEAR})?|, [^()]{1,30})? ?[\\])）】]`,
 );
+// Without brackets, a number before 1900 is a title's setting: "Paris 1889".
 const LAST_BARE_YEAR = new RegExp(
-  `^(.*(?:.\\s|[a-z]-))(${YEAR})(?=\\s|$|-[a-z])`,
+  `^(.*(?:.\\s|[a-z]-))(?!18)(${YEAR})(?=\\s|$|-[a-z])`,
   'i',
 );
 /** The end of a phrase that a number completes: "Class of 1999", "Space: 1999". */
 const INCOMPLETE_PHRASE = /(?::| (?:[Oo]f|[Ss]ince|in|to)) $/;
 const FIELD_END = /^\s*(?:$|[-–—|([])/;
+const LEADING_PART = new RegExp(`^[ :–-]{1,3}[[(]?${PART_PATTERN}[\\])]?`, 'i');
+/**
+ * A year inside a title: "Vacation 2019 - Rome" or "Town Hall 2024 03 05". A
+ * language code or an edition is not a subtitle.
+ */
+const INNER_YEAR =
+  /^[^-–—|,] \d{4}(?: [-–] (?![A-Z]{2,3}$|.* (?:Cut|Edition|Version)$)[^\s([]| [01]\d [0-3]\d\b)/;
 
 interface TitleParts {
   title: string;
@@ -46,7 +55,12 @@ function splitAtTags(text: string, year: number | null): TitleParts {
 
 function splitAtYear(before: string, year: number, after: string): TitleParts {
   const title = removeTrailingTags(before) || before;
-  return {title, year, tags: before.slice(title.length) + after};
+  const part = after === '' ? '' : LEADING_PART.exec(after)?.[0] ?? '';
+  return {
+    title: part === '' ? title : trimSeparators(title) + part,
+    year,
+    tags: before.slice(title.length) + after,
+  };
 }
 
 function splitAtBracketedYear(text: string): TitleParts | null {
@@ -68,6 +82,12 @@ function splitAtBareYear(text: string, isDotted: boolean): TitleParts | null {
     return null;
   }
   const after = text.slice(match.length);
+  if (after !== '') {
+    const parts = splitAtTags(text, Number(year));
+    if (INNER_YEAR.test(parts.title.slice(before.length - 2))) {
+      return parts;
+    }
+  }
   return isDotted || FIELD_END.test(after) || removeReleaseTags(after) !== after
     ? splitAtYear(before, Number(year), after)
     : null;

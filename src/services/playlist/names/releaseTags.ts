@@ -12,6 +12,7 @@ const TECHNICAL_TAGS = [
   'remux',
   '[hx][. ]?26[45]',
   'hevc',
+  '(?:aac|e?ac3|dts) ?[257]\\.[01]',
   'xvid',
   'divx',
   '10-?bit',
@@ -49,12 +50,16 @@ const FIRST_TECHNICAL_TAG = new RegExp(
   'i',
 );
 
+/** Regular expression source for "Part 2" or "Vol. II", which is not a tag. */
+export const PART_PATTERN =
+  '(?:part|pt|vol|volume|chapter|day)\\.? ?(?:\\d{1,3}|[ivx]{1,4}|one|two|three)\\b';
+
 const ANY_TAG = `${AMBIGUOUS_TAGS}|${TECHNICAL_TAGS}`;
 const TAG_FORMS = [
   // "History in HD" is a whole title.
   `(?<! in) (?:${ANY_TAG})`,
-  `\\((?:${ANY_TAG}|3d|subs?|dub)(?:[ ,][^()]{0,30})?\\)`,
-  '[[{][^[{]{0,40}[\\]}]',
+  `\\((?:${ANY_TAG}|3d|subs?|dub|[a-z]{2,12} [ds]ubbed)(?:[ ,][^()]{0,30})?\\)`,
+  `[[{](?!${PART_PATTERN}|\\d\\d?\\])[^[{]{0,40}[\\]}]`,
 ].join('|');
 const TRAILING_TAGS = compileSuffix(`(?:(?:${TAG_FORMS})[ |–-]{0,3}){1,6}`);
 

@@ -7,7 +7,7 @@ import type {
 import type {RawEntry} from '../entryTypes';
 import {MAX_ENTRY_COUNT} from '../limits';
 import {PlaylistError} from '../PlaylistError';
-import {getUrlType} from '../urlSyntax';
+import {escapeFilePath, getUrlType} from '../urlSyntax';
 import {createLineSplitter} from './createLineSplitter';
 import {
   addJsonHeaders,
@@ -20,10 +20,11 @@ import {parseExtinf} from './parseExtinf';
 const MAX_REPORTED_LINE_COUNT = 20;
 
 /**
- * An HLS tag after this many entries is a stray line in a channel list. Entries
- * are withheld until then, because those of a manifest are media segments.
+ * An HLS tag after this many entries that are not media segments is a stray line
+ * in a channel list. Entries are withheld until then.
  */
 const HLS_DETECTION_ENTRY_COUNT = 100;
+const SEGMENT_EXTENSION = /\.(?:ts|m4s|aac)(?:$|\?)/i;
 
 const HEADER_TAG = /^#EXTM3U/i;
 const TAG = /^#([a-z-]*[a-z])[\s:]*/i;
@@ -51,6 +52,7 @@ export function createPlaylistParser({
   let format: 'unknown' | ParserResult['type'] = 'unknown';
   let lineNumber = 0;
   let entryCount = 0;
+  let nonSegmentCount = 0;
   let defaultGroup = '';
   let pendingEntry: RawEntry | null = null;
   let pendingLineNumber = 0;
@@ -89,6 +91,9 @@ export function createPlaylistParser({
         `entryCount ${entryCount} exceeds MAX_ENTRY_COUNT (${MAX_ENTRY_COUNT})`,
       );
     }
+    if (!entry.hasDuration || !SEGMENT_EXTENSION.test(streamUrl)) {
+      nonSegmentCount += 1;
+    }
     entry.streamUrl = streamUrl;
     entry.group ||= defaultGroup;
     // Never a part of the URL: names are sent to the metadata backend.
@@ -119,7 +124,10 @@ export function createPlaylistParser({
           line.slice(url.length),
         );
       }
-      completeEntry(pendingEntry, url);
+      completeEntry(
+        pendingEntry,
+        urlType === 'relative' ? escapeFilePath(url) : url,
+      );
     }
     pendingEntry = null;
     pendingHeaders = null;
@@ -134,7 +142,7 @@ export function createPlaylistParser({
         break;
       case 'EXT-X-STREAM-INF':
       case 'EXT-X-TARGETDURATION':
-        if (entryCount < HLS_DETECTION_ENTRY_COUNT) {
+        if (nonSegmentCount < HLS_DETECTION_ENTRY_COUNT) {
           format = 'hlsManifest';
         }
         break;
@@ -187,7 +195,7 @@ export function createPlaylistParser({
 
   function push(chunk: string): RawEntry[] {
     lineSplitter.push(chunk);
-    return entryCount < HLS_DETECTION_ENTRY_COUNT
+    return nonSegmentCount < HLS_DETECTION_ENTRY_COUNT
       ? []
       : completedEntries.splice(0);
   }

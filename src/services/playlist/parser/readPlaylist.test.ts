@@ -169,11 +169,27 @@ describe('skipped lines', () => {
   });
 });
 
+describe('relative file paths', () => {
+  it.each([
+    ['films/#Alive.mkv', 'films/%23Alive.mkv'],
+    ['films/Who Am I?.mkv', 'films/Who Am I%3F.mkv'],
+    ['films/100% Wolf.mkv', 'films/100%25 Wolf.mkv'],
+    ['films/A%20B.mkv?name=b.mkv', 'films/A%20B.mkv?name=b.mkv'],
+  ])('reads %s as the movie at %s', async (line, streamUrl) => {
+    const {entries} = await readLines(['#EXTINF:-1,Name', line], SOURCE_URL);
+    expect(entries).toMatchObject([{kind: 'movie', streamUrl}]);
+  });
+});
+
 describe('HLS manifests', () => {
   const masterLines = ['#EXT-X-STREAM-INF:BANDWIDTH=1', 'low.m3u8'];
 
   it.each([
     ['master', masterLines],
+    [
+      'long media',
+      ['#EXTINF:6,\n1.ts\n'.repeat(9000), '#EXT-X-TARGETDURATION:6'],
+    ],
     [
       'media',
       ['#EXTINF:6,', '1.ts', '#EXT-X-TARGETDURATION:6', '#EXTINF:6,', '2.ts'],
