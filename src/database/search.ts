@@ -29,21 +29,25 @@ export function findItemsByPrefix(
   );
 }
 
+function quotePrefixPhrase(phrase: string): string {
+  return `"${phrase.replaceAll('"', '""')}"*`;
+}
+
 /**
- * Finds names that contain every phrase, where a phrase's last token is a
- * prefix. The matches are unranked: ranking would read all of them.
+ * Finds names that contain one phrase of each list, where a phrase's last token
+ * is a prefix. The matches are unranked: ranking would read all of them.
  */
 export function findItemsByPhrases(
   database: Database,
   {
     kinds,
-    phrases,
+    phraseLists,
     limit,
-  }: {kinds: readonly ItemKind[]; phrases: string[]; limit: number},
+  }: {kinds: readonly ItemKind[]; phraseLists: string[][]; limit: number},
 ): Promise<SearchMatch[]> {
-  const matchQuery = phrases
-    .map(phrase => `"${phrase.replaceAll('"', '""')}"*`)
-    .join(' ');
+  const matchQuery = phraseLists
+    .map(phrases => `(${phrases.map(quotePrefixPhrase).join(' OR ')})`)
+    .join(' AND ');
   return database.reader.execute<SearchMatch>(
     `SELECT ${MATCH_COLUMNS}
     FROM item_search CROSS JOIN items ON items.id = item_search.rowid

@@ -42,6 +42,8 @@ test.each([
   ['oceans', "The Ocean's Edge"],
   ['ocean’s', "The Ocean's Edge"],
   ['man spi', 'Spider-Man'],
+  ['spiderman', 'The Amazing Spider-Man'],
+  ['xmen days', 'X-Men: Days of Future Past'],
   ['tom & jer', 'The Tom & Jerry Show'],
   ['100%', 'Hits 100%'],
   ['this OR', 'Not This or That'],

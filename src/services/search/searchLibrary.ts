@@ -18,6 +18,10 @@ const MAX_QUERY_WORD_COUNT = 20;
 const MAX_SUGGESTION_COUNT = 8;
 export const MAX_RESULT_COUNT_PER_KIND = 200;
 
+/** FTS5's ascii tokenizer ignores every other character. */
+const TOKEN_CHARACTER = /[a-z\d\u0080-\uffff]/;
+const COMPOUND_CANDIDATE = /^[a-z]{4,20}$/;
+
 /** Returns one suggestion per contentKey, best match first. */
 export async function listSuggestions(
   database: Database,
@@ -83,18 +87,47 @@ async function findMatchingKeys(
   );
   const contentKeys = rankMatches(prefixMatches.flat());
   if (contentKeys.length < limit) {
-    const phrases = query
-      .trim()
-      .split(/\s+/, MAX_QUERY_WORD_COUNT)
-      .map(foldSearchText);
-    const wordMatches = await findItemsByPhrases(database, {
-      kinds,
-      phrases,
-      limit: MAX_RESULT_COUNT_PER_KIND,
-    });
-    contentKeys.push(...rankMatches(wordMatches));
+    contentKeys.push(
+      ...rankMatches(await findWordMatches(database, query, kinds)),
+    );
   }
   return [...new Set(contentKeys)].slice(0, limit);
+}
+
+/** When no name has the words as typed, "spiderman" can match "Spider-Man". */
+async function findWordMatches(
+  database: Database,
+  query: string,
+  kinds: ItemKind[],
+): Promise<SearchMatch[]> {
+  const words = query
+    .trim()
+    .split(/\s+/, MAX_QUERY_WORD_COUNT)
+    .map(foldSearchText)
+    .filter(word => TOKEN_CHARACTER.test(word));
+  if (words.length === 0) {
+    return [];
+  }
+  const findMatches = (phraseLists: string[][]): Promise<SearchMatch[]> =>
+    findItemsByPhrases(database, {
+      kinds,
+      phraseLists,
+      limit: MAX_RESULT_COUNT_PER_KIND,
+    });
+  const matches = await findMatches(words.map(word => [word]));
+  return matches.length > 0 ? matches : findMatches(words.map(listWordSplits));
+}
+
+/** Returns `word`, and each way to divide a word of Latin letters in two. */
+function listWordSplits(word: string): string[] {
+  if (!COMPOUND_CANDIDATE.test(word)) {
+    return [word];
+  }
+  // The second part keeps two letters, because one letter prefixes too many words.
+  return Array.from(
+    {length: word.length - 1},
+    (_, index) => `${word.slice(0, index)} ${word.slice(index)}`,
+  );
 }
 
 /** The query covers more of a shorter name. */
