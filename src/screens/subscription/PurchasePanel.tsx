@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   planName: {flexGrow: 1},
-  price: {alignItems: 'flex-end'},
+  price: {alignItems: 'flex-end', marginLeft: 'auto'},
 });
