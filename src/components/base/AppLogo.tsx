@@ -16,8 +16,7 @@ export function AppLogo({size}: {size: number}): ReactElement {
       style={{width: size, height: size, borderRadius: size / 4}}>
       <Svg width={size} height={size} viewBox="0 0 96 96" aria-hidden>
         <Rect
-          x={20}
-          y={30}
+          transform="translate(20 30)"
           width={8}
           height={33}
           rx={3}
@@ -25,8 +24,7 @@ export function AppLogo({size}: {size: number}): ReactElement {
           opacity={0.6}
         />
         <Rect
-          x={32}
-          y={23}
+          transform="translate(32 23)"
           width={8}
           height={40}
           rx={3}
@@ -35,8 +33,7 @@ export function AppLogo({size}: {size: number}): ReactElement {
         />
         <Path d={PLAY_TRIANGLE_PATH} fill={fill} />
         <Rect
-          x={18}
-          y={68}
+          transform="translate(18 68)"
           width={60}
           height={7}
           rx={3.5}
