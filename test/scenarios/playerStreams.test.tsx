@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {
   closePlayer,
@@ -107,3 +107,18 @@ test('an unavailable stream offers the other decoder', async () => {
 
   expect((await waitForPlayer()).decoder).toBe('vlc');
 });
+
+test.each(['Retry', 'Try the VLC decoder'])(
+  '%s opens the paywall when the trial has ended meanwhile',
+  async buttonName => {
+    const {clock, billing} = await renderChannelPlayer();
+    await advanceClock(clock, ALL_RETRIES_MS);
+    await act(async () => billing.setStatus('expired'));
+
+    await pressButton(buttonName);
+
+    expect(
+      screen.getByText('Keep watching with Cueshelf Premium'),
+    ).toBeOnTheScreen();
+  },
+);

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -67,7 +67,7 @@ export function PlayerOverlay({
         </Scrim>
       </ControlsFade>
       {isUnavailable ? (
-        <UnavailablePanel session={session} />
+        <UnavailablePanel session={session} contentKey={content.contentKey} />
       ) : (
         <View style={[styles.center, isCenterRow && styles.row, sidePadding]}>
           <ControlsFade {...fadeProps}>

@@ -1,23 +1,26 @@
-import {useSyncExternalStore, type ReactElement} from 'react';
+import {type ReactElement, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Text} from '../../components/base/Text';
 import {Button} from '../../components/controls/Button';
 import {useDependencies} from '../../hooks/appContexts';
+import {usePlaybackGate} from '../../hooks/billing/usePlaybackGate';
 import {useAnnouncement} from '../../hooks/useAccessibility';
 import {joinLabels} from '../../i18n/formatText';
 import {canUseSystemDecoder} from '../../services/playback/decoderChoice';
 import type {PlaybackSession} from '../../services/playback/playbackSession';
 import {colors, spacing} from '../../themes/theme';
 
-export function UnavailablePanel({
-  session,
-}: {
+interface Props {
   session: PlaybackSession;
-}): ReactElement {
+  contentKey: string;
+}
+
+export function UnavailablePanel({session, contentKey}: Props): ReactElement {
   const {t} = useTranslation('player');
   const {connectivity, playback} = useDependencies();
+  const authorizePlayback = usePlaybackGate();
   const isConnected = useSyncExternalStore(
     connectivity.onChange,
     connectivity.isConnected,
@@ -27,6 +30,19 @@ export function UnavailablePanel({
   const cause = t(`retry.causes.${isConnected ? failure : 'offline'}`);
   const otherDecoder = decoder === 'system' ? 'vlc' : 'system';
   useAnnouncement(joinLabels(t('retry.unavailable'), cause));
+
+  function retryStream(): void {
+    if (authorizePlayback({contentKey, entryId: entry.id})) {
+      session.setPaused(false);
+      session.open();
+    }
+  }
+
+  function switchDecoder(): void {
+    if (authorizePlayback({contentKey, entryId: entry.id})) {
+      session.selectDecoder(otherDecoder);
+    }
+  }
 
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
@@ -44,16 +60,13 @@ export function UnavailablePanel({
         <Button
           icon="refresh"
           label={t('retry.action')}
-          onPress={() => {
-            session.setPaused(false);
-            session.open();
-          }}
+          onPress={retryStream}
         />
         {canUseSystemDecoder(entry, playback.platform) && (
           <Button
             variant="secondary"
             label={t(`decoder.${otherDecoder}.try`)}
-            onPress={() => session.selectDecoder(otherDecoder)}
+            onPress={switchDecoder}
             style={styles.decoderButton}
           />
         )}
