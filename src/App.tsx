@@ -1,5 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';

@@ -1,4 +1,4 @@
-import {createContext, useContext, type Context} from 'react';
+import {type Context, createContext, useContext} from 'react';
 import type {Database} from '../database/openDatabase';
 import type {AppStores} from '../stores/appStores';
 import type {ImportStore} from '../stores/importStore';

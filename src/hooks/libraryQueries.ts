@@ -1,9 +1,9 @@
 import {
+  type InfiniteData,
   QueryClient,
   useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
+  useQuery,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';

@@ -5,7 +5,7 @@ import {deleteUnreferencedFiles} from '../services/playlist/managePlaylists';
 import {loadAppStores} from '../stores/appStores';
 import {createImportStore} from '../stores/importStore';
 import {createToastStore} from '../stores/toastStore';
-import {useDependencies, type AppData} from './appContexts';
+import {type AppData, useDependencies} from './appContexts';
 
 /** Loads the stores and opens the database, once per launch. */
 export function useStartup(): UseQueryResult<AppData> {

@@ -1,6 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useEffect, type ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDependencies} from '../hooks/appContexts';
 import {useIsMotionReduced} from '../hooks/useAccessibility';

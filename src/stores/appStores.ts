@@ -18,7 +18,7 @@ import type {
   VariantChoice,
 } from '../types/records';
 import type {Preferences} from '../types/settings';
-import {loadEntitlementStore, type EntitlementStore} from './entitlementStore';
+import {type EntitlementStore, loadEntitlementStore} from './entitlementStore';
 import {loadRecordStore, type RecordStore} from './recordStore';
 import type {StoreContext} from './StoreContext';
 import {

@@ -1,5 +1,5 @@
 import {updateSyncSettings} from '../services/sync/syncSettings';
-import {RECORD_STORE_NAMES, type AppStores} from './appStores';
+import {type AppStores, RECORD_STORE_NAMES} from './appStores';
 
 /** Writes tombstones, so that sync clears the user's other devices too. */
 export async function clearWatchHistory(

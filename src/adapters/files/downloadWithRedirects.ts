@@ -1,7 +1,7 @@
 import {URL} from 'whatwg-url-minimum';
 import type {DownloadResponse} from '../../types/device';
 import {encodeRfc3986Url} from '../encodeRfc3986Url';
-import {runDownloadJob, type DownloadJob} from './runDownloadJob';
+import {type DownloadJob, runDownloadJob} from './runDownloadJob';
 
 const MAX_REDIRECT_COUNT = 20;
 const REDIRECT_STATUS_CODES = [301, 302, 303, 307, 308];

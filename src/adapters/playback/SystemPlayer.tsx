@@ -1,9 +1,9 @@
 import {
+  type ReactElement,
   useEffect,
   useImperativeHandle,
   useMemo,
   useState,
-  type ReactElement,
 } from 'react';
 import {StyleSheet} from 'react-native';
 import Video from 'react-native-video';

@@ -1,9 +1,9 @@
 import CueshelfDevice from 'cueshelf-device';
 import {
+  type ReactElement,
   useEffect,
   useImperativeHandle,
   useState,
-  type ReactElement,
 } from 'react';
 import {AppState, StyleSheet} from 'react-native';
 import {VLCPlayer} from 'react-native-vlc-media-player';

@@ -1,4 +1,4 @@
-import {MediaStreamType, type MediaLoadRequest} from 'react-native-google-cast';
+import {type MediaLoadRequest, MediaStreamType} from 'react-native-google-cast';
 import {formatPlayerUrl} from '../../services/playback/playerUrl';
 import {
   getStreamFormat,

@@ -1,7 +1,7 @@
 import CastContext, {
+  type CastSession,
   CastState,
   RemoteMediaClient,
-  type CastSession,
 } from 'react-native-google-cast';
 import {createStore} from 'zustand/vanilla';
 import type {Cast, CastStatus} from '../../types/playback';

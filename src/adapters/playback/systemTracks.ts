@@ -1,7 +1,7 @@
 import {
-  SelectedTrackType,
   type OnLoadData,
   type SelectedTrack,
+  SelectedTrackType,
 } from 'react-native-video';
 import type {Track, Tracks} from '../../types/playback';
 

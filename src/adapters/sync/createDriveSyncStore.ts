@@ -6,8 +6,8 @@ import type {SyncStore} from '../../types/sync';
 import {
   getSnapshotName,
   hasErrorCode,
-  parseInstallationId,
   type LoadCloudLibrary,
+  parseInstallationId,
 } from './cloudLibrary';
 
 /** The library's default of 3 s is too short for a mobile network. */

@@ -7,8 +7,8 @@ import type {SyncStore} from '../../types/sync';
 import {
   getSnapshotName,
   hasErrorCode,
-  parseInstallationId,
   type LoadCloudLibrary,
+  parseInstallationId,
 } from './cloudLibrary';
 
 const EVENTS_BY_REASON = {

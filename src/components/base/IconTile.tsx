@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
-import {tiles, type TileColor} from '../../themes/theme';
+import {type TileColor, tiles} from '../../themes/theme';
 import {Icon, type IconName} from './Icon';
 
 interface Props {

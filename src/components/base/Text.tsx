@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
-import {colors, typography, type TextColor} from '../../themes/theme';
+import {colors, type TextColor, typography} from '../../themes/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;

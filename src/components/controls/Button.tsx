@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {colors, radii, sizes, spacing} from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';

@@ -1,5 +1,5 @@
-import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {colors, radii, spacing, typography} from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {Field} from './Field';

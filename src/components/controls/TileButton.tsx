@@ -4,8 +4,8 @@ import {
   colors,
   radii,
   spacing,
-  tiles,
   type TileColor,
+  tiles,
 } from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {Text} from '../base/Text';

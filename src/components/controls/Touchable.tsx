@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import {sizes} from '../../themes/theme';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Platform, type AccessibilityProps} from 'react-native';
+import {type AccessibilityProps, Platform} from 'react-native';
 
 /** React Native maps role="tab" to no trait on iOS, so the value states it. */
 export function useTabRole(

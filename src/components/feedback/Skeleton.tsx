@@ -1,6 +1,6 @@
-import {useEffect, type ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,

@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
 import {
   colors,
   radii,
   spacing,
-  tiles,
   type TileColor,
+  tiles,
 } from '../../themes/theme';
 
 interface Props {

@@ -1,5 +1,5 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
 import type {CachedImageProps} from '../../types/views';
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
 import {usePosterSource} from '../../hooks/metadata/usePosterSource';
 import {colors, radii, spacing, tiles} from '../../themes/theme';

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState, type ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useDatabase, useShowToast} from '../../hooks/appContexts';

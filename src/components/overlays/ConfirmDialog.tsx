@@ -7,7 +7,7 @@ import {Text} from '../base/Text';
 import {useIsTextLarge} from '../base/useIsTextLarge';
 import {Button} from '../controls/Button';
 import {ButtonRow} from '../controls/ButtonRow';
-import {ModalSurface, type ModalProps} from './ModalSurface';
+import {type ModalProps, ModalSurface} from './ModalSurface';
 
 interface Props extends ModalProps {
   icon: IconName;

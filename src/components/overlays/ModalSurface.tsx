@@ -2,10 +2,10 @@ import type {ReactElement, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
+  type StyleProp,
   StyleSheet,
   useWindowDimensions,
   View,
-  type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import Modal from 'react-native-modal';

@@ -6,7 +6,7 @@ import {radii, spacing} from '../../themes/theme';
 import {Text} from '../base/Text';
 import {useIsTextLarge} from '../base/useIsTextLarge';
 import {IconButton} from '../controls/IconButton';
-import {ModalSurface, type ModalProps} from './ModalSurface';
+import {type ModalProps, ModalSurface} from './ModalSurface';
 
 interface Props extends ModalProps {
   title: string;

@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn, ReduceMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';

@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {AppState} from 'react-native';
 import {refreshEntitlementInBackground} from '../../services/billing/billingWorkflows';
 import {useBillingContext} from './useBillingContext';

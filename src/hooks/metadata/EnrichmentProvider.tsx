@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createEnricher} from '../../services/metadata/createEnricher';
 import {createMetadataCache} from '../../services/metadata/metadataCache';
@@ -9,7 +9,7 @@ import {
   useShowToast,
   useStores,
 } from '../appContexts';
-import {EnrichmentContext, type Enrichment} from './enrichmentContext';
+import {type Enrichment, EnrichmentContext} from './enrichmentContext';
 import {useEnrichmentTriggers} from './useEnrichmentTriggers';
 
 interface Props {

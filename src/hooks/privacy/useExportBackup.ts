@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {
-  getBackupFailure,
   type BackupFailure,
+  getBackupFailure,
 } from '../../services/backup/BackupError';
 import {exportBackup} from '../../services/backup/exportBackup';
 import {useShowToast, useStores} from '../appContexts';

@@ -2,8 +2,8 @@ import {useIsMutating, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {
-  getBackupFailure,
   type BackupFailure,
+  getBackupFailure,
 } from '../../services/backup/BackupError';
 import {pickBackup} from '../../services/backup/pickBackup';
 import {

@@ -1,8 +1,8 @@
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {
-  selectNextEpisode,
   type NextEpisode,
+  selectNextEpisode,
 } from '../../services/playback/nextEpisode';
 import type {Episode} from '../../types/library';
 import {useStores} from '../appContexts';

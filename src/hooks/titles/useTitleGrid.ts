@@ -1,6 +1,6 @@
 import {
-  useQueryClient,
   type UseInfiniteQueryResult,
+  useQueryClient,
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {countTitles, listTitles} from '../../database/titles';

@@ -10,8 +10,8 @@ import {Screen} from '../../components/layout/Screen';
 import {SectionHeading} from '../../components/layout/Section';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {
-  useChannelGroups,
   type ChannelGroups,
+  useChannelGroups,
 } from '../../hooks/useChannelGroups';
 import {useContentPadding} from '../../hooks/useContentPadding';
 import {useFormatters} from '../../hooks/useFormatters';

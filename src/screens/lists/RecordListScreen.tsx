@@ -6,7 +6,7 @@ import {TabHeader} from '../../components/layout/TabHeader';
 import type {RecordList} from '../../hooks/lists/useRecordList';
 import type {ListItem} from '../../services/lists/listItems';
 import {EmptyList} from './EmptyList';
-import {RecordSections, type RecordSection} from './RecordSections';
+import {type RecordSection, RecordSections} from './RecordSections';
 
 interface Props {
   list: RecordList;

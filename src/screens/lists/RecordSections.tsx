@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {SectionHeading} from '../../components/layout/Section';
 import {useChannelLauncher} from '../../components/media/useChannelLauncher';

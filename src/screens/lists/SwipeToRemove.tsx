@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Swipeable, {

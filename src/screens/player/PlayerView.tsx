@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useStore} from 'zustand';
 import {VariantSheet} from '../../components/overlays/VariantSheet';
 import {useContentHeading} from '../../hooks/playback/useContentHeading';

@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, type ScrollView} from 'react-native';
 import {Button} from '../../components/controls/Button';

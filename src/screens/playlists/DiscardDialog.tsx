@@ -1,8 +1,8 @@
 import {
-  usePreventRemove,
   type NavigationAction,
+  usePreventRemove,
 } from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {useRootNavigation} from '../../hooks/useRootNavigation';

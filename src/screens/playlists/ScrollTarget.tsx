@@ -1,5 +1,5 @@
-import {useRef, type ReactElement, type ReactNode, type RefObject} from 'react';
-import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
+import {type ReactElement, type ReactNode, type RefObject, useRef} from 'react';
+import {type LayoutChangeEvent, type ScrollView, View} from 'react-native';
 
 interface Props {
   /** The ScrollView of which this is a direct child. */

@@ -1,10 +1,10 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/controls/ListRow';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {
-  useDataDeletion,
   type DeletionScope,
+  useDataDeletion,
 } from '../../hooks/privacy/useDataDeletion';
 
 const ICONS = {history: 'history', allData: 'delete-forever'} as const;

@@ -1,4 +1,4 @@
-import {useRef, type ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {Icon} from '../../components/base/Icon';

@@ -11,8 +11,8 @@ import {ListCard} from '../../components/layout/Card';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {StackHeader} from '../../components/layout/StackHeader';
-import type {RootScreenProps} from '../../types/navigation';
 import {spacing} from '../../themes/theme';
+import type {RootScreenProps} from '../../types/navigation';
 
 const CREDIT_LINKS = [
   {name: 'omdb', url: 'https://www.omdb.org'},

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/controls/ListRow';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';

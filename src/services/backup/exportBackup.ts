@@ -5,10 +5,10 @@ import type {BackupStores} from '../../types/storeAccess';
 import type {PlaylistContext} from '../playlist/playlistContext';
 import {BackupError} from './BackupError';
 import {
+  type Backup,
   BACKUP_FORMAT,
   BACKUP_VERSION,
   MAX_BACKUP_BYTES,
-  type Backup,
 } from './backupFormat';
 
 interface ExportOptions {

@@ -2,7 +2,7 @@ import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import type {Files} from '../../types/device';
 import type {PlaylistContext} from '../playlist/playlistContext';
 import {BackupError} from './BackupError';
-import {MAX_BACKUP_BYTES, parseBackup, type Backup} from './backupFormat';
+import {type Backup, MAX_BACKUP_BYTES, parseBackup} from './backupFormat';
 
 async function readText(files: Files, fileName: string): Promise<string> {
   const byteCount = await files.getSize(fileName);

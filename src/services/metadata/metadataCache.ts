@@ -1,8 +1,8 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {z, type ZodType} from 'zod';
 import {
-  createCollection,
   type Collection,
+  createCollection,
 } from '../../storage/createCollection';
 import {timestampSchema} from '../../storage/recordSchemas';
 import type {KeyValueStorage} from '../../types/device';

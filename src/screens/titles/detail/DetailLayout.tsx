@@ -1,5 +1,5 @@
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDetailsRequest} from '../../../hooks/metadata/useDetailsRequest';
 import {useContentPadding} from '../../../hooks/useContentPadding';

@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useRef, type ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useVisiblePagePriority} from '../../../hooks/metadata/useVisiblePagePriority';
 import type {Title} from '../../../types/library';

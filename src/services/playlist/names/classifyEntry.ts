@@ -6,7 +6,7 @@ import {createMarkerFinder, type EpisodeMarker} from './episodeMarker';
 import {parseChannelName} from './parseChannelName';
 import {parseEpisodeTitle} from './parseEpisodeTitle';
 import {parseShowTitle} from './parseShowTitle';
-import {BRACKETED_YEAR, parseTitle, type ParsedTitle} from './parseTitle';
+import {BRACKETED_YEAR, type ParsedTitle, parseTitle} from './parseTitle';
 import {findQuality} from './quality';
 
 const MOVIE_DIRECTORY = /\/(?:movies|films)\//i;

@@ -1,4 +1,4 @@
-import {parseTitle, type ParsedTitle} from './parseTitle';
+import {type ParsedTitle, parseTitle} from './parseTitle';
 import {trimSeparators} from './trimSeparators';
 
 /** Ends the show's name in "Dark S01 Dark - S01E02" and "Newsnight 2024-03-05". */
