@@ -5,11 +5,13 @@
 import {open, type FileHandle} from 'node:fs/promises';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
+import {describeError} from '../server/describeError';
 import {resolveLogoUrl} from '../src/database/resolveLogoUrl';
 import type {ClassifiedEntry} from '../src/services/playlist/entryTypes';
 import {readPlaylist} from '../src/services/playlist/parser/readPlaylist';
 import {PlaylistError} from '../src/services/playlist/PlaylistError';
-import {resolveStreamUrl} from '../src/services/playlist/streamUrl';
+import {resolveStreamUrl} from '../src/services/urls/streamUrl';
+import {hasHttpScheme} from '../src/services/urls/urlSyntax';
 
 const USAGE = 'Usage: npm run playlist:inspect -- FILE [--source-url URL]';
 
@@ -37,7 +39,7 @@ function parseOptions(): InspectOptions | null {
   const sourceUrl = values['source-url']?.trim() ?? null;
   if (
     sourceUrl !== null &&
-    !(/^https?:\/\//i.test(sourceUrl) && URL.canParse(sourceUrl))
+    !(hasHttpScheme(sourceUrl) && URL.canParse(sourceUrl))
   ) {
     throw new Error('--source-url must be an absolute http:// or https:// URL');
   }
@@ -112,7 +114,7 @@ function printError(error: unknown): void {
     );
     process.exitCode = 1;
   } else {
-    console.error(error instanceof Error ? error.message : error);
+    console.error(describeError(error));
     console.error(USAGE);
     process.exitCode = 2;
   }

@@ -1,13 +1,14 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {readServerOptions} from '../server/readServerOptions';
+import {runCommand} from '../server/runCommand';
 import {startDevelopmentServers} from './startDevelopmentServers';
 
 const MEDIA_PORT = 8788;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 5173;
 
-async function runDevelopment(): Promise<void> {
+runCommand(async () => {
   const servers = await startDevelopmentServers({
     backend: readServerOptions(process.env),
     mediaPort: MEDIA_PORT,
@@ -29,9 +30,4 @@ async function runDevelopment(): Promise<void> {
   await once(metro, 'exit');
   await servers.close();
   process.exitCode = metro.exitCode ?? 0;
-}
-
-runDevelopment().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
 });

@@ -1,4 +1,3 @@
-import {readServerOptions} from '../server/readServerOptions';
 import {startServer, type ServerOptions} from '../server/startServer';
 import {startPreviewServer} from './previewServer/startPreviewServer';
 import {createSampleRecords} from './sample/createSampleRecords';
@@ -46,14 +45,4 @@ export async function startDevelopmentServers(
     privatePlaylistUrl: media.privatePlaylistUrl,
     close: () => Promise.all([preview.close(), backend.close(), media.close()]),
   };
-}
-
-/** Uses free ports and the small catalog, whatever the environment says. */
-export function startIsolatedServers(): Promise<DevelopmentServers> {
-  return startDevelopmentServers({
-    backend: {...readServerOptions({}), port: 0, catalogPath: null},
-    mediaPort: 0,
-    previewPort: 0,
-    reloadsOnChange: false,
-  });
 }

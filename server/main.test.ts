@@ -1,6 +1,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
+import type {Readable} from 'node:stream';
 import {createTemporaryDirectory} from '../test/support/createTemporaryDirectory';
 import {registerCleanup} from '../test/support/registerCleanup';
 
@@ -24,9 +25,22 @@ function spawnMain(environment: Record<string, string> = {}) {
   return {child, exitPromise};
 }
 
-test('the process logs no request and exits cleanly on SIGTERM', async () => {
+async function waitForUrl(stdout: Readable) {
+  return /http:\S+/.exec(String(await once(stdout, 'data')))?.[0];
+}
+
+test('the process exits with code 0 on SIGTERM', async () => {
   const {child, exitPromise} = spawnMain();
-  const [url] = /http:\S+/.exec(String(await once(child.stdout, 'data'))) ?? [];
+  await fetch(`${await waitForUrl(child.stdout)}/health`);
+
+  child.kill('SIGTERM');
+
+  expect(await exitPromise).toMatchObject({exitCode: 0});
+});
+
+test('the process logs no request', async () => {
+  const {child, exitPromise} = spawnMain();
+  const url = await waitForUrl(child.stdout);
 
   const response = await fetch(`${url}/meta?title=Casablanca&kind=movie`);
   await fetch(`${url}/meta?title=Casablanca`);
@@ -34,10 +48,7 @@ test('the process logs no request and exits cleanly on SIGTERM', async () => {
   child.kill('SIGTERM');
 
   expect(response.status).toBe(200);
-  expect(await exitPromise).toEqual({
-    exitCode: 0,
-    output: expect.not.stringContaining('Casablanca'),
-  });
+  expect((await exitPromise).output).not.toContain('Casablanca');
 });
 
 test('a CATALOG_PATH that does not exist stops the process', async () => {

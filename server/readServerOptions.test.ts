@@ -8,15 +8,16 @@ test('unset and empty variables give the defaults', () => {
   });
 });
 
-test('a trailing slash, spaces and capitals are accepted', () => {
-  const options = readServerOptions({
-    PUBLIC_URL: 'https://api.invalid/',
+test('a trailing slash is removed from PUBLIC_URL', () => {
+  const {publicUrl} = readServerOptions({PUBLIC_URL: 'https://api.invalid/'});
+  expect(publicUrl).toBe('https://api.invalid');
+});
+
+test('IMAGE_HOSTS is normalized to a list of lowercase hosts', () => {
+  const {imageHosts} = readServerOptions({
     IMAGE_HOSTS: 'A.invalid, b.invalid:8080,',
   });
-  expect(options).toMatchObject({
-    publicUrl: 'https://api.invalid',
-    imageHosts: ['a.invalid', 'b.invalid:8080'],
-  });
+  expect(imageHosts).toEqual(['a.invalid', 'b.invalid:8080']);
 });
 
 test('an empty IMAGE_HOSTS allows no host', () => {

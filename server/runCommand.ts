@@ -1,22 +1,10 @@
-import {z} from 'zod';
-
-/** Joins the messages of an error and its causes. */
-export function describeError(error: unknown): string {
-  if (error instanceof z.ZodError) {
-    return `\n${z.prettifyError(error)}`;
-  }
-  if (!(error instanceof Error)) {
-    return String(error);
-  }
-  return error.cause
-    ? `${error.message}: ${describeError(error.cause)}`
-    : error.message;
-}
+import {describeError} from './describeError';
 
 /** Reports a failure as a message and exit code 1, without a stack trace. */
 export function runCommand(command: () => Promise<void>): void {
   command().catch((error: unknown) => {
     console.error(describeError(error));
-    process.exitCode = 1;
+    // Setting exitCode would wait for any server that `command` has started.
+    process.exit(1);
   });
 }

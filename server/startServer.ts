@@ -1,5 +1,6 @@
 import {mergeSources} from './builder/mergeSources';
-import {type Catalog, combineCatalogs} from './catalog/createCatalog';
+import {combineCatalogs} from './catalog/combineCatalogs';
+import type {Catalog} from './catalog/createCatalog';
 import {type CuratedRecord, curatedRecordSchema} from './catalog/curatedRecord';
 import {openCatalogFile, openMemoryCatalog} from './catalog/openCatalog';
 import {createApp} from './http/createApp';

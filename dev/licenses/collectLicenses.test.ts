@@ -1,9 +1,7 @@
-import path from 'node:path';
-
 import committedLicenses from '../../src/screens/settings/licenses.json';
 import {collectLicenses} from './collectLicenses';
 
-const licenses = collectLicenses(path.join(__dirname, '../..'));
+const licenses = collectLicenses();
 const names = licenses.map(({name}) => name);
 
 test('licenses.json is current (update it with `npm run licenses`)', () => {

@@ -1,8 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-
 import {z} from 'zod';
-
+import {dependencies} from '../../package.json';
 import {extractCopyright} from './extractCopyright';
 
 interface LibraryLicense {
@@ -12,6 +11,8 @@ interface LibraryLicense {
   license: string;
   copyright: string | null;
 }
+
+const MODULES_DIRECTORY = path.join(__dirname, '../../node_modules');
 
 /** Production dependencies of the backend and of `npm ci`; the app bundles none. */
 const NON_APP_PACKAGES = new Set([
@@ -53,9 +54,6 @@ const NATIVE_LIBRARIES = [
   },
 ];
 
-const projectManifestSchema = z.object({
-  dependencies: z.record(z.string(), z.string()),
-});
 const packageManifestSchema = z.object({
   name: z.string(),
   version: z.string(),
@@ -63,38 +61,30 @@ const packageManifestSchema = z.object({
 });
 
 /** Lists the phone app's direct third-party dependencies, sorted by name. */
-export function collectLicenses(projectDirectory: string): LibraryLicense[] {
-  const modulesDirectory = path.join(projectDirectory, 'node_modules');
-  const {dependencies} = projectManifestSchema.parse(
-    readManifest(projectDirectory),
-  );
+export function collectLicenses(): LibraryLicense[] {
   const packageLicenses = Object.entries(dependencies)
     .filter(
       ([name, specifier]) =>
         !NON_APP_PACKAGES.has(name) && !specifier.startsWith('file:'),
     )
-    .map(([name]) => readPackageLicense(path.join(modulesDirectory, name)));
+    .map(([name]) => readPackageLicense(path.join(MODULES_DIRECTORY, name)));
   const nativeLicenses = NATIVE_LIBRARIES.map(library => ({
     name: library.name,
     version: readVersion(
-      path.join(modulesDirectory, library.versionPath),
+      path.join(MODULES_DIRECTORY, library.versionPath),
       library.versionPattern,
     ),
     license: library.license,
     copyright: library.copyright,
   }));
-  return [...packageLicenses, ...nativeLicenses].sort((left, right) =>
-    left.name.localeCompare(right.name, 'en'),
+  return [...packageLicenses, ...nativeLicenses].sort((first, second) =>
+    first.name.localeCompare(second.name, 'en'),
   );
-}
-
-function readManifest(directory: string): unknown {
-  return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
 function readPackageLicense(directory: string): LibraryLicense {
   const {name, version, license} = packageManifestSchema.parse(
-    readManifest(directory),
+    JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')),
   );
   if (license === undefined) {
     throw new Error(`package.json of ${name} has no license field`);

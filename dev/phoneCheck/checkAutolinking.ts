@@ -1,18 +1,12 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import {join} from 'node:path';
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
 import {z} from 'zod';
-import {
-  listModulePlatforms,
-  PLATFORMS,
-  runCommand,
-  type Platform,
-} from './project';
+import {dependencies} from '../../package.json';
+import {runProcess} from '../node/runProcess';
+import {listModulePlatforms, PLATFORMS, type Platform} from './project';
 
 const LOCAL_VERSION_PREFIX = 'file:';
 
-const packageSchema = z.object({
-  dependencies: z.record(z.string(), z.string()),
-});
 const configSchema = z.object({
   dependencies: z.record(
     z.string(),
@@ -27,18 +21,15 @@ function listExpectedPlatforms(
   if (version.startsWith(LOCAL_VERSION_PREFIX)) {
     return listModulePlatforms(version.slice(LOCAL_VERSION_PREFIX.length));
   }
-  const hasNativeCode = readdirSync(join('node_modules', name)).some(fileName =>
-    fileName.endsWith('.podspec'),
+  const hasNativeCode = readdirSync(path.join('node_modules', name)).some(
+    fileName => fileName.endsWith('.podspec'),
   );
   return hasNativeCode && name !== 'react-native' ? PLATFORMS : [];
 }
 
 export async function checkAutolinking(): Promise<string[]> {
-  const {dependencies} = packageSchema.parse(
-    JSON.parse(readFileSync('package.json', 'utf8')),
-  );
   const config = configSchema.parse(
-    JSON.parse(await runCommand('react-native', ['config'])),
+    JSON.parse(await runProcess('react-native', ['config'])),
   );
   return Object.entries(dependencies).flatMap(([name, version]) =>
     listExpectedPlatforms(name, version)

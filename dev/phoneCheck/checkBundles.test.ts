@@ -1,4 +1,4 @@
-import {resolve} from 'node:path';
+import path from 'node:path';
 import {findExcludedSources} from './checkBundles';
 
 test.each([
@@ -6,14 +6,14 @@ test.each([
   'test/fakes/FakeClock.ts',
   'server/main.ts',
   'src/App.test.tsx',
-])('reports %s', path => {
-  expect(findExcludedSources([resolve(path)])).toEqual([path]);
+])('reports %s', filePath => {
+  expect(findExcludedSources([path.resolve(filePath)])).toEqual([filePath]);
 });
 
 test.each([
   'src/App.tsx',
   'modules/device/src/NativeCueshelfDevice.ts',
   'node_modules/library/dev/index.js',
-])('accepts %s', path => {
-  expect(findExcludedSources([resolve(path)])).toEqual([]);
+])('accepts %s', filePath => {
+  expect(findExcludedSources([path.resolve(filePath)])).toEqual([]);
 });

@@ -1,7 +1,9 @@
 import {readFileSync} from 'node:fs';
-import {dirname, join, relative, resolve} from 'node:path';
+import path from 'node:path';
 import {z} from 'zod';
-import {PLATFORMS, runCommand, type Platform} from './project';
+import {readJsonFile} from '../../server/jsonFiles';
+import {runProcess} from '../node/runProcess';
+import {PLATFORMS, type Platform} from './project';
 
 const ENTRY_FILE = 'index.js';
 const BACKEND_URL = 'https://backend.invalid';
@@ -16,7 +18,7 @@ const sourceMapSchema = z.object({
   sources: z
     .array(z.string())
     .refine(
-      paths => paths.includes(resolve(ENTRY_FILE)),
+      paths => paths.includes(path.resolve(ENTRY_FILE)),
       `sources lacks the absolute path of ${ENTRY_FILE}`,
     ),
 });
@@ -24,8 +26,8 @@ const sourceMapSchema = z.object({
 /** Returns the project-relative paths that a release must not contain. */
 export function findExcludedSources(sourcePaths: string[]): string[] {
   return sourcePaths
-    .map(path => relative('.', path))
-    .filter(path => EXCLUDED_SOURCE_PATTERN.test(path));
+    .map(filePath => path.relative('.', filePath))
+    .filter(filePath => EXCLUDED_SOURCE_PATTERN.test(filePath));
 }
 
 async function compileBytecode(bundlePath: string): Promise<void> {
@@ -35,9 +37,9 @@ async function compileBytecode(bundlePath: string): Promise<void> {
     console.warn(`hermesc was not run: hermes-compiler has no ${host} binary`);
     return;
   }
-  const packageDirectory = dirname(require.resolve('hermes-compiler'));
-  await runCommand(
-    join(packageDirectory, 'hermesc', binaryDirectory, 'hermesc'),
+  const packageDirectory = path.dirname(require.resolve('hermes-compiler'));
+  await runProcess(
+    path.join(packageDirectory, 'hermesc', binaryDirectory, 'hermesc'),
     ['-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath],
   );
 }
@@ -46,9 +48,9 @@ async function checkBundle(
   platform: Platform,
   outputDirectory: string,
 ): Promise<string[]> {
-  const bundlePath = join(outputDirectory, `${platform}.bundle`);
+  const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
-  await runCommand(
+  await runProcess(
     'react-native',
     [
       'bundle',
@@ -63,11 +65,9 @@ async function checkBundle(
   );
   await compileBytecode(bundlePath);
 
-  const {sources} = sourceMapSchema.parse(
-    JSON.parse(readFileSync(sourceMapPath, 'utf8')),
-  );
+  const {sources} = await readJsonFile(sourceMapPath, sourceMapSchema);
   const errors = findExcludedSources(sources).map(
-    path => `The ${platform} bundle contains ${path}`,
+    filePath => `The ${platform} bundle contains ${filePath}`,
   );
   if (!readFileSync(bundlePath, 'utf8').includes(BACKEND_URL)) {
     errors.push(`The ${platform} bundle lacks CUESHELF_BACKEND_URL`);

@@ -1,12 +1,13 @@
 import {readFileSync} from 'node:fs';
-import {join} from 'node:path';
+import path from 'node:path';
 import {z} from 'zod';
+import {readJsonFile} from '../../server/jsonFiles';
+import {runProcess} from '../node/runProcess';
 import {findMissingMethods} from './methodSignatures';
 import {
   listFiles,
   listModuleDirectories,
   listModulePlatforms,
-  runCommand,
   type Platform,
 } from './project';
 
@@ -38,18 +39,20 @@ const packageSchema = z.object({
 
 function readSources(directory: string, extension: string): string {
   return listFiles(directory, extension)
-    .map(path => readFileSync(path, 'utf8'))
+    .map(filePath => readFileSync(filePath, 'utf8'))
     .join('\n');
 }
 
 /** Returns the declarations that codegenConfig refers to by name. */
-function listConfiguredDeclarations(
+async function listConfiguredDeclarations(
   moduleDirectory: string,
   platform: Platform,
-): string[] {
-  const {android, ios} = packageSchema.parse(
-    JSON.parse(readFileSync(join(moduleDirectory, 'package.json'), 'utf8')),
-  ).codegenConfig;
+): Promise<string[]> {
+  const {codegenConfig} = await readJsonFile(
+    path.join(moduleDirectory, 'package.json'),
+    packageSchema,
+  );
+  const {android, ios} = codegenConfig;
   if (platform === 'android') {
     return android ? [`package ${android.javaPackageName}`] : [];
   }
@@ -64,7 +67,7 @@ async function checkModule(
   platform: Platform,
   outputDirectory: string,
 ): Promise<string[]> {
-  await runCommand('react-native', [
+  await runProcess('react-native', [
     'codegen',
     `--path=${moduleDirectory}`,
     `--platform=${platform}`,
@@ -72,18 +75,22 @@ async function checkModule(
     '--source=library',
   ]);
   const layout = LAYOUTS[platform];
-  const sourceDirectory = join(moduleDirectory, platform);
+  const sourceDirectory = path.join(moduleDirectory, platform);
   const generatedSource = readSources(
-    join(outputDirectory, layout.generatedDirectory),
+    path.join(outputDirectory, layout.generatedDirectory),
     layout.generatedExtension,
   );
   const handwrittenSource = readSources(
     sourceDirectory,
     layout.handwrittenExtension,
   );
+  const declarations = await listConfiguredDeclarations(
+    moduleDirectory,
+    platform,
+  );
   return [
     ...findMissingMethods(platform, generatedSource, handwrittenSource),
-    ...listConfiguredDeclarations(moduleDirectory, platform).filter(
+    ...declarations.filter(
       declaration => !handwrittenSource.includes(declaration),
     ),
   ].map(declaration => `${sourceDirectory} lacks ${declaration}`);
@@ -97,7 +104,7 @@ export async function checkCodegen(outputDirectory: string): Promise<string[]> {
         ...(await checkModule(
           moduleDirectory,
           platform,
-          join(outputDirectory, moduleDirectory),
+          path.join(outputDirectory, moduleDirectory),
         )),
       );
     }

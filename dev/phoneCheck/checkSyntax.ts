@@ -31,9 +31,9 @@ export function checkSyntax(): string[] {
   return Object.entries(EXTENSIONS).flatMap(([language, extension]) =>
     SOURCE_DIRECTORIES.flatMap(directory =>
       listFiles(directory, extension),
-    ).flatMap(path =>
-      findSyntaxErrorLines(language, readFileSync(path, 'utf8')).map(
-        lineNumber => `${path}:${lineNumber}: syntax error`,
+    ).flatMap(filePath =>
+      findSyntaxErrorLines(language, readFileSync(filePath, 'utf8')).map(
+        lineNumber => `${filePath}:${lineNumber}: syntax error`,
       ),
     ),
   );

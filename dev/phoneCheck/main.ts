@@ -1,6 +1,6 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {describeError} from '../../server/describeError';
+import {runCommand} from '../../server/runCommand';
+import {runInTemporaryDirectory} from '../node/runInTemporaryDirectory';
 import {checkAutolinking} from './checkAutolinking';
 import {checkBundles} from './checkBundles';
 import {checkCodegen} from './checkCodegen';
@@ -22,18 +22,16 @@ async function runCheck(name: string): Promise<string[]> {
   if (!check) {
     return [`Unknown check. Expected one of: ${CHECK_NAMES.join(', ')}`];
   }
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'cueshelf-phone-check-'));
   try {
-    return await check(outputDirectory);
+    return await runInTemporaryDirectory(check);
   } catch (error) {
-    return [String(error)];
-  } finally {
-    rmSync(outputDirectory, {recursive: true});
+    return [describeError(error)];
   }
 }
 
-async function runChecks(names: string[]): Promise<void> {
-  for (const name of names) {
+runCommand(async () => {
+  const requestedNames = process.argv.slice(2);
+  for (const name of requestedNames.length > 0 ? requestedNames : CHECK_NAMES) {
     console.log(`Checking ${name}`);
     const errors = await runCheck(name);
     if (errors.length > 0) {
@@ -43,7 +41,4 @@ async function runChecks(names: string[]): Promise<void> {
       console.log('  passed');
     }
   }
-}
-
-const requestedNames = process.argv.slice(2);
-void runChecks(requestedNames.length > 0 ? requestedNames : CHECK_NAMES);
+});

@@ -3,7 +3,7 @@ import {SystemPlayer} from '../../src/adapters/playback/SystemPlayer';
 import type {IconName} from '../../src/components/base/Icon';
 import {IconButton} from '../../src/components/controls/IconButton';
 import {useShowToast} from '../../src/hooks/appContexts';
-import {formatBasicAuthorization} from '../../src/services/playlist/credentials';
+import {formatBasicAuthorization} from '../../src/services/urls/credentials';
 import type {
   CastStatus,
   PlaybackDependencies,

@@ -1,3 +1,4 @@
+import {startLoopbackServer} from '../../test/support/startLoopbackServer';
 import {startPlaylistServer} from '../../test/support/startPlaylistServer';
 import {handleDownloadRequest, handleStreamRequest} from './proxyPlugin';
 
@@ -19,11 +20,11 @@ describe.each([
 ])('a %s request', (_, handleRequest, sendRequest) => {
   async function requestFromPage(foreignReferer?: string) {
     const upstream = await startPlaylistServer('#EXTM3U');
-    const proxy = await startPlaylistServer(handleRequest);
+    const proxy = await startLoopbackServer(handleRequest);
     const response = await sendRequest(
-      new URL(proxy.url).origin,
+      proxy.origin,
       upstream.url,
-      foreignReferer ?? proxy.url,
+      foreignReferer ?? `${proxy.origin}/`,
     );
     return {upstream, response};
   }

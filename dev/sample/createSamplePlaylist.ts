@@ -3,8 +3,10 @@ import {
   SAMPLE_CHANNELS,
   SAMPLE_MOVIES,
   SAMPLE_SHOWS,
+  type SampleChannel,
+  type SampleMovie,
+  type SampleShow,
 } from './sampleLibrary';
-import type {SampleChannel, SampleMovie, SampleShow} from './sampleLibrary';
 
 interface SampleEntry {
   name: string;

@@ -1,7 +1,13 @@
-import {curatedRecordSchema} from '../../server/catalog/curatedRecord';
-import type {CuratedRecord} from '../../server/catalog/curatedRecord';
-import {createSlug, SAMPLE_MOVIES, SAMPLE_SHOWS} from './sampleLibrary';
-import type {SampleTitle} from './sampleLibrary';
+import {
+  curatedRecordSchema,
+  type CuratedRecord,
+} from '../../server/catalog/curatedRecord';
+import {
+  createSlug,
+  SAMPLE_MOVIES,
+  SAMPLE_SHOWS,
+  type SampleTitle,
+} from './sampleLibrary';
 
 /** Returns catalog records whose posters and trailers are on `mediaOrigin`. */
 export function createSampleRecords(mediaOrigin: string): CuratedRecord[] {

@@ -1,5 +1,4 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-
 import {createSamplePlaylist} from './createSamplePlaylist';
 import {createLiveManifest, getSegmentPath} from './liveStream';
 
@@ -14,7 +13,7 @@ const CLIP_PATH_BY_ROUTE = {
 const IMAGE_DIRECTORIES = ['logos', 'posters'];
 
 /** `getBaseUrl` returns the prefix of the URLs in the playlist. */
-export function registerMediaRoutes(
+export function addMediaRoutes(
   app: FastifyInstance,
   getBaseUrl: (request: FastifyRequest) => string,
 ): void {
@@ -45,10 +44,7 @@ export function registerMediaRoutes(
   }
 }
 
-export function registerImageRoutes(
-  app: FastifyInstance,
-  prefix: string,
-): void {
+export function addImageRoutes(app: FastifyInstance, prefix: string): void {
   for (const directory of IMAGE_DIRECTORIES) {
     app.get<{Params: {fileName: string}}>(
       `${prefix}/${directory}/:fileName`,

@@ -1,6 +1,5 @@
 import {createSampleRecords} from './createSampleRecords';
-import {startMediaServer} from './startMediaServer';
-import type {MediaServer} from './startMediaServer';
+import {startMediaServer, type MediaServer} from './startMediaServer';
 
 let server: MediaServer;
 

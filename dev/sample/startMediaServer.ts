@@ -1,18 +1,12 @@
 import path from 'node:path';
 import {Readable} from 'node:stream';
-
 import fastifyStatic from '@fastify/static';
-import fastify from 'fastify';
-
+import Fastify from 'fastify';
 import {
   requireSampleCredentials,
   SAMPLE_CREDENTIALS,
 } from './basicAuthentication';
-import {
-  PLAYLIST_PATH,
-  registerImageRoutes,
-  registerMediaRoutes,
-} from './mediaRoutes';
+import {addImageRoutes, addMediaRoutes, PLAYLIST_PATH} from './mediaRoutes';
 import {throttleStream} from './throttleStream';
 
 const MEDIA_DIRECTORY = path.join(__dirname, 'media');
@@ -40,7 +34,7 @@ export async function startMediaServer({
   port,
   bytesPerSecond,
 }: MediaServerOptions): Promise<MediaServer> {
-  const app = fastify({forceCloseConnections: true});
+  const app = Fastify({forceCloseConnections: true});
   await app.register(fastifyStatic, {root: MEDIA_DIRECTORY, serve: false});
 
   if (bytesPerSecond !== undefined) {
@@ -52,14 +46,14 @@ export async function startMediaServer({
   }
 
   // The Host header holds the address at which a phone or emulator reaches this server.
-  registerMediaRoutes(app, request => `http://${request.host}/`);
-  registerImageRoutes(app, '');
+  addMediaRoutes(app, request => `http://${request.host}/`);
+  addImageRoutes(app, '');
   // The app requests images without credentials.
-  registerImageRoutes(app, PRIVATE_PREFIX);
+  addImageRoutes(app, PRIVATE_PREFIX);
   await app.register(
     (privateApp, _options, done) => {
       privateApp.addHook('onRequest', requireSampleCredentials);
-      registerMediaRoutes(privateApp, () => '');
+      addMediaRoutes(privateApp, () => '');
       done();
     },
     {prefix: PRIVATE_PREFIX},

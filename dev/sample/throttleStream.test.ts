@@ -1,5 +1,4 @@
 import {Readable} from 'node:stream';
-
 import {throttleStream} from './throttleStream';
 
 test('emits the source bytes in slices of a tenth of bytesPerSecond', async () => {

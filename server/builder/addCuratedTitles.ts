@@ -32,9 +32,9 @@ export function addCuratedTitles(
       }))
       .filter(({difference}) => difference <= MAX_YEAR_DIFFERENCE)
       .sort(
-        (a, b) =>
-          a.difference - b.difference ||
-          sumPopularity(b.group) - sumPopularity(a.group),
+        (first, second) =>
+          first.difference - second.difference ||
+          sumPopularity(second.group) - sumPopularity(first.group),
       )[0]?.group;
   }
 

@@ -78,6 +78,13 @@ test('a running server keeps its catalog during a rebuild', async () => {
   expect(await restartedBackend.fetchRecord(SHOW_PATH)).toMatchObject({
     rating: 1,
   });
+});
+
+test('a build leaves no temporary file', async () => {
+  const options = createBuildOptions();
+
+  await buildCatalogFile(options);
+
   expect(readdirSync(path.dirname(options.outputPath))).toEqual([
     'catalog.sqlite',
   ]);
@@ -88,7 +95,7 @@ test.each([
   ['omdb/all_votes.csv.bz2', 0],
   ['tvmaze/shows-page-0.json', 60],
 ])(
-  '%s cut to %i bytes fails and keeps the previous catalog',
+  '%s truncated to %i bytes fails and keeps the previous catalog',
   async (fileName, byteCount) => {
     const options = createBuildOptions();
     await buildCatalogFile(options);
@@ -109,7 +116,16 @@ test('a missing source names the download command', async () => {
   await expect(buildCatalogFile(options)).rejects.toThrow('catalog:download');
 });
 
-test('coverage is reported per field, without the 2 adult movies', async () => {
+test.each(['Sex Film Subgenre', 'Unrated Erotica'])(
+  'the adult movie "%s" is omitted',
+  async title => {
+    const titles = await buildCatalogFile(createBuildOptions());
+
+    expect(titles.map(({record}) => record.title)).not.toContain(title);
+  },
+);
+
+test('coverage is reported per field', async () => {
   const table = formatCoverage(await buildCatalogFile(createBuildOptions()));
 
   expect(table.replace(/ +/g, ' ')).toContain(

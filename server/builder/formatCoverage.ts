@@ -1,5 +1,5 @@
 import type {CatalogTitle} from '../catalog/catalogTitle';
-import {hasValue} from './mergeSources';
+import {hasValue} from '../sources/sourceTitle';
 
 const FIELDS = [
   'year',
@@ -34,7 +34,7 @@ export function formatCoverage(titles: CatalogTitle[]): string {
   const rows = ['movie', 'show'].flatMap(kind => {
     const rankedTitles = titles
       .filter(title => title.kind === kind)
-      .sort((a, b) => b.popularity - a.popularity);
+      .sort((first, second) => second.popularity - first.popularity);
     return [
       formatCoverageRow(`All ${kind}s`, rankedTitles),
       formatCoverageRow(

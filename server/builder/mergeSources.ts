@@ -2,6 +2,7 @@ import type {CatalogTitle} from '../catalog/catalogTitle';
 import type {CuratedRecord} from '../catalog/curatedRecord';
 import {convertCuratedRecord} from '../sources/curated';
 import {
+  hasValue,
   MAX_CAST_COUNT,
   type SourceName,
   type SourceTitle,
@@ -17,14 +18,6 @@ const SOURCE_PRECEDENCE: SourceName[] = [
   'omdb',
   'wikipedia',
 ];
-
-export function hasValue(
-  value: TitleFields[keyof TitleFields] | undefined,
-): boolean {
-  return Array.isArray(value)
-    ? value.length > 0
-    : value !== null && value !== undefined;
-}
 
 /** A curated null or empty list is deliberate: it removes the open value. */
 function providesField(title: SourceTitle, field: keyof TitleFields): boolean {

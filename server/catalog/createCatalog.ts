@@ -73,8 +73,9 @@ export function createCatalog(database: Database): Catalog {
     let best = NO_CANDIDATE;
     for (const [titleId, titleYear, score] of selectKeyRows.all(key, kind)) {
       const yearDifference = year ? getYearDifference(year, titleYear) : 0;
-      const order = yearDifference - best.yearDifference || best.score - score;
-      if (yearDifference <= MAX_YEAR_DIFFERENCE && order < 0) {
+      const comparison =
+        yearDifference - best.yearDifference || best.score - score;
+      if (yearDifference <= MAX_YEAR_DIFFERENCE && comparison < 0) {
         best = {titleId, yearDifference, score};
       }
     }
@@ -116,23 +117,5 @@ export function createCatalog(database: Database): Catalog {
     findByQuery,
     findById: publicId => readTitle(selectTitleId.get(publicId)),
     close: () => database.close(),
-  };
-}
-
-/** Searches `fallback` only when `preferred` has no match. */
-export function combineCatalogs(
-  preferred: Catalog,
-  fallback: Catalog,
-): Catalog {
-  return {
-    titleCount: preferred.titleCount + fallback.titleCount,
-    findByQuery: query =>
-      preferred.findByQuery(query) ?? fallback.findByQuery(query),
-    findById: publicId =>
-      preferred.findById(publicId) ?? fallback.findById(publicId),
-    close() {
-      preferred.close();
-      fallback.close();
-    },
   };
 }

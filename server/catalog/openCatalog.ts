@@ -15,7 +15,9 @@ export function openCatalogFile(catalogPath: string): Catalog {
     database.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
     const version = Number(database.pragma('user_version', {simple: true}));
     if (version !== CATALOG_VERSION) {
-      throw new Error(`Version is ${version}, expected ${CATALOG_VERSION}`);
+      throw new Error(
+        `user_version is ${version}, expected ${CATALOG_VERSION}`,
+      );
     }
     return createCatalog(database);
   } catch (cause) {

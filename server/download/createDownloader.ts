@@ -2,11 +2,11 @@ import {existsSync} from 'node:fs';
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {secondsToMilliseconds} from 'date-fns/secondsToMilliseconds';
-import {describeError} from '../runCommand';
+import {describeError} from '../describeError';
 import {USER_AGENT} from '../userAgent';
 import {writeAtomically} from '../writeAtomically';
 
-/** TVmaze allows 20 requests in 10 s; the other sources get the same pace. */
+/** TVmaze allows 20 requests in 10 s; the other sources use the same interval. */
 const REQUEST_INTERVAL_MS = 550;
 const REQUEST_TIMEOUT_MS = 300_000;
 const RETRY_DELAYS_MS = [2000, 10_000, 30_000, 60_000];

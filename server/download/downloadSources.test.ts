@@ -7,7 +7,7 @@ import {
   WIKIPEDIA_MOVIE,
 } from '../../test/support/catalogSources';
 import {createTemporaryDirectory} from '../../test/support/createTemporaryDirectory';
-import {startUpstreamServer} from '../../test/support/startTestBackend';
+import {startLoopbackServer} from '../../test/support/startLoopbackServer';
 import {buildCatalogFile} from '../builder/buildCatalogFile';
 import {downloadSources} from './downloadSources';
 
@@ -24,6 +24,11 @@ const TVMAZE_BODIES: Record<string, unknown> = {
 
 type Failure = (response: ServerResponse) => void;
 
+/** Fails the first attempt and all 4 retries. */
+function createPersistentFailure() {
+  return Array<Failure>(5).fill(response => response.writeHead(500).end());
+}
+
 function getSourceBody(urlPath: string) {
   if (urlPath.endsWith('.bz2')) {
     return readFileSync(path.join(OMDB_FIXTURE_DIRECTORY, urlPath));
@@ -34,13 +39,13 @@ function getSourceBody(urlPath: string) {
 }
 
 /** Each of `failures` replaces one response to failingPath. Time is simulated. */
-async function startSources(
+async function startSourceServer(
   failures: Failure[] = [],
   failingPath = LAST_PAGE_PATH,
 ) {
   let nowMs = 0;
   const requests: {urlPath: string; timeMs: number}[] = [];
-  const {origin} = await startUpstreamServer(
+  const {origin} = await startLoopbackServer(
     ({url: urlPath = ''}, response) => {
       requests.push({urlPath, timeMs: nowMs});
       const sendFailure = urlPath === failingPath && failures.shift();
@@ -69,7 +74,7 @@ async function startSources(
 }
 
 test('the downloaded files build a catalog, with cast for the most popular show', async () => {
-  const {runDownload, outputDirectory} = await startSources();
+  const {runDownload, outputDirectory} = await startSourceServer();
 
   await runDownload();
 
@@ -85,7 +90,7 @@ test('the downloaded files build a catalog, with cast for the most popular show'
 });
 
 test('no 10 s window has more than 20 requests', async () => {
-  const {runDownload, requests} = await startSources();
+  const {runDownload, requests} = await startSourceServer();
 
   await runDownload();
 
@@ -100,7 +105,7 @@ test('no 10 s window has more than 20 requests', async () => {
 });
 
 test('a 429 is retried after its Retry-After', async () => {
-  const {runDownload, requests} = await startSources([
+  const {runDownload, requests} = await startSourceServer([
     response => response.writeHead(429, {'retry-after': 45}).end(),
   ]);
 
@@ -124,7 +129,7 @@ test.each<[string, Failure]>([
     response => response.write('[{', () => response.destroy()),
   ],
 ])('%s is retried and not saved', async (_name, failure) => {
-  const {runDownload, outputDirectory} = await startSources([failure]);
+  const {runDownload, outputDirectory} = await startSourceServer([failure]);
 
   await runDownload();
 
@@ -132,13 +137,21 @@ test.each<[string, Failure]>([
   expect(readFileSync(filePath, 'utf8')).toBe(getSourceBody(LAST_PAGE_PATH));
 });
 
-test('a failed download publishes nothing and resumes at the missing file', async () => {
-  const failures = Array<Failure>(5).fill(response =>
-    response.writeHead(500).end(),
+test('a failed download leaves only the staging directory', async () => {
+  const {runDownload, outputDirectory} = await startSourceServer(
+    createPersistentFailure(),
   );
-  const {runDownload, requests, outputDirectory} = await startSources(failures);
+
   await expect(runDownload()).rejects.toThrow(LAST_PAGE_PATH);
+
   expect(readdirSync(outputDirectory)).toEqual(['.incomplete']);
+});
+
+test('a run after a failed download resumes at the missing file', async () => {
+  const {runDownload, requests, outputDirectory} = await startSourceServer(
+    createPersistentFailure(),
+  );
+  await expect(runDownload()).rejects.toThrow(LAST_PAGE_PATH);
   requests.length = 0;
 
   await runDownload();
@@ -152,7 +165,7 @@ test('a failed download publishes nothing and resumes at the missing file', asyn
 });
 
 test('a run after a complete download requests every file again', async () => {
-  const {runDownload, requests} = await startSources();
+  const {runDownload, requests} = await startSourceServer();
   await runDownload();
   const requestCount = requests.length;
 
@@ -162,7 +175,7 @@ test('a run after a complete download requests every file again', async () => {
 });
 
 test('a required file that does not exist fails with its URL', async () => {
-  const {runDownload} = await startSources(
+  const {runDownload} = await startSourceServer(
     [response => response.writeHead(404).end()],
     '/all_votes.csv.bz2',
   );

@@ -41,18 +41,18 @@ async function downloadTvmaze(
 ): Promise<void> {
   await downloader.downloadFile('shows?page=0', 'shows-page-0.json');
   // The first 404 marks the end of the index.
-  let page = 1;
+  let pageIndex = 1;
   while (
     await downloader.downloadOptionalFile(
-      `shows?page=${page}`,
-      `shows-page-${page}.json`,
+      `shows?page=${pageIndex}`,
+      `shows-page-${pageIndex}.json`,
     )
   ) {
-    page++;
+    pageIndex++;
   }
 
   const shows = await readTvmazeIndex(downloader.directory);
-  shows.sort((a, b) => b.weight - a.weight);
+  shows.sort((first, second) => second.weight - first.weight);
   for (const {id} of shows.slice(0, castShowCount)) {
     await downloader.downloadOptionalFile(
       `shows/${id}?embed=cast`,
@@ -76,7 +76,7 @@ async function moveFiles(
 
 /**
  * Files stay in a staging directory until all have arrived, so a build never
- * reads half an index. After an interruption, the next call requests only the
+ * reads a partial index. After an interruption, the next call requests only the
  * missing files; after a success, it downloads current copies of all.
  */
 export async function downloadSources(options: DownloadOptions): Promise<void> {

@@ -3,7 +3,7 @@ import {
   startTestBackend,
 } from '../../test/support/startTestBackend';
 
-async function startExhaustedBackend(trustedProxies: string[] = []) {
+async function startRateLimitedBackend(trustedProxies: string[] = []) {
   const backend = await startTestBackend({
     rateLimitPerMinute: 1,
     posterRateLimitPerMinute: 1,
@@ -14,7 +14,7 @@ async function startExhaustedBackend(trustedProxies: string[] = []) {
 }
 
 test('a request above the rate limit returns 429 with Retry-After', async () => {
-  const backend = await startExhaustedBackend();
+  const backend = await startRateLimitedBackend();
 
   const response = await backend.fetchPath(EXAMPLE_META_PATH);
 
@@ -27,7 +27,7 @@ test('a request above the rate limit returns 429 with Retry-After', async () => 
 });
 
 test('the health route is exempt from the rate limit', async () => {
-  const backend = await startExhaustedBackend();
+  const backend = await startRateLimitedBackend();
   const response = await backend.fetchPath('/health');
   expect(await response.json()).toEqual({
     status: 'ok',
@@ -36,7 +36,7 @@ test('the health route is exempt from the rate limit', async () => {
 });
 
 test('posters have a separate rate limit', async () => {
-  const backend = await startExhaustedBackend();
+  const backend = await startRateLimitedBackend();
   expect((await backend.fetchPath('/p/unknown')).status).toBe(404);
   expect((await backend.fetchPath('/p/unknown')).status).toBe(429);
 });
@@ -47,7 +47,7 @@ test.each([
 ])(
   'with trustedProxies %j, another forwarded client gets %i',
   async (trustedProxies, expectedStatus) => {
-    const backend = await startExhaustedBackend(trustedProxies);
+    const backend = await startRateLimitedBackend(trustedProxies);
     const response = await backend.fetchPath(EXAMPLE_META_PATH, {
       'x-forwarded-for': '192.0.2.1',
     });

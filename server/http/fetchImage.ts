@@ -2,6 +2,7 @@ import {Readable} from 'node:stream';
 import {USER_AGENT} from '../userAgent';
 import {HttpError} from './httpError';
 import type {HttpSettings} from './httpSettings';
+import {isAllowedImageUrl} from './isAllowedImageUrl';
 
 const MAX_REDIRECT_COUNT = 3;
 const REDIRECT_STATUS_CODES = [301, 302, 303, 307, 308];
@@ -19,18 +20,18 @@ interface Image {
   body: Readable;
 }
 
-export function isAllowedImageUrl(url: URL, imageHosts: string[]): boolean {
-  return /^https?:$/.test(url.protocol) && imageHosts.includes(url.host);
-}
-
 async function followRedirects(
   imageUrl: string,
   imageHosts: string[],
   signal: AbortSignal,
 ): Promise<Response> {
   let url = new URL(imageUrl);
-  for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
-    if (!isAllowedImageUrl(url, imageHosts)) {
+  for (
+    let redirectCount = 0;
+    redirectCount <= MAX_REDIRECT_COUNT;
+    redirectCount++
+  ) {
+    if (!isAllowedImageUrl(url.href, imageHosts)) {
       throw new HttpError(502, `Image host ${url.host} is not in IMAGE_HOSTS`);
     }
     const response = await fetch(url, {
@@ -99,7 +100,7 @@ async function* limitBody(
 }
 
 /**
- * Requests an image without any of the viewer's headers. The timeout covers the
+ * Requests an image without any of the client's headers. The timeout covers the
  * redirects and the body. The promise and the body fail only with HttpError.
  * Aborting closeSignal releases the timer and the upstream connection.
  */
@@ -115,7 +116,7 @@ export async function fetchImage(
   }, imageTimeoutMs);
   closeSignal.addEventListener('abort', () => {
     clearTimeout(timer);
-    // A status below 500 keeps a viewer's disconnect out of the error log.
+    // A status below 500 keeps a client's disconnect out of the error log.
     controller.abort(new HttpError(499, 'Client closed the request'));
   });
 

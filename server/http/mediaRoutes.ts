@@ -1,22 +1,13 @@
 import type {FastifyInstance} from 'fastify';
 import type {Catalog} from '../catalog/createCatalog';
 import {CACHE_CONTROL} from './cacheControl';
-import {fetchImage, isAllowedImageUrl} from './fetchImage';
+import {fetchImage} from './fetchImage';
 import {HttpError} from './httpError';
 import type {HttpSettings} from './httpSettings';
+import {isAllowedImageUrl} from './isAllowedImageUrl';
 
 interface MediaRoute {
   Params: {id: string};
-}
-
-/** Returns null when posterUrl is null or its host is not allowed. */
-export function getAllowedPosterUrl(
-  posterUrl: string | null,
-  imageHosts: string[],
-): string | null {
-  return posterUrl && isAllowedImageUrl(new URL(posterUrl), imageHosts)
-    ? posterUrl
-    : null;
 }
 
 export function addMediaRoutes(
@@ -27,10 +18,8 @@ export function addMediaRoutes(
   const config = {rateLimit: {max: settings.posterRateLimitPerMinute}};
 
   app.get<MediaRoute>('/p/:id', {config}, async (request, reply) => {
-    const match = catalog.findById(request.params.id);
-    const posterUrl =
-      match && getAllowedPosterUrl(match.posterUrl, settings.imageHosts);
-    if (!posterUrl) {
+    const posterUrl = catalog.findById(request.params.id)?.posterUrl;
+    if (!posterUrl || !isAllowedImageUrl(posterUrl, settings.imageHosts)) {
       throw new HttpError(404, 'No poster has this id');
     }
     const closeController = new AbortController();

@@ -5,7 +5,7 @@ import type {Catalog} from '../catalog/createCatalog';
 import {CACHE_CONTROL} from './cacheControl';
 import {HttpError} from './httpError';
 import type {HttpSettings} from './httpSettings';
-import {getAllowedPosterUrl} from './mediaRoutes';
+import {isAllowedImageUrl} from './isAllowedImageUrl';
 
 const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
@@ -61,10 +61,10 @@ export function addMetaRoute(
     }
     const {publicId, posterUrl, trailerUrl, detailsJson} = match;
     const baseUrl = publicUrl ?? `${request.protocol}://${request.host}`;
+    const hasPoster =
+      posterUrl !== null && isAllowedImageUrl(posterUrl, imageHosts);
     const mediaJson = JSON.stringify({
-      posterUrl:
-        getAllowedPosterUrl(posterUrl, imageHosts) &&
-        `${baseUrl}/p/${publicId}`,
+      posterUrl: hasPoster ? `${baseUrl}/p/${publicId}` : null,
       trailerUrl: trailerUrl && `${baseUrl}/t/${publicId}`,
     });
     reply.header('cache-control', cacheControl).type(JSON_CONTENT_TYPE);

@@ -3,8 +3,8 @@ import path from 'node:path';
 import {writeJsonFile} from '../../test/support/catalogSources';
 import {createTemporaryDirectory} from '../../test/support/createTemporaryDirectory';
 import {mergeSources} from '../builder/mergeSources';
+import {describeError} from '../describeError';
 import {CURATED_DIRECTORY} from '../paths';
-import {describeError} from '../runCommand';
 import {readCuratedRecords} from './curated';
 
 const RECORD = {kind: 'movie', title: 'Café Tapes', year: 2020};

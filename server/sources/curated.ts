@@ -4,7 +4,7 @@ import {
   curatedRecordSchema,
 } from '../catalog/curatedRecord';
 import {createStrictKey} from '../catalog/titleKeys';
-import {readJsonFiles} from './jsonFiles';
+import {readJsonFiles} from '../jsonFiles';
 import {createHashedId, type SourceTitle} from './sourceTitle';
 
 /** Curated titles are well known, but recent ones have few omdb.org votes. */

@@ -7,10 +7,6 @@ export const MAX_CAST_COUNT = 10;
 
 const HASHED_ID_LENGTH = 16;
 
-const FOOTNOTE_MARK = /\[\d{1,2}\]/g;
-/** Text with a link is spam or an editor's note. */
-const LINK_OR_NO_LETTER = /https?:\/\/|^\P{L}*$/u;
-
 export type SourceName = 'curated' | 'omdb' | 'tvmaze' | 'wikipedia';
 
 export type TitleFields = Omit<MetadataRecord, 'sources'>;
@@ -42,16 +38,10 @@ export function createHashedId(
   return `${sourceName}-${hash.slice(0, HASHED_ID_LENGTH)}`;
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
-export function cleanPlot(text: string): string | null {
-  return LINK_OR_NO_LETTER.test(text)
-    ? null
-    : collapseWhitespace(text.replace(FOOTNOTE_MARK, ''));
-}
-
-export function parseYear(isoDate: string | null): number | null {
-  return Number(isoDate?.slice(0, 4)) || null;
+export function hasValue(
+  value: TitleFields[keyof TitleFields] | undefined,
+): boolean {
+  return Array.isArray(value)
+    ? value.length > 0
+    : value !== null && value !== undefined;
 }

@@ -5,13 +5,9 @@ import {
   metadataRecordSchema,
 } from '../../src/services/metadata/metadataRecord';
 import {mapGenres} from '../catalog/genres';
-import {readJsonFiles} from './jsonFiles';
-import {
-  cleanPlot,
-  collapseWhitespace,
-  parseYear,
-  type SourceTitle,
-} from './sourceTitle';
+import {readJsonFiles} from '../jsonFiles';
+import {cleanPlot, collapseWhitespace, parseYear} from './sourceText';
+import type {SourceTitle} from './sourceTitle';
 
 const MAX_WEIGHT = 100;
 

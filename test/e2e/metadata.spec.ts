@@ -1,6 +1,8 @@
 import {expect, test, type Locator} from '@playwright/test';
 import {getButton, getTab, importPlaylist} from './support/pageActions';
 
+const CARD_LABEL = 'The Amber Meridian, 2023, Rated 8.1';
+
 async function expectLoadedPoster(image: Locator) {
   await expect(image).toHaveAttribute(
     'src',
@@ -9,19 +11,21 @@ async function expectLoadedPoster(image: Locator) {
   await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 }
 
-test('an imported movie gets a complete detail screen from the backend', async ({
-  page,
-}) => {
+test.beforeEach(async ({page}) => {
   await importPlaylist(page);
   await getTab(page, 'Movies').click();
   await getButton(page, 'Filter').click();
   await expect(page.getByText('Details loaded for 27 of 30')).toBeVisible();
   await getButton(page, 'Adventure').click();
   await getButton(page, 'Show 5 movies').click();
+});
 
-  const card = getButton(page, 'The Amber Meridian, 2023, Rated 8.1');
-  await expectLoadedPoster(card.locator('img'));
-  await card.click();
+test("Movie Detail shows every field of the backend's record", async ({
+  page,
+}) => {
+  // Movie Detail reads its poster from the image cache only.
+  await expectLoadedPoster(getButton(page, CARD_LABEL).locator('img'));
+  await getButton(page, CARD_LABEL).click();
 
   await expect(
     page.getByRole('heading', {name: 'The Amber Meridian'}),
@@ -37,6 +41,10 @@ test('an imported movie gets a complete detail screen from the backend', async (
   ]) {
     await expect(page.getByText(text).last()).toBeVisible();
   }
+});
+
+test('Trailer opens through the backend', async ({page}) => {
+  await getButton(page, CARD_LABEL).click();
 
   const trailerRequest = page
     .context()

@@ -4,6 +4,7 @@ import {getButton, importPlaylist} from './support/pageActions';
 import {
   getVideoPositionSec,
   openSampleMovie,
+  pauseVideoAt,
   waitForPlayback,
 } from './support/videoActions';
 
@@ -14,13 +15,8 @@ test('a movie closed at 5:00 resumes there after a reload', async ({page}) => {
   await importPlaylist(page);
   await openSampleMovie(page);
   await getButton(page, 'Play').click();
-  await waitForPlayback(page);
 
-  await page.locator('video').evaluate((video: HTMLVideoElement) => {
-    video.currentTime = 298;
-    video.ontimeupdate = () => video.currentTime >= 300 && video.pause();
-  });
-  await expect(getButton(page, 'Play')).toBeVisible();
+  await pauseVideoAt(page, 300);
   await getButton(page, 'Close player').click();
   await expect(page.locator('video')).toHaveCount(0);
   await page.reload();
@@ -31,7 +27,7 @@ test('a movie closed at 5:00 resumes there after a reload', async ({page}) => {
   expect(Math.abs(startSec - 300)).toBeLessThan(POSITION_TOLERANCE_SEC);
 });
 
-test('a movie continues from its position after its server returns', async ({
+test('a movie continues from its position after its server restarts', async ({
   page,
 }) => {
   // Throttled, so that Chromium cannot buffer the whole movie.

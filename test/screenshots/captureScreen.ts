@@ -2,7 +2,7 @@ import {test, type Page} from '@playwright/test';
 
 const TRANSITION_DURATION_MS = 900;
 
-/** Only the phone size is committed; the docs display it. */
+/** Only the phone size is committed; the docs link to it. */
 const DEVICES = {
   phone: {
     width: 390,

@@ -1,22 +1,21 @@
 import {expect, test, type Page} from '@playwright/test';
-import {getButton, getTab, importPlaylist} from '../e2e/support/pageActions';
-import {openSampleMovie, waitForPlayback} from '../e2e/support/videoActions';
+import {
+  fillPlaylistForm,
+  getButton,
+  getTab,
+  importPlaylist,
+} from '../e2e/support/pageActions';
+import {
+  openSampleMovie,
+  pauseVideoAt,
+  waitForPlayback,
+} from '../e2e/support/videoActions';
 import {buildPlaylist} from '../support/buildPlaylist';
 import {captureOnEachDevice} from './captureScreen';
 
 async function importSample(page: Page) {
   await importPlaylist(page);
   await expect(page.getByRole('alert')).toBeHidden();
-}
-
-/** Pausing keeps the controls visible. */
-async function pauseAt(page: Page, positionSec: number) {
-  await waitForPlayback(page);
-  await page.locator('video').evaluate((video: HTMLVideoElement, targetSec) => {
-    video.currentTime = targetSec - 2;
-    video.ontimeupdate = () => video.currentTime >= targetSec && video.pause();
-  }, positionSec);
-  await getButton(page, 'Play').waitFor();
 }
 
 async function closeScreen(page: Page, buttonName = 'Back') {
@@ -41,9 +40,7 @@ captureOnEachDevice('import', async (page, captureScreen) => {
   await page.goto('/');
   await getButton(page, 'Paste link').waitFor();
   await captureScreen('welcome');
-  await getButton(page, 'Add from URL').click();
-  await page.getByLabel('Playlist URL').fill('https://nas.example/home.m3u');
-  await page.getByLabel('Name', {exact: true}).fill('Home Library');
+  await fillPlaylistForm(page, 'https://nas.example/home.m3u');
   await captureScreen('add-playlist');
   await getButton(page, 'Add').click();
   await page.getByText('28,700', {exact: true}).waitFor();
@@ -72,7 +69,7 @@ captureOnEachDevice('library', async (page, captureScreen) => {
   await getButton(page, 'Favorite').click();
   for (const positionSec of [170, 70]) {
     await getButton(page, /^Next Episode/).click();
-    await pauseAt(page, positionSec);
+    await pauseVideoAt(page, positionSec);
     await closeScreen(page, 'Close player');
   }
   await captureScreen('show-detail');
@@ -90,7 +87,7 @@ captureOnEachDevice('library', async (page, captureScreen) => {
     await getButton(page, name).click();
     await getButton(page, 'Favorite').click();
     await getButton(page, 'Play').click();
-    await pauseAt(page, positionSec);
+    await pauseVideoAt(page, positionSec);
     await closeScreen(page, 'Close player');
     await closeScreen(page);
   }
@@ -101,7 +98,7 @@ captureOnEachDevice('library', async (page, captureScreen) => {
   await getButton(page, /^The Amber Meridian/).click();
   await captureScreen('movie-detail');
   await getButton(page, /^Resume/).click();
-  await pauseAt(page, 180);
+  await pauseVideoAt(page, 180);
   await captureScreen('player');
   await captureScreen('player-landscape', 'landscape');
   await getButton(page, 'Audio and subtitles').click();

@@ -1,4 +1,4 @@
-import {cleanPlot} from '../sourceTitle';
+import {cleanPlot} from '../sourceText';
 
 /** Shorter abstracts are notes such as "Season 1" or "i like this one!". */
 const MIN_PLOT_LENGTH = 50;

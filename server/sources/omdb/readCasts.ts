@@ -1,5 +1,6 @@
 import {appendToList} from '../../appendToList';
-import {collapseWhitespace, MAX_CAST_COUNT} from '../sourceTitle';
+import {collapseWhitespace} from '../sourceText';
+import {MAX_CAST_COUNT} from '../sourceTitle';
 import {readTable} from './readTable';
 
 const ACTOR_JOB_ID = '15';
@@ -14,12 +15,14 @@ interface Credit {
 /** Regulars of a series are credited on more episodes than guests are. */
 function rankCast(credits: Credit[], isSeries: boolean): string[] {
   const creditCounts = new Map<string, number>();
-  for (const {name} of credits.toSorted((a, b) => a.position - b.position)) {
+  for (const {name} of credits.toSorted(
+    (first, second) => first.position - second.position,
+  )) {
     creditCounts.set(name, (creditCounts.get(name) ?? 0) + 1);
   }
   const entries = [...creditCounts];
   if (isSeries) {
-    entries.sort(([, countA], [, countB]) => countB - countA);
+    entries.sort(([, firstCount], [, secondCount]) => secondCount - firstCount);
   }
   return entries.slice(0, MAX_CAST_COUNT).map(([name]) => name);
 }

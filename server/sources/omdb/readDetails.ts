@@ -1,5 +1,5 @@
 import {appendToList} from '../../appendToList';
-import {collapseWhitespace} from '../sourceTitle';
+import {collapseWhitespace} from '../sourceText';
 import {decodeArticleName} from '../wikipedia/articleName';
 import {parseAbstract} from './parseAbstract';
 import {readTable} from './readTable';

@@ -1,7 +1,8 @@
 import type {TitleKind} from '../../../src/types/library';
 import {mapGenres} from '../../catalog/genres';
 import {createStrictKey} from '../../catalog/titleKeys';
-import {collapseWhitespace, parseYear, type SourceTitle} from '../sourceTitle';
+import {collapseWhitespace, parseYear} from '../sourceText';
+import type {SourceTitle} from '../sourceTitle';
 import {removeDisambiguation} from '../wikipedia/articleName';
 import {assessAdultContent} from './assessAdultContent';
 import {readCasts} from './readCasts';

@@ -2,12 +2,9 @@ import {z} from 'zod';
 import {httpUrlSchema} from '../../../src/services/metadata/metadataRecord';
 import {mapGenres} from '../../catalog/genres';
 import {moveArticleToFront} from '../../catalog/titleKeys';
-import {readJsonFiles} from '../jsonFiles';
-import {
-  collapseWhitespace,
-  createHashedId,
-  type SourceTitle,
-} from '../sourceTitle';
+import {readJsonFiles} from '../../jsonFiles';
+import {collapseWhitespace} from '../sourceText';
+import {createHashedId, type SourceTitle} from '../sourceTitle';
 import {decodeArticleName, removeDisambiguation} from './articleName';
 import {type ArticleType, classifyArticle} from './classifyArticle';
 

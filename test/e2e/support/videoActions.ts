@@ -19,6 +19,16 @@ export async function waitForPlayback(page: Page) {
   return (await range.jsonValue())?.startSec ?? NaN;
 }
 
+/** Plays the last 2 s up to positionSec, so that the app receives progress events. */
+export async function pauseVideoAt(page: Page, positionSec: number) {
+  await waitForPlayback(page);
+  await page.locator('video').evaluate((video: HTMLVideoElement, targetSec) => {
+    video.currentTime = targetSec - 2;
+    video.ontimeupdate = () => video.currentTime >= targetSec && video.pause();
+  }, positionSec);
+  await getButton(page, 'Play').waitFor();
+}
+
 /** The sample movie is 7:00 long. */
 export async function openSampleMovie(page: Page) {
   await getTab(page, 'Movies').click();
