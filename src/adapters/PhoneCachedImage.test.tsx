@@ -22,7 +22,7 @@ test.each([
   ['a loaded image', 'onLoad', 'load', {width: 300}],
   ['a cache miss on iOS', 'onError', 'load', {width: 0}],
   ['a failed request', 'onError', 'error', {}],
-])('%s calls %s', (_result, expectedCallback, eventName, nativeEvent) => {
+])('%s calls %s', (_, expectedCallback, eventName, nativeEvent) => {
   const callbackNames: string[] = [];
   renderImage({
     onLoad: () => callbackNames.push('onLoad'),

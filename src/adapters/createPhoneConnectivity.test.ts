@@ -29,7 +29,7 @@ test.each([
   ['a LAN without internet access', true, true],
   ['an unknown state', true, null],
   ['no network', false, false],
-])('for %s, isConnected is %s', (_state, expected, nativeValue) => {
+])('for %s, isConnected is %s', (_, expected, nativeValue) => {
   const connectivity = createPhoneConnectivity();
   emitState(nativeValue);
   expect(connectivity.isConnected()).toBe(expected);

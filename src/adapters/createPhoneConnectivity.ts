@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {createStore} from 'zustand';
 import type {Connectivity} from '../types/device';
 
 export function createPhoneConnectivity(): Connectivity {
@@ -6,22 +7,12 @@ export function createPhoneConnectivity(): Connectivity {
   // must precede addEventListener, because it removes existing listeners.
   NetInfo.configure({reachabilityShouldRun: () => false});
 
-  const listeners = new Set<(isConnected: boolean) => void>();
   // An unknown state counts as connected, so that requests are attempted.
-  let isConnected = true;
-  NetInfo.addEventListener(state => {
-    const wasConnected = isConnected;
-    isConnected = state.isConnected ?? true;
-    if (isConnected !== wasConnected) {
-      listeners.forEach(listener => listener(isConnected));
-    }
-  });
+  const store = createStore<boolean>(() => true);
+  NetInfo.addEventListener(state => store.setState(state.isConnected ?? true));
 
   return {
-    isConnected: () => isConnected,
-    onChange: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    isConnected: store.getState,
+    onChange: listener => store.subscribe(isConnected => listener(isConnected)),
   };
 }

@@ -1,4 +1,6 @@
+/** "http://user@host:80". */
 const AUTHORITY_PREFIX = /^[^/]*\/\/[^/?#]*/;
+/** For example " ", "[" and "é", or a "%" that starts no escape sequence. */
 const INVALID_CHARACTERS = /[^\w.~!$&'()*+,;=:@/?#%-]+|%(?![\da-f]{2})/gi;
 
 /**

@@ -14,7 +14,7 @@ test.each([
   ['an embedded bundle', 'assets://index.android.bundle', 'localhost'],
 ])(
   'without configuration, %s reaches the development machine',
-  (_device, bundleUrl, expectedHost) => {
+  (_, bundleUrl, expectedHost) => {
     jest.mocked(CueshelfDevice.getBundleUrl).mockReturnValue(bundleUrl);
     expect(getBackendUrl(null)).toBe(`http://${expectedHost}:8787`);
   },

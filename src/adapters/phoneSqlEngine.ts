@@ -4,11 +4,8 @@ import {ensurePrivateDirectory} from './files/privateDirectory';
 
 const DATABASE_FILE_NAME = 'cueshelf.sqlite';
 
-async function openConnection(directory: string): Promise<SqlConnection> {
+function openConnection(directory: string): SqlConnection {
   const database = open({name: DATABASE_FILE_NAME, location: directory});
-  // SQLite finds no writable temporary directory on Android, so a large sort or
-  // statement journal would fail.
-  await database.execute('PRAGMA temp_store = MEMORY');
   return {
     execute: async <Row>(sql: string, parameters: readonly SqlValue[] = []) => {
       const {rows} = await database.execute(sql, [...parameters]);
@@ -21,8 +18,8 @@ export const phoneSqlEngine: SqlEngine = {
   openConnections: async () => {
     const directory = await ensurePrivateDirectory('database');
     return {
-      writer: await openConnection(directory),
-      reader: await openConnection(directory),
+      writer: openConnection(directory),
+      reader: openConnection(directory),
     };
   },
 };

@@ -17,8 +17,8 @@ interface ChannelColumns {
   groupName: string;
   logoUrl: string | null;
   baseUrl: string | null;
-  /** JSON: [variantCount, qualities]. */
-  variants: string;
+  /** A JSON array with the quality, or null, of each variant. */
+  qualities: string;
 }
 
 const IN_THIS_PLAYLIST =
@@ -28,8 +28,8 @@ const CHANNEL_COLUMNS = `content_key AS contentKey, playlists.id AS playlistId,
   items.name, channel_group AS groupName, base_url AS baseUrl,
   (SELECT logo_url FROM entry_runs
     WHERE ${IN_THIS_PLAYLIST} AND logo_url IS NOT NULL) AS logoUrl,
-  (SELECT json_array(count(DISTINCT stream_url), json_group_array(quality))
-    FROM item_entries WHERE ${IN_THIS_PLAYLIST}) AS variants`;
+  (SELECT json_group_array(quality)
+    FROM item_entries WHERE ${IN_THIS_PLAYLIST}) AS qualities`;
 
 export async function listChannelGroups(
   database: Database,
@@ -97,10 +97,7 @@ export async function findChannelRows(
 }
 
 function toChannelRow(row: ChannelColumns): ChannelRow {
-  const [variantCount, qualities] = JSON.parse(row.variants) as [
-    number,
-    (string | null)[],
-  ];
+  const qualities = JSON.parse(row.qualities) as (string | null)[];
   return {
     kind: 'channel',
     key: `${row.playlistId}|${row.contentKey}`,
@@ -110,6 +107,5 @@ function toChannelRow(row: ChannelColumns): ChannelRow {
     group: row.groupName,
     logoUrl: resolveLogoUrl(row.logoUrl, row.baseUrl),
     qualities: QUALITIES.filter(quality => qualities.includes(quality)),
-    variantCount,
   };
 }

@@ -5,7 +5,7 @@ import {
 import {createTemporaryDirectory} from '../../test/support/createTemporaryDirectory';
 import {registerCleanup} from '../../test/support/registerCleanup';
 import {getInstallationId} from './installation';
-import {NewerSchemaError, openDatabase} from './openDatabase';
+import {openDatabase} from './openDatabase';
 
 const INSERT_ID = 'INSERT INTO installation VALUES (?)';
 const SELECT_IDS = 'SELECT id FROM installation';
@@ -30,7 +30,9 @@ test('refuses a newer schema and leaves it untouched', async () => {
   const {writer} = await sqlEngine.openConnections();
   await writer.execute('PRAGMA user_version = 999');
 
-  await expect(openDatabase(sqlEngine)).rejects.toThrow(NewerSchemaError);
+  await expect(openDatabase(sqlEngine)).rejects.toThrow(
+    'schemaVersion 999 exceeds',
+  );
 
   expect(
     await writer.execute(
@@ -78,4 +80,14 @@ test('reports a full disk and accepts the next write', async () => {
   );
 
   expect(await reader.execute(SELECT_IDS)).toEqual([{id: 'small'}]);
+});
+
+test('keeps the temporary tables of both connections in memory', async () => {
+  const {reader, runTransaction} = await openDatabase(sqlEngine);
+  const sql = 'PRAGMA temp_store';
+
+  expect(await reader.execute(sql)).toEqual([{temp_store: 2}]);
+  expect(await runTransaction(writer => writer.execute(sql))).toEqual([
+    {temp_store: 2},
+  ]);
 });

@@ -9,7 +9,8 @@ const CACHE_SIZE_KIB = 16_000;
 const CONNECTION_PRAGMAS = [
   `busy_timeout = ${BUSY_TIMEOUT_MS}`,
   `cache_size = -${CACHE_SIZE_KIB}`,
-  // Temporary files would hold stream URLs outside the database's directory.
+  // Temporary files would hold stream URLs outside the database's directory,
+  // and on Android SQLite finds no writable temporary directory.
   'temp_store = MEMORY',
   // Otherwise the planner indexes all entries rather than read a run's id range.
   'automatic_index = OFF',
@@ -31,16 +32,6 @@ export interface Database {
   truncateLog: () => Promise<void>;
 }
 
-/** The database was written by a newer version of the app. */
-export class NewerSchemaError extends Error {
-  constructor(schemaVersion: number) {
-    super(
-      `schemaVersion ${schemaVersion} exceeds the supported version (${MIGRATIONS.length})`,
-    );
-    this.name = 'NewerSchemaError';
-  }
-}
-
 export async function openDatabase(sqlEngine: SqlEngine): Promise<Database> {
   const {reader, writer} = await sqlEngine.openConnections();
   await applyPragmas(reader, CONNECTION_PRAGMAS);
@@ -48,7 +39,9 @@ export async function openDatabase(sqlEngine: SqlEngine): Promise<Database> {
 
   const schemaVersion = await getSchemaVersion(writer);
   if (schemaVersion > MIGRATIONS.length) {
-    throw new NewerSchemaError(schemaVersion);
+    throw new Error(
+      `schemaVersion ${schemaVersion} exceeds the supported version (${MIGRATIONS.length})`,
+    );
   }
   if (schemaVersion === 0) {
     await applyPragmas(writer, FILE_PRAGMAS);

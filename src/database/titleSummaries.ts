@@ -6,7 +6,7 @@ import type {
 } from '../types/library';
 import {getGenreMask} from './getGenreMask';
 import type {Database} from './openDatabase';
-import {createPage, JSON_LIST} from './sql';
+import {createPage} from './sql';
 import {TITLE_COLUMNS, type TitleColumns, toTitle} from './titleColumns';
 
 /** Lists pending and expired titles in the order in which they were added. */
@@ -49,21 +49,14 @@ export async function saveTitleSummaries(
   );
 }
 
-/** Makes the given titles, or all titles, pending again. */
-export async function resetTitleSummaries(
-  database: Database,
-  contentKeys?: readonly string[],
-): Promise<void> {
-  const where = contentKeys
-    ? `content_key IN ${JSON_LIST}`
-    : "meta_status <> 'pending'";
+/** Makes every title pending again. */
+export async function resetTitleSummaries(database: Database): Promise<void> {
   await database.runTransaction(transaction =>
     transaction.execute(
       `UPDATE items SET meta_status = 'pending', meta_expires_at = 0,
         poster_url = NULL, rating = NULL, genres = '[]', release_year = NULL,
         genre_mask = 0, filter_year = year, rating_order = 1
-      WHERE ${where}`,
-      contentKeys ? [JSON.stringify(contentKeys)] : [],
+      WHERE meta_status <> 'pending'`,
     ),
   );
 }

@@ -1,5 +1,6 @@
 import {formatRelative} from 'date-fns/formatRelative';
 import {useTranslation} from 'react-i18next';
+import {SPECIALS_SEASON} from '../services/titles/seasons';
 import type {Episode} from '../types/library';
 import type {Progress} from '../types/records';
 import {useDependencies} from './appContexts';
@@ -43,7 +44,7 @@ export function useFormatters(): Formatters {
       if (season === null || episode === null) {
         return null;
       }
-      return season === 0
+      return season === SPECIALS_SEASON
         ? t('episode.special', {episode})
         : t('episode.number', {season, episode});
     },

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
+import {hasHttpScheme} from '../services/urls/urlSyntax';
 import {useShowToast} from './appContexts';
 
 /** Opens an http or https URL outside the app. Other schemes are refused. */
@@ -12,7 +13,7 @@ export function useOpenLink(): (url: string) => void {
   }
 
   return url => {
-    if (/^https?:\/\//i.test(url)) {
+    if (hasHttpScheme(url)) {
       Linking.openURL(url).catch(showFailure);
     } else {
       showFailure();

@@ -7,7 +7,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {IconName} from '../components/base/Icon';
 import {Text} from '../components/base/Text';
 import {Touchable} from '../components/controls/Touchable';
-import {useTabRole} from '../components/controls/useTabRole';
+import {useTabRole} from '../hooks/useTabRole';
 import {colors} from '../themes/theme';
 import type {TabParamList} from '../types/navigation';
 
@@ -21,7 +21,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 };
 
 /** The width that the longest label needs at fontScale 1. */
-const MIN_TAB_WIDTH = 52;
+const MIN_TAB_WIDTH_DP = 52;
 
 /** Uses two rows of three when six labels do not fit in one row. */
 export function TabBar({
@@ -32,7 +32,8 @@ export function TabBar({
   const {t} = useTranslation();
   const getTabRole = useTabRole(state.routes.length);
   const {width, fontScale} = useWindowDimensions();
-  const isSingleRow = width / state.routes.length >= MIN_TAB_WIDTH * fontScale;
+  const isSingleRow =
+    width / state.routes.length >= MIN_TAB_WIDTH_DP * fontScale;
 
   function selectTab(route: Route<string>): void {
     navigation.emit({

@@ -1,6 +1,8 @@
 import type {ZodType} from 'zod';
 import type {KeyValueStorage} from '../types/device';
 import {createTaskQueue} from './createTaskQueue';
+import {parseJson} from './parseJson';
+import {splitIntoBatches} from './splitIntoBatches';
 
 /** Part of every key. A change to a stored shape needs a migration. */
 const FORMAT_VERSION = 1;
@@ -17,26 +19,6 @@ export interface Collection<Item> {
   writeMany: (entries: [id: string, item: Item][]) => Promise<void>;
   removeMany: (ids: string[]) => Promise<void>;
   removeAll: () => Promise<void>;
-}
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  const batches: Item[][] = [];
-  for (let start = 0; start < items.length; start += MAX_KEYS_PER_CALL) {
-    batches.push(items.slice(start, start + MAX_KEYS_PER_CALL));
-  }
-  return batches;
-}
-
-/** Returns undefined when `json` is malformed or does not match `schema`. */
-export function parseJson<Item>(
-  json: string,
-  schema: ZodType<Item>,
-): Item | undefined {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
 }
 
 export function createCollection<Item>(
@@ -56,7 +38,7 @@ export function createCollection<Item>(
 
   async function readMany(ids: string[]): Promise<Map<string, Item>> {
     const items = new Map<string, Item>();
-    for (const batch of splitIntoBatches(ids)) {
+    for (const batch of splitIntoBatches(ids, MAX_KEYS_PER_CALL)) {
       const jsonByKey = await storage.getMany(batch.map(id => prefix + id));
       for (const id of batch) {
         const json = jsonByKey[prefix + id];
@@ -70,7 +52,7 @@ export function createCollection<Item>(
   }
 
   async function writeMany(entries: [string, Item][]): Promise<void> {
-    for (const batch of splitIntoBatches(entries)) {
+    for (const batch of splitIntoBatches(entries, MAX_KEYS_PER_CALL)) {
       await storage.setMany(
         Object.fromEntries(
           batch.map(([id, item]) => [prefix + id, JSON.stringify(item)]),
@@ -80,7 +62,7 @@ export function createCollection<Item>(
   }
 
   async function removeMany(ids: string[]): Promise<void> {
-    for (const batch of splitIntoBatches(ids)) {
+    for (const batch of splitIntoBatches(ids, MAX_KEYS_PER_CALL)) {
       await storage.removeMany(batch.map(id => prefix + id));
     }
   }

@@ -1,4 +1,6 @@
 import {z, type ZodType} from 'zod';
+import type {EntitlementRecord} from '../types/billing';
+import {TITLE_SORTS} from '../types/library';
 import type {
   Favorite,
   MatchCorrection,
@@ -9,6 +11,7 @@ import type {
   VariantChoice,
 } from '../types/records';
 import type {Preferences} from '../types/settings';
+import type {SyncSettings} from '../types/sync';
 
 export const timestampSchema = z.int().nonnegative();
 
@@ -58,11 +61,30 @@ export const searchHistorySchema: ZodType<SearchHistory[]> = z.array(
   z.object({query: z.string(), at: timestampSchema}),
 );
 
-const titleSortSchema = z.enum(['name', 'recentlyAdded', 'rating']);
+const titleSortSchema = z.enum(TITLE_SORTS);
 
 export const preferencesSchema: ZodType<Preferences> = z.object({
   enrichEnabled: z.boolean(),
   movieSort: titleSortSchema,
   showSort: titleSortSchema,
   updatedAt: timestampSchema,
+});
+
+export const entitlementRecordSchema: ZodType<EntitlementRecord> = z.object({
+  subscription: z
+    .object({expiresAt: timestampSchema.nullable(), familyShared: z.boolean()})
+    .nullable(),
+  firstInstallAt: timestampSchema.nullable(),
+});
+
+export const syncSettingsSchema: ZodType<SyncSettings> = z.object({
+  syncEnabled: z.boolean(),
+  lastSyncAt: timestampSchema.nullable(),
+  lastFailure: z
+    .enum(['signedOut', 'accountChanged', 'quotaExceeded', 'unreachable'])
+    .nullable(),
+  historyClearedAt: timestampSchema,
+  lastSearch: z
+    .object({libraryVersion: z.string(), missingKeys: z.array(z.string())})
+    .nullable(),
 });

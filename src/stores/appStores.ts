@@ -1,13 +1,16 @@
-import {selectExcessRecents} from '../services/records/recents';
+import {selectExcessRecents} from '../services/records/selectExcessRecents';
 import {
+  entitlementRecordSchema,
   favoriteSchema,
   matchCorrectionSchema,
   preferencesSchema,
   progressSchema,
   recentSchema,
   searchHistorySchema,
+  syncSettingsSchema,
   variantChoiceSchema,
 } from '../storage/recordSchemas';
+import type {EntitlementRecord} from '../types/billing';
 import type {
   ContentKeyChange,
   Favorite,
@@ -18,13 +21,9 @@ import type {
   VariantChoice,
 } from '../types/records';
 import type {Preferences} from '../types/settings';
-import {type EntitlementStore, loadEntitlementStore} from './entitlementStore';
+import type {SyncSettings} from '../types/sync';
 import {loadRecordStore, type RecordStore} from './recordStore';
-import type {StoreContext} from './StoreContext';
-import {
-  loadSyncSettingsStore,
-  type SyncSettingsStore,
-} from './syncSettingsStore';
+import type {StoreContext} from './storeContext';
 import {loadValueStore, type ValueStore} from './valueStore';
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -32,6 +31,14 @@ const DEFAULT_PREFERENCES: Preferences = {
   movieSort: 'name',
   showSort: 'name',
   updatedAt: 0,
+};
+
+const DEFAULT_SYNC_SETTINGS: SyncSettings = {
+  syncEnabled: false,
+  lastSyncAt: null,
+  lastFailure: null,
+  historyClearedAt: 0,
+  lastSearch: null,
 };
 
 export interface AppStores {
@@ -42,8 +49,8 @@ export interface AppStores {
   variantChoices: RecordStore<VariantChoice>;
   preferences: ValueStore<Preferences>;
   searchHistory: ValueStore<SearchHistory[]>;
-  entitlement: EntitlementStore;
-  syncSettings: SyncSettingsStore;
+  entitlement: ValueStore<EntitlementRecord>;
+  syncSettings: ValueStore<SyncSettings>;
 }
 
 /** The stores that are keyed on contentKey. */
@@ -90,8 +97,16 @@ export async function loadAppStores(context: StoreContext): Promise<AppStores> {
       schema: searchHistorySchema,
       defaultValue: [],
     }),
-    entitlement: await loadEntitlementStore(context),
-    syncSettings: await loadSyncSettingsStore(context),
+    entitlement: await loadValueStore(context, {
+      name: 'entitlement',
+      schema: entitlementRecordSchema,
+      defaultValue: {subscription: null, firstInstallAt: null},
+    }),
+    syncSettings: await loadValueStore(context, {
+      name: 'sync',
+      schema: syncSettingsSchema,
+      defaultValue: DEFAULT_SYNC_SETTINGS,
+    }),
   };
 }
 

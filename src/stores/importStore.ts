@@ -1,23 +1,21 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {ImportProgress, Playlist} from '../types/playlist';
+import type {ImportControls} from '../services/playlist/playlistContext';
+import {
+  EMPTY_ENTRY_COUNTS,
+  type ImportProgress,
+  type Playlist,
+} from '../types/playlist';
 
 const INITIAL_PROGRESS: ImportProgress = {
   phase: 'download',
   fraction: null,
   byteCount: 0,
-  channelCount: 0,
-  movieCount: 0,
-  episodeCount: 0,
+  ...EMPTY_ENTRY_COUNTS,
 };
 
 export interface ImportTask {
   progress: ImportProgress;
   cancel: () => void;
-}
-
-interface ImportControls {
-  signal: AbortSignal;
-  onProgress: (progress: ImportProgress) => void;
 }
 
 interface PlaylistShrink {

@@ -1,7 +1,8 @@
 import {FakeClock} from '../../test/fakes/FakeClock';
 import {FakeKeyValueStorage} from '../../test/fakes/FakeKeyValueStorage';
+import {createTestStores} from '../../test/support/createTestStores';
+import {flushPromises} from '../../test/support/flushPromises';
 import {hashContentKey} from '../services/records/hashContentKey';
-import {loadAppStores} from './appStores';
 
 const OLD_KEY = 'channel:1:news:harbor';
 const NEW_KEY = 'channel:1:news:harbor one';
@@ -10,11 +11,10 @@ function createDevice() {
   const context = {
     storage: new FakeKeyValueStorage(),
     clock: new FakeClock(1000),
-    onWriteError: jest.fn(),
   };
   async function loadStore(name = 'favorites') {
-    await new Promise(setImmediate);
-    return (await loadAppStores(context))[name].getState;
+    await flushPromises();
+    return (await createTestStores(context)).stores[name].getState;
   }
   return {...context, loadStore};
 }
@@ -73,7 +73,7 @@ test('saves a record whose write failed with the next write', async () => {
   const getState = await loadStore();
   storage.isFull = true;
   getState().setValue(OLD_KEY, {addedAt: 1});
-  await new Promise(setImmediate);
+  await flushPromises();
 
   storage.isFull = false;
   getState().setValue(NEW_KEY, {addedAt: 2});
@@ -96,7 +96,7 @@ test('keeps the newest 50 recents and no tombstones for the rest', async () => {
   const {loadStore} = createDevice();
   const getState = await loadStore('recents');
 
-  for (let playedAt = 1; playedAt <= 52; playedAt++) {
+  for (let playedAt = 1; playedAt <= 52; playedAt += 1) {
     getState().setValue(OLD_KEY + playedAt, {playedAt});
   }
 

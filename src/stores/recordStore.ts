@@ -10,7 +10,7 @@ import type {
   RecordMap,
   UserRecord,
 } from '../types/records';
-import type {StoreContext} from './StoreContext';
+import type {StoreContext} from './storeContext';
 
 interface RecordState<Value> {
   /** All records by hashedKey, including tombstones and unmatched records. */

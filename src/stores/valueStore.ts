@@ -1,7 +1,7 @@
 import type {ZodType} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {createCollection} from '../storage/createCollection';
-import type {StoreContext} from './StoreContext';
+import type {StoreContext} from './storeContext';
 
 interface ValueState<Value> {
   value: Value;

@@ -19,7 +19,6 @@ export interface ChannelRow {
   logoUrl: string | null;
   /** Distinct labeled qualities, best first. */
   qualities: Quality[];
-  variantCount: number;
 }
 
 type MetaStatus = 'pending' | 'found' | 'notFound';
@@ -55,7 +54,14 @@ export interface Episode {
   name: string | null;
 }
 
-export type Content = ChannelRow | Title | Episode;
+/** A channel, movie or show. An episode is a part of its show's item. */
+export type LibraryItem = ChannelRow | Title;
+
+export const ITEM_KINDS = ['channel', 'movie', 'show'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
+
+export type Content = LibraryItem | Episode;
+export type ContentKind = Content['kind'];
 
 export interface BasicCredentials {
   username: string;
@@ -77,7 +83,8 @@ export interface Entry {
   credentials: BasicCredentials | null;
 }
 
-export type TitleSort = 'name' | 'recentlyAdded' | 'rating';
+export const TITLE_SORTS = ['name', 'recentlyAdded', 'rating'] as const;
+export type TitleSort = (typeof TITLE_SORTS)[number];
 
 export interface TitleFilter {
   /** A title matches when it has any of these genres. Empty disables. */
@@ -102,8 +109,6 @@ export interface SearchResults {
   movies: Title[];
   shows: Title[];
 }
-
-export type ItemKind = 'channel' | TitleKind;
 
 /** The values that a TitleFilter can select, and the state of enrichment. */
 export interface TitleFacets {

@@ -29,6 +29,12 @@ export interface EntryCounts {
   episodeCount: number;
 }
 
+export const EMPTY_ENTRY_COUNTS: Readonly<EntryCounts> = {
+  channelCount: 0,
+  movieCount: 0,
+  episodeCount: 0,
+};
+
 export interface ParseReport extends EntryCounts {
   skippedLineCount: number;
   /** The first 20 skipped lines. */

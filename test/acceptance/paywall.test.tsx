@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {millisecondsInDay} from 'date-fns/constants';
-import {getPlayer, waitForPlayer} from '../support/playback';
+import {getPlayer, waitForPlayer} from '../support/playerActions';
 import {renderMovieGrid} from '../support/titleActions';
 import {pressButton} from '../support/userActions';
 

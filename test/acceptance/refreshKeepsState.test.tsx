@@ -1,20 +1,16 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {buildPlaylist} from '../support/buildPlaylist';
-import {renderApp} from '../support/renderApp';
-import {startPlaylistServer} from '../support/startPlaylistServer';
+import {renderAppWithServer} from '../support/renderApp';
 import {
-  importPlaylistUrl,
   openPlaylistDetail,
   pressButton,
   selectTab,
 } from '../support/userActions';
 
 test('Refresh keeps state', async () => {
-  const server = await startPlaylistServer(
+  const {server} = await renderAppWithServer(
     buildPlaylist({channels: ['Harbor News']}),
   );
-  await renderApp();
-  await importPlaylistUrl(server.url);
   await pressButton('All channels');
   await fireEventAsync(
     await screen.findByLabelText('Harbor News'),

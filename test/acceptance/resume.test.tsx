@@ -1,5 +1,9 @@
-import {closePlayer, playToPosition, waitForPlayer} from '../support/playback';
-import {renderMoviePlayer} from '../support/playerActions';
+import {
+  closePlayer,
+  playToPosition,
+  waitForPlayer,
+} from '../support/playerActions';
+import {renderMoviePlayer} from '../support/renderPlayer';
 import {pressButton} from '../support/userActions';
 
 test('Resume', async () => {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {emitPlayerEvents, getPlayer} from '../support/playback';
-import {advanceClock, renderChannelPlayer} from '../support/playerActions';
+import {advanceClock} from '../support/deviceActions';
+import {emitPlayerEvents, getPlayer} from '../support/playerActions';
+import {renderChannelPlayer} from '../support/renderPlayer';
 
 test('Retry', async () => {
   const {clock} = await renderChannelPlayer();

@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {SYNC_DELAY_MS} from '../../src/services/sync/startCloudSync';
-import {emitAppState} from '../support/appState';
 import {buildPlaylist} from '../support/buildPlaylist';
+import {advanceClock, emitAppState} from '../support/deviceActions';
 import {addFavoriteChannel} from '../support/listActions';
-import {advanceClock} from '../support/playerActions';
 import {renderAppWithPlaylist} from '../support/renderApp';
 import {selectTab} from '../support/userActions';
 

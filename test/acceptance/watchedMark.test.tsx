@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {closePlayer, playToPosition, waitForPlayer} from '../support/playback';
-import {renderEpisodePlayer} from '../support/playerActions';
+import {
+  closePlayer,
+  playToPosition,
+  waitForPlayer,
+} from '../support/playerActions';
+import {renderEpisodePlayer} from '../support/renderPlayer';
 import {pressButton} from '../support/userActions';
 
 test('Watched mark', async () => {

@@ -17,7 +17,7 @@ export interface FakePlayerState extends Omit<VideoPlayerProps, 'ref'> {
   isInPictureInPicture: boolean;
 }
 
-/** Emits nothing by itself; see test/support/playback.ts. */
+/** Emits nothing by itself; see test/support/playerActions.ts. */
 function FakePlayer({ref, ...props}: VideoPlayerProps & {decoder: Decoder}) {
   const [lastSeekSec, setLastSeekSec] = useState<number | null>(null);
   const [isInPictureInPicture, setIsInPictureInPicture] = useState(false);

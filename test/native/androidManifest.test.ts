@@ -1,9 +1,9 @@
 import {readdirSync} from 'node:fs';
 import {
-  DOMParser,
-  onErrorStopParsing,
   type Document,
+  DOMParser,
   type Element,
+  onErrorStopParsing,
 } from '@xmldom/xmldom';
 import {colors} from '../../src/themes/theme';
 import {readProjectFile, resolveProjectPath} from './projectFiles';

@@ -1,6 +1,5 @@
 import {
   act,
-  fireEventAsync,
   isHiddenFromAccessibility,
   screen,
 } from '@testing-library/react-native';
@@ -8,10 +7,15 @@ import {Dimensions, Platform} from 'react-native';
 import Modal from 'react-native-modal';
 import {buildPlaylist} from '../support/buildPlaylist';
 import {createTestDependencies} from '../support/createTestDependencies';
-import {closePlayer, playToPosition} from '../support/playback';
+import {closePlayer, playToPosition} from '../support/playerActions';
 import {registerCleanup} from '../support/registerCleanup';
 import {renderApp, renderAppWithPlaylist} from '../support/renderApp';
-import {enterText, pressButton, selectTab} from '../support/userActions';
+import {enterQuery} from '../support/searchActions';
+import {
+  performAccessibilityAction,
+  pressButton,
+  selectTab,
+} from '../support/userActions';
 
 const PLAYLIST = buildPlaylist({
   channels: ['Harbor HD', 'Harbor SD'],
@@ -31,7 +35,7 @@ async function renderLibrary() {
   return renderAppWithPlaylist(PLAYLIST, dependencies);
 }
 
-async function renderMoviePlayer() {
+async function playFavoriteMovie() {
   await renderLibrary();
   await selectTab('Movies');
   for (const buttonName of [/^Heat/, 'Favorite', 'Play']) {
@@ -116,13 +120,13 @@ describe('every control has a label and a role', () => {
   });
 
   test('the movie player', async () => {
-    await renderMoviePlayer();
+    await playFavoriteMovie();
 
     expectLabeledControls();
   });
 
   test.each(['Favorites', 'Recents'])('%s', async tabName => {
-    await renderMoviePlayer();
+    await playFavoriteMovie();
     await closePlayer();
     await pressButton('Back');
 
@@ -139,7 +143,7 @@ describe('every control has a label and a role', () => {
     await renderLibrary();
     await pressButton('Search');
 
-    await enterText('Search channels, movies, shows', 'ha');
+    await enterQuery('ha');
     await Promise.all(buttonNames.map(pressButton));
     await screen.findByLabelText(/^Haven/);
 
@@ -149,7 +153,7 @@ describe('every control has a label and a role', () => {
 
 describe('screen readers', () => {
   test('the seek bar has the adjustable trait', async () => {
-    await renderMoviePlayer();
+    await playFavoriteMovie();
 
     const slider = screen.getByLabelText('Seek bar');
     expect(slider).toHaveProp('accessibilityRole', 'adjustable');
@@ -163,9 +167,7 @@ describe('screen readers', () => {
     const slider = await screen.findByLabelText('Minimum rating');
 
     for (const actionName of ['decrement', 'increment']) {
-      await fireEventAsync(slider, 'accessibilityAction', {
-        nativeEvent: {actionName},
-      });
+      await performAccessibilityAction(slider, actionName);
     }
 
     expect(slider).toHaveAccessibilityValue({text: '0.5 and up'});

@@ -6,9 +6,9 @@ import {
   createTestDependencies,
   type TestDependencies,
 } from '../support/createTestDependencies';
+import {advanceClock} from '../support/deviceActions';
 import {addFavoriteChannel} from '../support/listActions';
-import {closePlayer, playToPosition, waitForPlayer} from '../support/playback';
-import {advanceClock} from '../support/playerActions';
+import {waitForPlayer, watchMovie} from '../support/playerActions';
 import {renderApp, renderAppWithServer, restartApp} from '../support/renderApp';
 import {
   importPlaylistFile,
@@ -27,12 +27,7 @@ const PLAYLIST = buildPlaylist({
 async function renderAppWithHistory() {
   const app = await renderAppWithServer(PLAYLIST);
   await addFavoriteChannel('Harbor News');
-  await selectTab('Movies');
-  await pressButton(/^Heat/);
-  await pressButton('Play');
-  await playToPosition({positionSec: 300, durationSec: 3600});
-  await closePlayer();
-  await pressButton('Back');
+  await watchMovie(/^Heat/, {positionSec: 300, durationSec: 3600});
   await selectTab('Settings');
   return app;
 }

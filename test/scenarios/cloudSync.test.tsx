@@ -2,16 +2,15 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {InMemorySyncStore} from '../../dev/sync/InMemorySyncStore';
 import {SYNC_DELAY_MS} from '../../src/services/sync/startCloudSync';
 import {syncRecords} from '../../src/services/sync/syncRecords';
-import {emitAppState} from '../support/appState';
 import {buildPlaylist} from '../support/buildPlaylist';
 import {addFavorite, createSyncDevice} from '../support/createSyncDevice';
 import {
   createTestDependencies,
   type TestDependencies,
 } from '../support/createTestDependencies';
+import {advanceClock, emitAppState} from '../support/deviceActions';
 import {addFavoriteChannel, removeRow} from '../support/listActions';
-import {closePlayer, playToPosition, waitForPlayer} from '../support/playback';
-import {advanceClock} from '../support/playerActions';
+import {waitForPlayer, watchMovie} from '../support/playerActions';
 import {
   renderApp,
   renderAppWithPlaylist,
@@ -53,11 +52,7 @@ beforeEach(() => {
 
 test('a second device with other URLs resumes where the first stopped', async () => {
   const phone = await renderSyncedApp('http://first.test');
-  await selectTab('Movies');
-  await pressButton(/^Heat/);
-  await pressButton('Play');
-  await playToPosition({positionSec: 300, durationSec: 3600});
-  await closePlayer();
+  await watchMovie(/^Heat/, {positionSec: 300, durationSec: 3600});
   await publishChanges(phone);
   screen.unmount();
 
@@ -111,7 +106,7 @@ test('returning to the foreground merges changes from other devices', async () =
   expect(await screen.findByText('Harbor News')).toBeOnTheScreen();
 });
 
-test('moving to the background publishes a waiting change', async () => {
+test('moving to the background publishes a pending change', async () => {
   await renderSyncedApp('http://first.test');
   await addFavoriteChannel('Harbor News');
   await expectCloudWrite(() => emitAppState('background'));

@@ -1,17 +1,14 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {advanceClock} from '../support/deviceActions';
 import {
   closePlayer,
   emitPlayerEvents,
   getPlayer,
   playToPosition,
-} from '../support/playback';
-import {
-  advanceClock,
-  renderChannelPlayer,
-  renderMoviePlayer,
   waitForNextStream,
 } from '../support/playerActions';
-import {pressButton} from '../support/userActions';
+import {renderChannelPlayer, renderMoviePlayer} from '../support/renderPlayer';
+import {performAccessibilityAction, pressButton} from '../support/userActions';
 
 async function renderMovieAtFiveMinutes() {
   const dependencies = await renderMoviePlayer();
@@ -27,7 +24,7 @@ test('Pause and Play control the player', async () => {
   expect(getPlayer().isPaused).toBe(false);
 });
 
-test('skips add up before the player reports a new position', async () => {
+test('skips accumulate before the player reports a new position', async () => {
   await renderMovieAtFiveMinutes();
   await pressButton('Forward 10 seconds');
   await pressButton('Forward 10 seconds');
@@ -48,9 +45,7 @@ test('releasing the seek bar seeks', async () => {
 test('a screen reader adjusts the seek bar', async () => {
   await renderMovieAtFiveMinutes();
   const seekBar = screen.getByLabelText('Seek bar');
-  await fireEventAsync(seekBar, 'accessibilityAction', {
-    nativeEvent: {actionName: 'decrement'},
-  });
+  await performAccessibilityAction(seekBar, 'decrement');
   expect(seekBar).toHaveAccessibilityValue({text: '4:50 of 1:00:00'});
 });
 

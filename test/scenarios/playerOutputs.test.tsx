@@ -1,12 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import type {PlayerEvent} from '../../src/types/playback';
-import {emitPlayerEvents, getPlayer, playToPosition} from '../support/playback';
 import {
-  renderChannelPlayer,
-  renderMoviePlayer,
+  emitPlayerEvents,
+  getPlayer,
+  playToPosition,
   waitForNextStream,
 } from '../support/playerActions';
+import {renderChannelPlayer, renderMoviePlayer} from '../support/renderPlayer';
 import {pressButton} from '../support/userActions';
 
 describe('Picture in Picture', () => {
@@ -40,7 +41,7 @@ describe('the receiver buttons', () => {
     ).toHaveLength(buttonCount);
   });
 
-  test('lose that text when a receiver is found', async () => {
+  test('omit "No devices" when a receiver is found', async () => {
     const {playback} = await renderChannelPlayer();
     await act(async () => playback.cast.setStatus('available'));
     expect(screen.getByLabelText('Cast')).toBeOnTheScreen();

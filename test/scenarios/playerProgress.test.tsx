@@ -1,19 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
-import {emitAppState} from '../support/appState';
+import {emitAppState} from '../support/deviceActions';
 import {
   closePlayer,
   emitPlayerEvents,
   getPlayer,
   playToPosition,
-  waitForPlayer,
-} from '../support/playback';
-import {
-  renderEpisodePlayer,
-  renderMoviePlayer,
   waitForNextStream,
+  waitForPlayer,
 } from '../support/playerActions';
 import {restartApp} from '../support/renderApp';
+import {renderEpisodePlayer, renderMoviePlayer} from '../support/renderPlayer';
 import {pressButton, selectTab} from '../support/userActions';
 
 /** Returns the content of every Text, on any screen, that renders during `action`. */
@@ -71,7 +68,7 @@ test('progress survives when the app is killed in the background', async () => {
   expect((await waitForPlayer()).source.startPositionSec).toBe(300);
 });
 
-test('closing before the resume seek lands keeps the saved position', async () => {
+test('closing before the resume seek completes keeps the saved position', async () => {
   await renderMoviePlayer();
   await playToPosition({positionSec: 300, durationSec: 3600});
   await closePlayer();

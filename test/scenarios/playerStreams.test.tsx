@@ -1,18 +1,15 @@
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {advanceClock} from '../support/deviceActions';
 import {
   closePlayer,
   emitPlayerEvents,
   getPlayer,
   playToPosition,
-  waitForPlayer,
-} from '../support/playback';
-import {
-  advanceClock,
-  renderChannelPlayer,
-  renderMoviePlayer,
   waitForNextStream,
+  waitForPlayer,
 } from '../support/playerActions';
+import {renderChannelPlayer, renderMoviePlayer} from '../support/renderPlayer';
 import {pressButton} from '../support/userActions';
 
 /** Six loads that stall for 8 s each, and 60 s of backoff. */

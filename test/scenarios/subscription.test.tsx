@@ -1,21 +1,21 @@
 import {act, screen} from '@testing-library/react-native';
 import {millisecondsInDay} from 'date-fns/constants';
 import type {FakeBilling} from '../fakes/FakeBilling';
-import {emitAppState} from '../support/appState';
 import {buildPlaylist} from '../support/buildPlaylist';
 import {createTestDependencies} from '../support/createTestDependencies';
+import {emitAppState} from '../support/deviceActions';
 import {
   closePlayer,
   getPlayer,
   playToPosition,
   waitForPlayer,
-} from '../support/playback';
-import {renderMoviePlayer} from '../support/playerActions';
+} from '../support/playerActions';
 import {
   renderApp,
   renderAppWithPlaylist,
   restartApp,
 } from '../support/renderApp';
+import {renderMoviePlayer} from '../support/renderPlayer';
 import {pressButton, selectTab} from '../support/userActions';
 
 const PAYWALL_TITLE = 'Keep watching with Cueshelf Premium';

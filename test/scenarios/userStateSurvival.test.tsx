@@ -1,7 +1,6 @@
-import type {ServerResponse} from 'node:http';
 import {screen} from '@testing-library/react-native';
 import {buildPlaylist} from '../support/buildPlaylist';
-import {closePlayer, playToPosition, waitForPlayer} from '../support/playback';
+import {waitForPlayer, watchMovie} from '../support/playerActions';
 import {renderAppWithServer, restartApp} from '../support/renderApp';
 import {
   importPlaylistUrl,
@@ -19,12 +18,7 @@ async function createUserState() {
   await pressButton('All channels');
   await pressButton('Add Harbor News to Favorites');
   await pressButton('Back');
-  await selectTab('Movies');
-  await pressButton(/^Heat/);
-  await pressButton('Play');
-  await playToPosition({positionSec: 300, durationSec: 600});
-  await closePlayer();
-  await pressButton('Back');
+  await watchMovie(/^Heat/, {positionSec: 300, durationSec: 600});
   await openPlaylistDetail();
   return app;
 }
@@ -61,7 +55,7 @@ test.each([
   await expectUserStateAfterRestart(dependencies, channelName);
 });
 
-function cutConnectionMidway(request, response) {
+function sendTruncatedResponse(request, response) {
   response.writeHead(200, {'Content-Length': PLAYLIST.length});
   response.write(PLAYLIST.slice(0, PLAYLIST.lastIndexOf('#EXTINF')), () =>
     request.destroy(),
@@ -72,7 +66,7 @@ test.each([
   ['an HTML page', '<html>Sign in</html>'],
   ['an empty list', '#EXTM3U\n'],
   ['status 500', (_, response) => response.writeHead(500).end()],
-  ['a connection cut midway', cutConnectionMidway],
+  ['a truncated response', sendTruncatedResponse],
 ])(
   'favorites and progress survive a refresh answered by %s',
   async (_, response) => {
@@ -110,9 +104,7 @@ test('favorites and progress survive deleting and re-adding the playlist', async
 
 test('a channel keeps playing when a refresh renames it', async () => {
   const {server} = await renderAppWithServer(PLAYLIST);
-  const pendingResponse = new Promise<ServerResponse>(resolve =>
-    server.setResponse((_, response) => resolve(response)),
-  );
+  const pendingResponse = server.deferResponse();
   await openPlaylistDetail();
   await pressButton('Refresh');
   await pressButton('Back');

@@ -1,7 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {createNodeSqlEngine} from '../../dev/node/createNodeSqlEngine';
 import {InMemorySyncStore} from '../../dev/sync/InMemorySyncStore';
 import type {AppDependencies} from '../../src/types/dependencies';
@@ -15,19 +12,17 @@ import {FakeMetadataClient} from '../fakes/FakeMetadataClient';
 import {createFakePlayback} from '../fakes/fakePlayback';
 import {FakeSystemSetting} from '../fakes/FakeSystemSetting';
 import {FakeCachedImage, FakeGradient} from '../fakes/fakeViews';
+import {createTemporaryDirectory} from './createTemporaryDirectory';
 import {registerCleanup} from './registerCleanup';
 
 export type TestDependencies = ReturnType<typeof createTestDependencies>;
 
 /** One device with a fresh install: real SQLite, files and HTTP, and fakes. */
 export function createTestDependencies() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'cueshelf-app-'));
+  const directory = createTemporaryDirectory();
   const sqlEngine = createNodeSqlEngine(directory);
   const clock = new FakeClock();
-  registerCleanup(() => {
-    sqlEngine.close();
-    rmSync(directory, {recursive: true, force: true});
-  });
+  registerCleanup(sqlEngine.close);
 
   return {
     sqlEngine,

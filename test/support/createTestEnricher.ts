@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {listTitles} from '../../src/database/titles';
 import {createEnricher} from '../../src/services/metadata/createEnricher';
 import {createMetadataCache} from '../../src/services/metadata/metadataCache';
@@ -8,12 +7,8 @@ import {FakeKeyValueStorage} from '../fakes/FakeKeyValueStorage';
 import {FakeMetadataClient} from '../fakes/FakeMetadataClient';
 import {buildPlaylist} from './buildPlaylist';
 import {createTestLibrary} from './createTestLibrary';
+import {flushPromises} from './flushPromises';
 import {registerCleanup} from './registerCleanup';
-
-/** The enricher's dependencies all resolve within the microtask queue. */
-export function waitUntilIdle() {
-  return setImmediate();
-}
 
 /** Names whose import order and sort order agree. */
 export function createMovieNames(count: number) {
@@ -26,7 +21,6 @@ export function createMovieNames(count: number) {
 /** An enricher over a library of `movies`. It has not started scanning. */
 export async function createTestEnricher(movies: string[]) {
   const library = await createTestLibrary();
-  registerCleanup(library.close);
   const playlist = await library.addPlaylistText(buildPlaylist({movies}));
   const {database, clock, connectivity} = library.context;
   const client = new FakeMetadataClient();
@@ -49,7 +43,7 @@ export async function createTestEnricher(movies: string[]) {
 
   async function restartScan() {
     enricher.restartScan();
-    await waitUntilIdle();
+    await flushPromises();
   }
 
   async function listMovies() {
@@ -75,7 +69,7 @@ export async function createTestEnricher(movies: string[]) {
     listRequestedTitles: () => client.queries.map(query => query.title),
     advanceTime: async (durationMs: number) => {
       clock.advanceTime(durationMs);
-      await waitUntilIdle();
+      await flushPromises();
     },
     setEnabled: (value: boolean) => {
       isEnabled = value;

@@ -79,7 +79,5 @@ export async function createTestLibrary() {
       sqlEngine.close();
       context.database = await openDatabase(wrapEngine(sqlEngine));
     },
-
-    close: sqlEngine.close,
   };
 }

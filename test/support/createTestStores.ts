@@ -10,8 +10,3 @@ export async function createTestStores({
   const stores = await loadAppStores({storage, clock, onWriteError: () => {}});
   return {stores, storage, clock};
 }
-
-/** Lets promise chains that wait on no timer or I/O run to their end. */
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}

@@ -1,14 +1,11 @@
+import {screen, waitFor, within} from '@testing-library/react-native';
 import {
-  fireEventAsync,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
-import {enterText, pressButton, selectTab} from './userActions';
+  performAccessibilityAction,
+  pressButton,
+  selectTab,
+} from './userActions';
 
-const SEARCH_FIELD_LABEL = 'Search channels, movies, shows';
-
-function expectLabels(testId: string, expectedLabels: string[]) {
+export function expectLabels(testId: string, expectedLabels: string[]) {
   return waitFor(() =>
     expect(
       screen.queryAllByTestId(testId).map(row => row.props.accessibilityLabel),
@@ -21,10 +18,6 @@ export function expectRows(expectedLabels: string[]) {
   return expectLabels('record-row', expectedLabels);
 }
 
-export function expectSuggestions(expectedLabels: string[]) {
-  return expectLabels('suggestion', expectedLabels);
-}
-
 export function listHeadings() {
   return screen.getAllByRole('heading').map(heading => heading.props.children);
 }
@@ -32,9 +25,7 @@ export function listHeadings() {
 /** Uses the accessibility action, because a swipe needs real layout. */
 export async function removeRow(name: RegExp) {
   const row = await screen.findByRole('button', {name});
-  await fireEventAsync(row, 'accessibilityAction', {
-    nativeEvent: {actionName: 'remove'},
-  });
+  await performAccessibilityAction(row, 'remove');
 }
 
 /** From any tab. */
@@ -43,18 +34,6 @@ export async function addFavoriteChannel(name: string) {
   await pressButton('All channels');
   await pressButton(`Add ${name} to Favorites`);
   await pressButton('Back');
-}
-
-export function enterQuery(query: string) {
-  return enterText(SEARCH_FIELD_LABEL, query);
-}
-
-export async function submitQuery(query: string) {
-  await enterQuery(query);
-  await fireEventAsync(
-    screen.getByLabelText(SEARCH_FIELD_LABEL),
-    'submitEditing',
-  );
 }
 
 export async function findRowImage(name: RegExp) {

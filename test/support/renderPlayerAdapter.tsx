@@ -1,5 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
-import {createRef, type ComponentType} from 'react';
+import {type ComponentType, createRef} from 'react';
 import type {
   PlayerEvent,
   VideoPlayerHandle,

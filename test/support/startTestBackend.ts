@@ -1,19 +1,10 @@
-import type {RequestListener} from 'node:http';
 import type {CuratedRecord} from '../../server/catalog/curatedRecord';
 import {type ServerOptions, startServer} from '../../server/startServer';
 import {metadataRecordSchema} from '../../src/services/metadata/metadataRecord';
 import {registerCleanup} from './registerCleanup';
-import {startPlaylistServer} from './startPlaylistServer';
 
 export const EXAMPLE_META_PATH =
   '/meta?title=Example+Film&year=2019&kind=movie';
-
-/** A loopback server in the role of an image host or a data source. */
-export async function startUpstreamServer(listener: RequestListener) {
-  const server = await startPlaylistServer(listener);
-  const {origin, host} = new URL(server.url);
-  return {...server, origin, host};
-}
 
 /** The real backend with the curated catalog and "Example Film" (2019). */
 export async function startTestBackend(

@@ -59,7 +59,3 @@ export async function selectSort(label: string) {
   await pressButton(/^Sort:/);
   await pressButton(label);
 }
-
-export async function pressLink(name: string) {
-  await fireEventAsync.press(await screen.findByRole('link', {name}));
-}

@@ -13,6 +13,10 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+export function pressLink(name: Name) {
+  return pressControl('link', name);
+}
+
 export function selectTab(name: Name) {
   return pressControl('tab', name);
 }
@@ -23,6 +27,15 @@ export function toggleSwitch(name: Name) {
 
 export async function enterText(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export function performAccessibilityAction(
+  element: ReturnType<typeof screen.getByRole>,
+  actionName: string,
+) {
+  return fireEventAsync(element, 'accessibilityAction', {
+    nativeEvent: {actionName},
+  });
 }
 
 async function waitForTabs() {

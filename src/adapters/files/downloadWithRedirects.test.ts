@@ -53,7 +53,7 @@ test.each([
   ['subdomain', 'https://files.nas.test/list.m3u'],
   ['port', 'https://nas.test:8443/list.m3u'],
   ['scheme', 'http://nas.test/list.m3u'],
-])('omits the headers after a redirect to another %s', async (_part, url) => {
+])('omits the headers after a redirect to another %s', async (_, url) => {
   queueRedirect(url);
   await downloadUrl();
   expect(getLastRequest()).toEqual({url, headers: {}});

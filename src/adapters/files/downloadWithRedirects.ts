@@ -1,4 +1,5 @@
 import {URL} from 'whatwg-url-minimum';
+import {hasHttpScheme} from '../../services/urls/urlSyntax';
 import type {DownloadResponse} from '../../types/device';
 import {encodeRfc3986Url} from '../encodeRfc3986Url';
 import {type DownloadJob, runDownloadJob} from './runDownloadJob';
@@ -7,7 +8,7 @@ const MAX_REDIRECT_COUNT = 20;
 const REDIRECT_STATUS_CODES = [301, 302, 303, 307, 308];
 
 function serializeUrl(url: URL): string {
-  if (url.protocol !== 'http:' && url.protocol !== 'https:') {
+  if (!hasHttpScheme(url.href)) {
     throw new Error('The URL scheme must be http or https');
   }
   return encodeRfc3986Url(url.origin + url.pathname + url.search);
@@ -19,7 +20,7 @@ export async function downloadWithRedirects(
 ): Promise<DownloadResponse> {
   let url = new URL(job.url);
   const initialOrigin = url.origin;
-  for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
+  for (let count = 0; count <= MAX_REDIRECT_COUNT; count += 1) {
     const {statusCode, expectedBytes, location} = await runDownloadJob({
       ...job,
       url: serializeUrl(url),

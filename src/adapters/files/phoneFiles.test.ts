@@ -96,7 +96,7 @@ describe('pickFile', () => {
     (pick as jest.Mock).mockResolvedValue([{uri}]);
     jest
       .mocked(copyFile)
-      .mockImplementation(async (_source, path) => writeFileSync(path, '#'));
+      .mockImplementation(async (_, path) => writeFileSync(path, '#'));
     expect(await phoneFiles.pickFile(DESTINATION)).toEqual({
       status: 'copied',
       displayName: 'Home.m3u',

@@ -8,9 +8,9 @@ import {
 import {StyleSheet} from 'react-native';
 import Video from 'react-native-video';
 import type {VideoPlayerProps} from '../../types/playback';
+import {createSystemController} from './createSystemController';
+import {createSystemSource} from './createSystemSource';
 import {PHONE_PLATFORM} from './phonePlatform';
-import {createSystemController} from './systemController';
-import {createSystemSource} from './systemSource';
 import {toSelectedTrack} from './systemTracks';
 
 const PROGRESS_INTERVAL_MS = 500;

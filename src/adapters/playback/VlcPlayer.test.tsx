@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 import CueshelfDevice from 'cueshelf-device';
-import {emitAppState} from '../../../test/support/appState';
+import {emitAppState} from '../../../test/support/deviceActions';
 import {createVideoSource} from '../../../test/support/playbackFixtures';
 import {renderPlayerAdapter} from '../../../test/support/renderPlayerAdapter';
 import type {VideoPlayerProps} from '../../types/playback';

@@ -8,7 +8,7 @@ import {
 import {AppState, StyleSheet} from 'react-native';
 import {VLCPlayer} from 'react-native-vlc-media-player';
 import type {VideoPlayerProps, VideoSource} from '../../types/playback';
-import {createTimelineReporter} from './timelineReporter';
+import {createTimelineReporter} from './createTimelineReporter';
 import {useVlcSeek} from './useVlcSeek';
 import {createVlcSource, DISABLED_TRACK_ID, listVlcTracks} from './vlcMedia';
 

@@ -1,5 +1,5 @@
-import {setImmediate as flushPromises} from 'node:timers/promises';
 import {DeviceEventEmitter} from 'react-native';
+import {flushPromises} from '../../../test/support/flushPromises';
 import {castModules} from '../../../test/support/mockCastModules';
 import {createVideoSource} from '../../../test/support/playbackFixtures';
 import type {PlayerEvent} from '../../types/playback';

@@ -5,9 +5,9 @@ import CastContext, {
   type RemoteMediaClient,
 } from 'react-native-google-cast';
 import type {CastRequest, CastStream, PlayerEvent} from '../../types/playback';
-import {createCastLoadRequest} from './castMedia';
-import {createPauseSync} from './pauseSync';
-import {createTimelineReporter} from './timelineReporter';
+import {createCastLoadRequest} from './createCastLoadRequest';
+import {createPauseSync} from './createPauseSync';
+import {createTimelineReporter} from './createTimelineReporter';
 
 const IDLE_EVENTS: Record<MediaPlayerIdleReason, PlayerEvent> = {
   [MediaPlayerIdleReason.FINISHED]: {type: 'ended'},

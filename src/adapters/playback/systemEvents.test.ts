@@ -1,5 +1,5 @@
 import type {PlayerEvent} from '../../types/playback';
-import {createPauseSync} from './pauseSync';
+import {createPauseSync} from './createPauseSync';
 import {createAvPlayerEvents, createExoPlayerEvents} from './systemEvents';
 
 type NativeEvent = [handlerName: string, payload?: object];
@@ -78,7 +78,7 @@ describe('ExoPlayer', () => {
   test.each([
     ['audio', {audioTracks: [{index: 0, selected: false}]}],
     ['video', {naturalSize: {orientation: 'square'}}],
-  ])('undecodable %s is unsupported', (_kind, changes) => {
+  ])('undecodable %s is unsupported', (_, changes) => {
     expect(replayExoPlayer(['onLoad', {...LOAD_DATA, ...changes}])).toEqual([
       {type: 'failed', failure: 'unsupported'},
     ]);

@@ -1,9 +1,9 @@
 import type {OnVideoErrorData, ReactVideoEvents} from 'react-native-video';
 import type {PlayerEventListener} from '../../types/playback';
-import type {PauseSync} from './pauseSync';
-import {classifySystemError} from './systemErrors';
+import {classifySystemError} from './classifySystemError';
+import type {PauseSync} from './createPauseSync';
+import {createTimelineReporter} from './createTimelineReporter';
 import {hasUndecodableTrack, listSystemTracks} from './systemTracks';
-import {createTimelineReporter} from './timelineReporter';
 
 /** Translates the events of react-native-video into PlayerEvents. */
 export interface SystemEvents {

@@ -3,7 +3,7 @@ import type {
   VideoInfo,
   VLCPlayerSource,
 } from 'react-native-vlc-media-player';
-import {formatPlayerUrl} from '../../services/playback/playerUrl';
+import {formatPlayerUrl} from '../../services/playback/formatPlayerUrl';
 import type {Track, Tracks, VideoSource} from '../../types/playback';
 import {encodeRfc3986Url} from '../encodeRfc3986Url';
 

@@ -5,7 +5,7 @@ import {SwitchRow} from './SwitchRow';
 
 export function EnrichSwitchRow(): ReactElement {
   const {t} = useTranslation('settings');
-  const [isEnabled, setEnabled] = usePreference('enrichEnabled');
+  const [isEnabled, setIsEnabled] = usePreference('enrichEnabled');
   return (
     <SwitchRow
       icon="auto-fix"
@@ -13,7 +13,7 @@ export function EnrichSwitchRow(): ReactElement {
       label={t('enrich.label')}
       description={t('enrich.description')}
       isOn={isEnabled}
-      onChange={setEnabled}
+      onChange={setIsEnabled}
     />
   );
 }

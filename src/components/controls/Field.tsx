@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAnnouncement} from '../../hooks/useAccessibility';
+import {useAnnouncement} from '../../hooks/accessibility';
 import {Text} from '../base/Text';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {joinLabels} from '../../i18n/formatText';
 import {spacing, type TextColor, type TileColor} from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {IconTile} from '../base/IconTile';
 import {Text} from '../base/Text';
-import {useIsTextLarge} from '../base/useIsTextLarge';
 import {Touchable, type TouchableProps} from './Touchable';
 
 export interface ListRowProps extends Partial<TouchableProps> {

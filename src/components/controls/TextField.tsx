@@ -19,7 +19,7 @@ export function TextField({
   accessory,
   ...inputProps
 }: Props): ReactElement {
-  const [isFocused, setFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} errorMessage={errorMessage}>
       <View
@@ -33,8 +33,8 @@ export function TextField({
           aria-label={label}
           keyboardAppearance="dark"
           placeholderTextColor={colors.text.tertiary}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
           {...inputProps}
         />

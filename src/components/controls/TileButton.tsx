@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {
   colors,
   radii,
@@ -9,7 +10,6 @@ import {
 } from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {Text} from '../base/Text';
-import {useIsTextLarge} from '../base/useIsTextLarge';
 import {GradientCard} from '../layout/GradientCard';
 import {Touchable} from './Touchable';
 

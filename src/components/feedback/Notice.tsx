@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAnnouncement} from '../../hooks/useAccessibility';
+import {useAnnouncement} from '../../hooks/accessibility';
 import {joinLabels} from '../../i18n/formatText';
 import {colors} from '../../themes/theme';
 import {cardStyles} from '../layout/Card';

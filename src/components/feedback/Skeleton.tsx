@@ -7,7 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import {useIsMotionReduced} from '../../hooks/useAccessibility';
+import {useIsMotionReduced} from '../../hooks/accessibility';
 import {colors, radii, spacing} from '../../themes/theme';
 
 const PULSE_DURATION_MS = 700;

@@ -1,28 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {sizes, spacing} from '../../themes/theme';
 import {Text} from '../base/Text';
-import {useIsTextLarge} from '../base/useIsTextLarge';
-import {IconButton} from '../controls/IconButton';
-
-export function BackButton({
-  background,
-}: {
-  background?: 'surface' | 'overlay';
-}): ReactElement {
-  const {t} = useTranslation();
-  const navigation = useRootNavigation();
-  return (
-    <IconButton
-      icon="chevron-left"
-      label={t('actions.back')}
-      background={background}
-      onPress={() => navigation.goBack()}
-    />
-  );
-}
+import {BackButton} from '../controls/BackButton';
 
 interface Props {
   title: string;

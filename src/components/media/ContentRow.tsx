@@ -4,18 +4,19 @@ import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../hooks/useFormatters';
 import {joinDetails, joinLabels} from '../../i18n/formatText';
 import {splitByMatches} from '../../services/search/splitByMatches';
+import {getDisplayYear} from '../../services/titles/getDisplayYear';
 import {spacing} from '../../themes/theme';
-import type {ChannelRow, Title} from '../../types/library';
+import type {LibraryItem} from '../../types/library';
 import {ClampedText} from '../base/ClampedText';
 import {Text} from '../base/Text';
 import {Touchable, type TouchableProps} from '../controls/Touchable';
 import {ChannelLogo} from './ChannelLogo';
 import {Poster} from './Poster';
 
-const ARTWORK_WIDTH = 44;
+const ARTWORK_WIDTH_DP = 44;
 
 interface Props extends Partial<TouchableProps> {
-  item: ChannelRow | Title;
+  item: LibraryItem;
   /** Highlights the matching parts of the name. */
   searchQuery?: string;
   /** Follows the kind, and replaces a title's year. */
@@ -24,7 +25,7 @@ interface Props extends Partial<TouchableProps> {
   accessory?: ReactNode;
 }
 
-export function getItemName(item: ChannelRow | Title): string {
+export function getItemName(item: LibraryItem): string {
   return item.kind === 'channel' ? item.name : item.displayTitle;
 }
 
@@ -47,10 +48,7 @@ export function ContentRow({
   const qualifiers =
     item.kind === 'channel'
       ? [formatGroupName(item.group)]
-      : [
-          statusTexts.length === 0 && (item.releaseYear ?? item.year),
-          item.language,
-        ];
+      : [statusTexts.length === 0 && getDisplayYear(item), item.language];
   const details = [t(`kinds.${item.kind}`), ...qualifiers, ...statusTexts];
 
   return (
@@ -61,7 +59,11 @@ export function ContentRow({
         {...touchableProps}>
         <View style={styles.artwork}>
           {item.kind === 'channel' ? (
-            <ChannelLogo url={item.logoUrl} size={ARTWORK_WIDTH} isCacheOnly />
+            <ChannelLogo
+              url={item.logoUrl}
+              size={ARTWORK_WIDTH_DP}
+              isCacheOnly
+            />
           ) : (
             <Poster
               title={item}
@@ -113,7 +115,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   artwork: {
-    width: ARTWORK_WIDTH,
+    width: ARTWORK_WIDTH_DP,
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
 import {colors, gradients} from '../../themes/theme';
 
-const FADE_HEIGHT = 96;
+const FADE_HEIGHT_DP = 96;
 
 interface Props {
   edge: 'top' | 'bottom';
@@ -31,9 +31,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: FADE_HEIGHT,
+    height: FADE_HEIGHT_DP,
     pointerEvents: 'none',
   },
-  top: {bottom: -FADE_HEIGHT},
-  bottom: {top: -FADE_HEIGHT},
+  top: {bottom: -FADE_HEIGHT_DP},
+  bottom: {top: -FADE_HEIGHT_DP},
 });

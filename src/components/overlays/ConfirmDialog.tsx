@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {colors, radii, spacing} from '../../themes/theme';
 import {Icon, type IconName} from '../base/Icon';
 import {Text} from '../base/Text';
-import {useIsTextLarge} from '../base/useIsTextLarge';
 import {Button} from '../controls/Button';
 import {ButtonRow} from '../controls/ButtonRow';
 import {type ModalProps, ModalSurface} from './ModalSurface';

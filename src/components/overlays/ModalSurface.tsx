@@ -10,8 +10,8 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsMotionReduced} from '../../hooks/accessibility';
 import {useDependencies} from '../../hooks/appContexts';
-import {useIsMotionReduced} from '../../hooks/useAccessibility';
 import {colors, gradients, spacing} from '../../themes/theme';
 
 export interface ModalProps {

@@ -2,9 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {radii, spacing} from '../../themes/theme';
 import {Text} from '../base/Text';
-import {useIsTextLarge} from '../base/useIsTextLarge';
 import {IconButton} from '../controls/IconButton';
 import {type ModalProps, ModalSurface} from './ModalSurface';
 

@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn, ReduceMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {useDependencies, useToastStore} from '../../hooks/appContexts';
 import {
   useAnnouncement,
   useIsScreenReaderEnabled,
-} from '../../hooks/useAccessibility';
+} from '../../hooks/accessibility';
+import {useDependencies, useToastStore} from '../../hooks/appContexts';
 import {
   FADE_DURATION_MS,
   radii,

@@ -1,6 +1,7 @@
 import {type ReactNode, useEffect} from 'react';
-import {AppState} from 'react-native';
 import {refreshEntitlementInBackground} from '../../services/billing/billingWorkflows';
+import {combineSubscriptions} from '../../services/combineSubscriptions';
+import {subscribeToAppState} from '../subscribeToAppState';
 import {useBillingContext} from './useBillingContext';
 
 /** Keeps the stored entitlement current. It never delays its children. */
@@ -13,18 +14,14 @@ export function EntitlementProvider({
 
   useEffect(() => {
     refreshEntitlementInBackground(context);
-    const unsubscribe = context.billing.onChange(() =>
-      refreshEntitlementInBackground(context),
-    );
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        refreshEntitlementInBackground(context);
-      }
-    });
-    return () => {
-      unsubscribe();
-      appStateSubscription.remove();
-    };
+    return combineSubscriptions([
+      context.billing.onChange(() => refreshEntitlementInBackground(context)),
+      subscribeToAppState(state => {
+        if (state === 'active') {
+          refreshEntitlementInBackground(context);
+        }
+      }),
+    ]);
   }, [context]);
 
   return children;

@@ -2,12 +2,14 @@ import {useIsFocused} from '@react-navigation/native';
 import {useStore} from 'zustand';
 import {
   computeEntitlement,
-  countTrialDaysLeft,
+  countRemainingTrialDays,
 } from '../../services/billing/entitlement';
 import type {Entitlement} from '../../types/billing';
 import {useDependencies, useStores} from '../appContexts';
 
-export function useEntitlement(): Entitlement & {trialDaysLeft: number} {
+export function useEntitlement(): Entitlement & {
+  remainingTrialDayCount: number;
+} {
   const {clock} = useDependencies();
   const record = useStore(useStores().entitlement, state => state.value);
   // A tab stays mounted for days. Rendering on focus reads the clock again.
@@ -16,6 +18,9 @@ export function useEntitlement(): Entitlement & {trialDaysLeft: number} {
   const entitlement = computeEntitlement(record, now);
   return {
     ...entitlement,
-    trialDaysLeft: countTrialDaysLeft(entitlement.trialEndsAt, now),
+    remainingTrialDayCount: countRemainingTrialDays(
+      entitlement.trialEndsAt,
+      now,
+    ),
   };
 }

@@ -1,7 +1,8 @@
 import {endOfDay} from 'date-fns/endOfDay';
 import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {combineSubscriptions} from '../../services/combineSubscriptions';
 import {useDependencies} from '../appContexts';
+import {subscribeToAppState} from '../subscribeToAppState';
 
 /** Returns a timestamp in the current local day, and re-renders at midnight. */
 export function useCalendarTime(): number {
@@ -11,13 +12,11 @@ export function useCalendarTime(): number {
   useEffect(() => {
     const updateTime = (): void => setTime(clock.now());
     const nextMidnight = endOfDay(time).getTime() + 1;
-    const cancelTimer = clock.startTimer(updateTime, nextMidnight - time);
-    // Timers do not run while the app is suspended.
-    const subscription = AppState.addEventListener('change', updateTime);
-    return () => {
-      cancelTimer();
-      subscription.remove();
-    };
+    return combineSubscriptions([
+      clock.startTimer(updateTime, nextMidnight - time),
+      // Timers do not run while the app is suspended.
+      subscribeToAppState(updateTime),
+    ]);
   }, [clock, time]);
 
   return time;

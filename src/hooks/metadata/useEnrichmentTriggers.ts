@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {combineSubscriptions} from '../../services/combineSubscriptions';
 import type {Enricher} from '../../services/metadata/createEnricher';
 import {useDependencies, useStores} from '../appContexts';
 import {usePlaylists} from '../playlists/usePlaylists';
@@ -17,7 +18,7 @@ export function useEnrichmentTriggers(enricher: Enricher): void {
 
   useEffect(() => {
     // Store listeners run synchronously, so Enrich off aborts before a render.
-    const subscriptions = [
+    return combineSubscriptions([
       preferences.subscribe((state, previous) => {
         if (state.value.enrichEnabled !== previous.value.enrichEnabled) {
           enricher.restartScan();
@@ -25,10 +26,7 @@ export function useEnrichmentTriggers(enricher: Enricher): void {
       }),
       corrections.subscribe(enricher.restartScan),
       connectivity.onChange(enricher.skipBackoff),
-    ];
-    return () => {
-      subscriptions.forEach(unsubscribe => unsubscribe());
-      enricher.stopEnrichment();
-    };
+      enricher.stopEnrichment,
+    ]);
   }, [enricher, preferences, corrections, connectivity]);
 }

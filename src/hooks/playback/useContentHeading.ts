@@ -1,4 +1,5 @@
 import {joinDetails} from '../../i18n/formatText';
+import {getDisplayYear} from '../../services/titles/getDisplayYear';
 import type {Content} from '../../types/library';
 import {useFormatters} from '../useFormatters';
 
@@ -20,9 +21,6 @@ export function useContentHeading(content: Content): ContentHeading {
   }
   return {
     title: content.displayTitle,
-    subtitle: joinDetails(
-      content.releaseYear ?? content.year,
-      content.genres.join(', '),
-    ),
+    subtitle: joinDetails(getDisplayYear(content), content.genres.join(', ')),
   };
 }

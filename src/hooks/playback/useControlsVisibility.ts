@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
+import {useIsScreenReaderEnabled} from '../accessibility';
 import {useDependencies} from '../appContexts';
-import {useIsScreenReaderEnabled} from '../useAccessibility';
 
 const HIDE_DELAY_MS = 4000;
 
@@ -11,10 +11,12 @@ interface ControlsVisibility {
   restartHideTimer: () => void;
 }
 
-/** Hides the controls after inactivity, unless isHeld or a screen reader is on. */
-export function useControlsVisibility(isHeld: boolean): ControlsVisibility {
+/** Hides the controls after inactivity, but never while a screen reader is on. */
+export function useControlsVisibility(
+  isHidingDisabled: boolean,
+): ControlsVisibility {
   const {clock} = useDependencies();
-  const canHide = !useIsScreenReaderEnabled() && !isHeld;
+  const canHide = !useIsScreenReaderEnabled() && !isHidingDisabled;
   const [isHidden, setIsHidden] = useState(false);
   const [interactionCount, setInteractionCount] = useState(0);
   if (isHidden && !canHide) {

@@ -1,16 +1,17 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState} from 'react-native';
-import type {Playable} from '../../services/playback/loadPlayable';
+import {combineSubscriptions} from '../../services/combineSubscriptions';
 import {
   createPlaybackSession,
   type PlaybackSession,
-} from '../../services/playback/playbackSession';
-import {createProgressTracker} from '../../services/playback/progressTracker';
-import {listRecentChanges} from '../../services/playback/recentChanges';
+} from '../../services/playback/createPlaybackSession';
+import {createProgressTracker} from '../../services/playback/createProgressTracker';
+import {listRecentChanges} from '../../services/playback/listRecentChanges';
+import type {Playable} from '../../services/playback/loadPlayable';
 import {useDependencies, useShowToast, useStores} from '../appContexts';
 import {usePlaybackGate} from '../billing/usePlaybackGate';
+import {subscribeToAppState} from '../subscribeToAppState';
 import {useCastStatus} from './useCastStatus';
 
 /** Creates one session, which plays while its screen has the focus. */
@@ -54,14 +55,10 @@ export function usePlaybackSession(
   useFocusEffect(
     useCallback(() => {
       session.open();
-      const subscription = AppState.addEventListener(
-        'change',
-        session.saveProgress,
-      );
-      return () => {
-        subscription.remove();
-        session.close();
-      };
+      return combineSubscriptions([
+        subscribeToAppState(session.saveProgress),
+        session.close,
+      ]);
     }, [session]),
   );
 

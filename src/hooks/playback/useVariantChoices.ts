@@ -1,5 +1,5 @@
 import {createVariantChoice} from '../../services/playback/variants';
-import {getItemKey} from '../../services/playlist/getItemKey';
+import {getItemKey} from '../../services/playlist/contentKey';
 import type {Entry} from '../../types/library';
 import type {VariantChoice} from '../../types/records';
 import {useStores} from '../appContexts';

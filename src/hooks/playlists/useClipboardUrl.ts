@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState, Platform} from 'react-native';
-import {parseSourceUrl} from '../../services/playlist/sourceUrl';
+import {parseSourceUrl} from '../../services/urls/sourceUrl';
 import {useDependencies, useShowToast} from '../appContexts';
 
 interface ClipboardUrl {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {parseSourceUrl} from '../../services/playlist/sourceUrl';
+import {parseSourceUrl} from '../../services/urls/sourceUrl';
 import type {PlaylistSource} from '../../types/playlist';
 import {usePlaylists} from './usePlaylists';
 

@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import {addToSearchHistory} from '../../services/search/searchHistory';
+import {addToSearchHistory} from '../../services/search/addToSearchHistory';
 import {useDependencies, useStores} from '../appContexts';
 
 interface SearchHistoryState {

@@ -1,9 +1,10 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import {useStore} from 'zustand';
 import {getInstallationId} from '../../database/installation';
+import {combineSubscriptions} from '../../services/combineSubscriptions';
 import {startCloudSync} from '../../services/sync/startCloudSync';
 import {useDatabase, useDependencies, useStores} from '../appContexts';
+import {subscribeToAppState} from '../subscribeToAppState';
 
 /** Runs sync while it is on. While it is off, nothing calls the SyncStore. */
 export function useCloudSync(): void {
@@ -25,19 +26,17 @@ export function useCloudSync(): void {
       clock,
       getInstallationId: () => getInstallationId(database, generateId),
     });
-    const appStateSubscription = AppState.addEventListener('change', state =>
-      // Timers stop in the background, so waiting changes are sent first.
-      state === 'active' ? requestSync() : flushChanges(),
-    );
-    const unsubscribe = connectivity.onChange(isConnected => {
-      if (isConnected) {
-        requestSync();
-      }
-    });
-    return () => {
-      appStateSubscription.remove();
-      unsubscribe();
-      stopSync();
-    };
+    return combineSubscriptions([
+      subscribeToAppState(state =>
+        // Timers stop in the background, so pending changes are sent first.
+        state === 'active' ? requestSync() : flushChanges(),
+      ),
+      connectivity.onChange(isConnected => {
+        if (isConnected) {
+          requestSync();
+        }
+      }),
+      stopSync,
+    ]);
   }, [isEnabled, syncStore, stores, clock, connectivity, database, generateId]);
 }

@@ -5,6 +5,7 @@ import {useShowToast, useStores} from '../appContexts';
 interface WatchedMark {
   /** Offers Undo, because the mark replaces the saved positions. */
   markWatched: (contentKeys: string[]) => void;
+  /** Removes the progress, so that playback starts from the beginning. */
   markUnwatched: (contentKey: string) => void;
 }
 
@@ -19,10 +20,7 @@ export function useWatchedMark(): WatchedMark {
       .map(key => ({key, value: activeRecords.get(key)?.value}))
       .filter(({value}) => !value?.isWatched);
     setValues(
-      unwatchedItems.map(({key, value}) => [
-        key,
-        applyWatchedMark(value, true),
-      ]),
+      unwatchedItems.map(({key, value}) => [key, applyWatchedMark(value)]),
     );
     showToast({
       status: 'success',
@@ -37,9 +35,6 @@ export function useWatchedMark(): WatchedMark {
 
   return {
     markWatched,
-    markUnwatched: contentKey =>
-      progress
-        .getState()
-        .setValue(contentKey, applyWatchedMark(undefined, false)),
+    markUnwatched: contentKey => progress.getState().setValue(contentKey, null),
   };
 }

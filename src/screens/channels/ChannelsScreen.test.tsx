@@ -1,8 +1,9 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {renderAppWithPlaylist} from '../../../test/support/renderApp';
 import {
   importPlaylistFile,
+  performAccessibilityAction,
   pressButton,
   selectTab,
 } from '../../../test/support/userActions';
@@ -62,12 +63,9 @@ test('plays a channel with one variant at once', async () => {
 test('toggles a favorite through the accessibility action', async () => {
   await openChannelList();
 
-  await fireEventAsync(
+  await performAccessibilityAction(
     await screen.findByLabelText('Alpha'),
-    'accessibilityAction',
-    {
-      nativeEvent: {actionName: 'toggleFavorite'},
-    },
+    'toggleFavorite',
   );
 
   expect(

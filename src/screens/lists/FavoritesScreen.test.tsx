@@ -10,16 +10,14 @@ import {
   closePlayer,
   playToPosition,
   waitForPlayer,
-} from '../../../test/support/playback';
+} from '../../../test/support/playerActions';
 import {
-  renderApp,
   renderAppWithPlaylist,
+  renderAppWithServer,
   restartApp,
 } from '../../../test/support/renderApp';
-import {startPlaylistServer} from '../../../test/support/startPlaylistServer';
 import {
   importPlaylistFile,
-  importPlaylistUrl,
   openPlaylistDetail,
   pressButton,
   selectTab,
@@ -137,9 +135,9 @@ test('Undo restores a favorite at the same index', async () => {
 });
 
 test('an orphan is hidden, and returns with its content', async () => {
-  const server = await startPlaylistServer(buildPlaylist({channels: CHANNELS}));
-  const dependencies = await renderApp();
-  await importPlaylistUrl(server.url);
+  const {dependencies, server} = await renderAppWithServer(
+    buildPlaylist({channels: CHANNELS}),
+  );
   await addFavoriteChannel('Charlie');
 
   server.setResponse(buildPlaylist({channels: ['Alpha', 'Bravo']}));

@@ -1,5 +1,7 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
+import {advanceClock} from '../../../test/support/deviceActions';
 import {
   expectRows,
   listHeadings,
@@ -9,11 +11,11 @@ import {
   closePlayer,
   playToPosition,
   waitForPlayer,
-} from '../../../test/support/playback';
+  watchMovie,
+} from '../../../test/support/playerActions';
 import {renderAppWithPlaylist} from '../../../test/support/renderApp';
 import {pressButton, selectTab} from '../../../test/support/userActions';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DURATION_SEC = 3000;
 const PLAYLIST = buildPlaylist({
   channels: ['Harbor News'],
@@ -26,7 +28,7 @@ const EXPECTED_LABELS = [
   'Harbor News, Channel, General',
 ];
 
-async function watchAndReturn(positionSec: number) {
+async function stopPlaybackAt(positionSec: number) {
   await playToPosition({positionSec, durationSec: DURATION_SEC});
   await closePlayer();
   await pressButton('Back');
@@ -36,30 +38,23 @@ async function watchChannel() {
   await selectTab('Channels');
   await pressButton('All channels');
   await pressButton('Harbor News');
-  await watchAndReturn(60);
-}
-
-async function watchMovie(positionSec: number) {
-  await selectTab('Movies');
-  await pressButton(/^Regatta/);
-  await pressButton('Play');
-  await watchAndReturn(positionSec);
+  await stopPlaybackAt(60);
 }
 
 async function watchEpisode(positionSec: number) {
   await selectTab('Shows');
   await pressButton(/^Saltmere/);
   await pressButton(/^Next Episode/);
-  await watchAndReturn(positionSec);
+  await stopPlaybackAt(positionSec);
 }
 
 /** Watches a channel, a movie and an episode on three consecutive days. */
 async function openRecentsOfThreeDays() {
   const {clock} = await renderAppWithPlaylist(PLAYLIST);
   await watchChannel();
-  clock.setTime(clock.now() + DAY_MS);
-  await watchMovie(300);
-  clock.setTime(clock.now() + DAY_MS);
+  clock.setTime(clock.now() + millisecondsInDay);
+  await watchMovie(/^Regatta/, {positionSec: 300, durationSec: DURATION_SEC});
+  clock.setTime(clock.now() + millisecondsInDay);
   await watchEpisode(1200);
   clock.setTime(clock.now() + 1000);
   await selectTab('Recents');
@@ -67,7 +62,7 @@ async function openRecentsOfThreeDays() {
 
 async function openRecentMovie(positionSec: number) {
   const dependencies = await renderAppWithPlaylist(PLAYLIST);
-  await watchMovie(positionSec);
+  await watchMovie(/^Regatta/, {positionSec, durationSec: DURATION_SEC});
   await selectTab('Recents');
   return dependencies;
 }
@@ -98,7 +93,7 @@ test('groups rows by day', async () => {
 test('Today becomes Yesterday while the screen is open', async () => {
   const {clock} = await openRecentMovie(300);
   await screen.findByText('Today');
-  await act(async () => clock.advanceTime(DAY_MS));
+  await advanceClock(clock, millisecondsInDay);
   expect(listHeadings()).toEqual(['Recents', 'Yesterday']);
 });
 
@@ -115,7 +110,7 @@ test('the play button resumes at the saved position', async () => {
 
 test('the play button opens the paywall after the trial', async () => {
   const {clock} = await openRecentMovie(300);
-  clock.setTime(clock.now() + 91 * DAY_MS);
+  clock.setTime(clock.now() + 91 * millisecondsInDay);
   await pressButton('Play Regatta');
   expect(await screen.findByText('Restore Purchases')).toBeOnTheScreen();
 });

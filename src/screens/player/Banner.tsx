@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/base/Text';
-import {useAnnouncement} from '../../hooks/useAccessibility';
+import {useAnnouncement} from '../../hooks/accessibility';
 import {joinLabels} from '../../i18n/formatText';
 import {colors, radii, sizes, spacing} from '../../themes/theme';
 

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import type {IconName} from '../../components/base/Icon';
-import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {Chip} from '../../components/controls/Chip';
 import {IconButton} from '../../components/controls/IconButton';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {joinDetails} from '../../i18n/formatText';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import type {Playable} from '../../services/playback/loadPlayable';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
 import {colors, spacing} from '../../themes/theme';
 import {LiveIndicator} from './LiveIndicator';
 import {SeekBar} from './SeekBar';
@@ -17,7 +17,7 @@ interface Props {
   session: PlaybackSession;
   playable: Playable;
   onScrubbingChange: (isScrubbing: boolean) => void;
-  onOpenQuality: () => void;
+  onOpenVariants: () => void;
   onOpenTracks: () => void;
   onRotate: () => void;
 }
@@ -41,7 +41,7 @@ export function BottomBar({
   session,
   playable: {content, entries},
   onScrubbingChange,
-  onOpenQuality,
+  onOpenVariants,
   onOpenTracks,
   onRotate,
 }: Props): ReactElement {
@@ -79,7 +79,7 @@ export function BottomBar({
           <MenuButton
             icon="tune-variant"
             label={joinDetails(t('controls.quality'), entry.quality)}
-            onPress={onOpenQuality}
+            onPress={onOpenVariants}
           />
         )}
         {!isCasting && (

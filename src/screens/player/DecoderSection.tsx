@@ -4,8 +4,8 @@ import {useStore} from 'zustand';
 import {OptionRow} from '../../components/controls/OptionRow';
 import {Section} from '../../components/layout/Section';
 import {useDependencies} from '../../hooks/appContexts';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {canUseSystemDecoder} from '../../services/playback/decoderChoice';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
 import type {Decoder} from '../../types/playback';
 
 interface Props {

@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import {IconButton} from '../../components/controls/IconButton';
 import {useDependencies, useShowToast} from '../../hooks/appContexts';
 import {useCastStatus} from '../../hooks/playback/useCastStatus';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {spacing} from '../../themes/theme';
 import {ReceiverButton} from './ReceiverButton';
 

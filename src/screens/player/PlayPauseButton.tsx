@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {IconButton} from '../../components/controls/IconButton';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {isReconnecting} from '../../services/playback/retryMachine';
 import {colors} from '../../themes/theme';
 
-const BUTTON_SIZE = 76;
+const BUTTON_SIZE_DP = 76;
 
 /** A spinner surrounds the button while playback waits for data. */
 export function PlayPauseButton({
@@ -38,13 +38,13 @@ export function PlayPauseButton({
         icon={action}
         label={t(`controls.${action}`)}
         background="none"
-        size={BUTTON_SIZE}
+        size={BUTTON_SIZE_DP}
         onPress={runAction}
       />
       {isBuffering && action === 'pause' && (
         <View style={styles.spinner}>
           <ActivityIndicator
-            size={BUTTON_SIZE}
+            size={BUTTON_SIZE_DP}
             color={colors.accent.primary}
             aria-label={t('common:loading')}
           />
@@ -56,7 +56,7 @@ export function PlayPauseButton({
 
 const styles = StyleSheet.create({
   ring: {
-    borderRadius: BUTTON_SIZE,
+    borderRadius: BUTTON_SIZE_DP,
     borderWidth: 2,
     borderColor: colors.line.border,
     backgroundColor: colors.player.button,

@@ -26,7 +26,9 @@ export function PlayerView({
   const entryId = useStore(session.store, state => state.entry.id);
   const {title} = useContentHeading(playable.content);
   const {saveVariantChoice} = useVariantChoices();
-  const [openSheet, setOpenSheet] = useState<'quality' | 'tracks' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'variants' | 'tracks' | null>(
+    null,
+  );
   const [isScrubbing, setIsScrubbing] = useState(false);
 
   function switchVariant(entry: Entry): void {
@@ -48,14 +50,14 @@ export function PlayerView({
             session={session}
             playable={playable}
             onScrubbingChange={setIsScrubbing}
-            onOpenQuality={() => setOpenSheet('quality')}
+            onOpenVariants={() => setOpenSheet('variants')}
             onOpenTracks={() => setOpenSheet('tracks')}
             onRotate={onRotate}
           />
         }
       />
       <VariantSheet
-        isVisible={openSheet === 'quality'}
+        isVisible={openSheet === 'variants'}
         onClose={() => setOpenSheet(null)}
         title={title}
         entries={playable.entries}

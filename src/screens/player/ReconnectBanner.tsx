@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native-paper';
 import {useStore} from 'zustand';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {
   isReconnecting,
   MAX_RETRY_COUNT,

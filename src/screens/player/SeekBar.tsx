@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import {Text} from '../../components/base/Text';
 import {Slider} from '../../components/controls/Slider';
 import {formatTimecode} from '../../i18n/formatText';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {spacing} from '../../themes/theme';
 
 /** At fontScale 1. In a narrower window, the times go below the slider. */

@@ -5,7 +5,7 @@ import {Text} from '../../components/base/Text';
 import {IconButton} from '../../components/controls/IconButton';
 import {useContentHeading} from '../../hooks/playback/useContentHeading';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {sizes, spacing} from '../../themes/theme';
 import type {Content} from '../../types/library';
 import {OutputButtons} from './OutputButtons';

@@ -6,7 +6,7 @@ import {OptionRow} from '../../components/controls/OptionRow';
 import {Section} from '../../components/layout/Section';
 import type {ModalProps} from '../../components/overlays/ModalSurface';
 import {Sheet} from '../../components/overlays/Sheet';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {spacing} from '../../themes/theme';
 import type {Track} from '../../types/playback';
 import {DecoderSection} from './DecoderSection';

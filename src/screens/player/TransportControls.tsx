@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {IconButton} from '../../components/controls/IconButton';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {spacing} from '../../themes/theme';
 import {PlayPauseButton} from './PlayPauseButton';
 
-const SKIP_BUTTON_SIZE = 56;
+const SKIP_BUTTON_SIZE_DP = 56;
 
 export function TransportControls({
   session,
@@ -29,7 +29,7 @@ export function TransportControls({
           icon="rewind-10"
           label={t('controls.skipBack')}
           background="overlay"
-          size={SKIP_BUTTON_SIZE}
+          size={SKIP_BUTTON_SIZE_DP}
           onPress={() => session.skip('back')}
         />
       )}
@@ -39,7 +39,7 @@ export function TransportControls({
           icon="fast-forward-10"
           label={t('controls.skipForward')}
           background="overlay"
-          size={SKIP_BUTTON_SIZE}
+          size={SKIP_BUTTON_SIZE_DP}
           onPress={() => session.skip('forward')}
         />
       )}

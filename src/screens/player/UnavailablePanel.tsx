@@ -4,12 +4,12 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Text} from '../../components/base/Text';
 import {Button} from '../../components/controls/Button';
+import {useAnnouncement} from '../../hooks/accessibility';
 import {useDependencies} from '../../hooks/appContexts';
 import {usePlaybackGate} from '../../hooks/billing/usePlaybackGate';
-import {useAnnouncement} from '../../hooks/useAccessibility';
 import {joinLabels} from '../../i18n/formatText';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {canUseSystemDecoder} from '../../services/playback/decoderChoice';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
 import {colors, spacing} from '../../themes/theme';
 
 interface Props {

@@ -4,8 +4,8 @@ import {useStore} from 'zustand';
 import {IconButton} from '../../components/controls/IconButton';
 import {useStartPlayback} from '../../hooks/billing/useStartPlayback';
 import {useContentHeading} from '../../hooks/playback/useContentHeading';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import {isUpNextDue} from '../../services/playback/nextEpisode';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
 import type {Episode} from '../../types/library';
 import {Banner} from './Banner';
 

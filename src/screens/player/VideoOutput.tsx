@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {useDependencies} from '../../hooks/appContexts';
-import type {PlaybackSession} from '../../services/playback/playbackSession';
+import type {PlaybackSession} from '../../services/playback/createPlaybackSession';
 import type {VideoPlayerProps} from '../../types/playback';
 import {CastPlayer} from './CastPlayer';
 

@@ -149,7 +149,7 @@ test('deletes the copy of a picked file when the form is left', async () => {
   await waitFor(async () => expect(await files.listFileNames()).toEqual([]));
 });
 
-test('opens with a file that another app hands over', async () => {
+test('opens with a file from "Open with"', async () => {
   const dependencies = createTestDependencies();
   const uri = dependencies.files.createExternalFile('Shared.m3u', PLAYLIST);
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(uri);

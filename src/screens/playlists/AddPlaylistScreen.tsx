@@ -6,16 +6,16 @@ import {EnrichSwitchRow} from '../../components/controls/EnrichSwitchRow';
 import {Card, ListCard} from '../../components/layout/Card';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {StackHeader} from '../../components/layout/StackHeader';
+import {ImportProgressCard} from '../../components/playlists/ImportProgressCard';
+import {PlaylistFailureNotice} from '../../components/playlists/PlaylistFailureNotice';
 import {useAddPlaylist} from '../../hooks/playlists/useAddPlaylist';
 import {usePickedFile} from '../../hooks/playlists/usePickedFile';
 import {usePlaylistValidation} from '../../hooks/playlists/usePlaylistValidation';
 import {selectFirstContentTab} from '../../services/playlist/selectFirstContentTab';
-import {suggestPlaylistName} from '../../services/playlist/sourceUrl';
+import {suggestPlaylistName} from '../../services/playlist/suggestPlaylistName';
 import type {RootScreenProps} from '../../types/navigation';
 import type {PlaylistSource} from '../../types/playlist';
 import {DiscardDialog} from './DiscardDialog';
-import {FailureNotice} from './FailureNotice';
-import {ImportProgressCard} from './ImportProgressCard';
 import {FileField, NameField, StorageNote, UrlField} from './PlaylistFields';
 import {ScrollTarget} from './ScrollTarget';
 import {SourceTypeTabs} from './SourceTypeTabs';
@@ -31,7 +31,7 @@ export function AddPlaylistScreen({
   const [url, setUrl] = useState(initialUrl);
   const {file, pickFile, releaseFile} = usePickedFile(route.params.file);
   const [typedName, setTypedName] = useState<string>();
-  const [isSubmitted, setSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const {addPlaylist, task, failure} = useAddPlaylist(({report}) =>
     navigation.popTo('Home', {screen: selectFirstContentTab([report])}),
   );
@@ -45,11 +45,11 @@ export function AddPlaylistScreen({
 
   function submitForm(): void {
     if (!source || nameError || sourceError) {
-      setSubmitted(true);
+      setIsSubmitted(true);
       scrollRef.current?.scrollTo({y: 0, animated: false});
       return;
     }
-    setSubmitted(false);
+    setIsSubmitted(false);
     Keyboard.dismiss();
     if (source.type === 'file') {
       releaseFile();
@@ -95,7 +95,7 @@ export function AddPlaylistScreen({
       </ListCard>
       {failure && failure.code !== 'canceled' && (
         <ScrollTarget scrollRef={scrollRef}>
-          <FailureNotice failure={failure} />
+          <PlaylistFailureNotice failure={failure} />
         </ScrollTarget>
       )}
       {task ? (

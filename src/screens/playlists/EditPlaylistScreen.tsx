@@ -4,16 +4,16 @@ import {Keyboard} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {ListRow} from '../../components/controls/ListRow';
 import {Card, ListCard} from '../../components/layout/Card';
+import {ImportProgressCard} from '../../components/playlists/ImportProgressCard';
+import {PlaylistFailureNotice} from '../../components/playlists/PlaylistFailureNotice';
 import {usePlaylistChanges} from '../../hooks/playlists/usePlaylistChanges';
 import {usePlaylistValidation} from '../../hooks/playlists/usePlaylistValidation';
 import {useRefreshPlaylist} from '../../hooks/playlists/useRefreshPlaylist';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import {maskCredentials} from '../../services/playlist/maskCredentials';
+import {maskCredentials} from '../../services/urls/maskCredentials';
 import type {RootScreenProps} from '../../types/navigation';
 import type {Playlist, PlaylistSource} from '../../types/playlist';
 import {DiscardDialog} from './DiscardDialog';
-import {FailureNotice} from './FailureNotice';
-import {ImportProgressCard} from './ImportProgressCard';
 import {NameField, UrlField} from './PlaylistFields';
 import {PlaylistScreen} from './PlaylistScreen';
 
@@ -23,7 +23,7 @@ function PlaylistForm({playlist}: {playlist: Playlist}): ReactElement {
   const savedUrl = playlist.sourceUrl ?? '';
   const [name, setName] = useState(playlist.name);
   const [url, setUrl] = useState(savedUrl);
-  const [isUrlRevealed, setUrlRevealed] = useState(false);
+  const [isUrlRevealed, setIsUrlRevealed] = useState(false);
   const {startRename, isSaving} = usePlaylistChanges(playlist.id);
   const {startRefresh, task, failure} = useRefreshPlaylist(playlist);
   const {validateName, validateSource} = usePlaylistValidation(playlist.id);
@@ -50,7 +50,7 @@ function PlaylistForm({playlist}: {playlist: Playlist}): ReactElement {
         <ImportProgressCard task={task} />
       ) : (
         <>
-          <FailureNotice failure={failure} />
+          <PlaylistFailureNotice failure={failure} />
           <Card>
             <NameField
               value={name}
@@ -71,7 +71,7 @@ function PlaylistForm({playlist}: {playlist: Playlist}): ReactElement {
                   iconColor="blue"
                   label={t('form.changeUrl')}
                   description={maskCredentials(savedUrl)}
-                  onPress={() => setUrlRevealed(true)}
+                  onPress={() => setIsUrlRevealed(true)}
                 />
               </ListCard>
             )}

@@ -72,7 +72,7 @@ describe('refresh', () => {
   test('shows the offline message without a connection', async () => {
     const {dependencies, server} = await openUrlPlaylist();
     server.close();
-    dependencies.connectivity.isConnected = () => false;
+    dependencies.connectivity.setConnected(false);
 
     await pressButton('Refresh');
 
@@ -81,9 +81,7 @@ describe('refresh', () => {
 
   test('continues while the user browses the old content', async () => {
     const {server} = await openUrlPlaylist();
-    const pendingResponse = new Promise(resolve =>
-      server.setResponse((_, response) => resolve(response)),
-    );
+    const pendingResponse = server.deferResponse();
     await pressButton('Refresh');
     await pressButton('Back');
     await selectTab('Channels');

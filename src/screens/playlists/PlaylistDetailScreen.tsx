@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {ImportProgressCard} from '../../components/playlists/ImportProgressCard';
+import {PlaylistFailureNotice} from '../../components/playlists/PlaylistFailureNotice';
 import {useShowToast} from '../../hooks/appContexts';
 import {useCopyPlaylistFile} from '../../hooks/playlists/useCopyPlaylistFile';
 import {usePlaylistChanges} from '../../hooks/playlists/usePlaylistChanges';
@@ -10,8 +12,6 @@ import {useRefreshPlaylist} from '../../hooks/playlists/useRefreshPlaylist';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../types/navigation';
 import type {Playlist} from '../../types/playlist';
-import {FailureNotice} from './FailureNotice';
-import {ImportProgressCard} from './ImportProgressCard';
 import {PlaylistScreen} from './PlaylistScreen';
 import {PlaylistSummaryCard} from './PlaylistSummaryCard';
 import {ReportCounts} from './ReportCounts';
@@ -27,10 +27,10 @@ function PlaylistDetails({playlist}: {playlist: Playlist}): ReactElement {
     startRefresh({type: 'file', file}),
   );
   const {startDelete, isSaving} = usePlaylistChanges(id);
-  const [isConfirmingDelete, setConfirmingDelete] = useState(false);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   function confirmDelete(): void {
-    setConfirmingDelete(false);
+    setIsConfirmingDelete(false);
     startDelete(() => {
       navigation.goBack();
       showToast({status: 'success', message: t('deleted', {name})});
@@ -50,7 +50,7 @@ function PlaylistDetails({playlist}: {playlist: Playlist}): ReactElement {
   return (
     <>
       <PlaylistSummaryCard playlist={playlist} />
-      <FailureNotice failure={lastFailure} />
+      <PlaylistFailureNotice failure={lastFailure} />
       {!lastFailure && <ReportCounts report={report} />}
       <Button
         icon={isUrl ? 'refresh' : 'file-replace-outline'}
@@ -71,7 +71,7 @@ function PlaylistDetails({playlist}: {playlist: Playlist}): ReactElement {
           icon="delete"
           label={t('detail.delete')}
           isBusy={isSaving}
-          onPress={() => setConfirmingDelete(true)}
+          onPress={() => setIsConfirmingDelete(true)}
         />
       </ButtonRow>
       {/* After a failure, the buttons that resolve it come first. */}
@@ -84,7 +84,7 @@ function PlaylistDetails({playlist}: {playlist: Playlist}): ReactElement {
         message={t('detail.deleteMessage')}
         confirmLabel={t('detail.deleteConfirm')}
         onConfirm={confirmDelete}
-        onClose={() => setConfirmingDelete(false)}
+        onClose={() => setIsConfirmingDelete(false)}
       />
     </>
   );

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../components/base/Icon';
 import {Text} from '../../components/base/Text';
-import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {IconButton} from '../../components/controls/IconButton';
 import {ListCard} from '../../components/layout/Card';
 import {useDependencies} from '../../hooks/appContexts';
 import {useFormatters} from '../../hooks/useFormatters';
-import {maskCredentials} from '../../services/playlist/maskCredentials';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
+import {maskCredentials} from '../../services/urls/maskCredentials';
 import {colors, radii, spacing, tiles} from '../../themes/theme';
 import type {Playlist} from '../../types/playlist';
 
@@ -43,7 +43,7 @@ function PropertyRow({
 
 function SourceUrlRow({url}: {url: string}): ReactElement {
   const {t} = useTranslation('playlists');
-  const [isRevealed, setRevealed] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
   return (
     <PropertyRow
       icon="link-variant"
@@ -55,7 +55,7 @@ function SourceUrlRow({url}: {url: string}): ReactElement {
           color="secondary"
           background="none"
           label={t(isRevealed ? 'detail.hideUrl' : 'detail.showUrl')}
-          onPress={() => setRevealed(!isRevealed)}
+          onPress={() => setIsRevealed(!isRevealed)}
         />
       }
     />

@@ -17,12 +17,12 @@ const COUNT_TILES = [
   {countName: 'skippedLineCount', icon: 'alert-outline', color: 'gray'},
 ] as const;
 
-const MIN_TILE_WIDTH = 112;
+const MIN_TILE_WIDTH_DP = 112;
 
 export function ReportCounts({report}: {report: ParseReport}): ReactElement {
   const {t} = useTranslation('playlists');
   const {formatNumber} = useFormatters();
-  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_TILE_WIDTH_DP * useWindowDimensions().fontScale;
   return (
     <Section title={t('report.title')}>
       <View style={styles.grid}>

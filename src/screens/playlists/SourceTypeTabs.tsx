@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/controls/Chip';
-import {useTabRole} from '../../components/controls/useTabRole';
+import {useTabRole} from '../../hooks/useTabRole';
 import {colors, radii} from '../../themes/theme';
 import type {Playlist} from '../../types/playlist';
 

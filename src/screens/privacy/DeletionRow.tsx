@@ -11,7 +11,7 @@ const ICONS = {history: 'history', allData: 'delete-forever'} as const;
 
 export function DeletionRow({scope}: {scope: DeletionScope}): ReactElement {
   const {t} = useTranslation('privacy');
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const {startDeletion, isDeleting} = useDataDeletion(scope);
   return (
     <>
@@ -26,17 +26,17 @@ export function DeletionRow({scope}: {scope: DeletionScope}): ReactElement {
         }
         accessory={null}
         disabled={isDeleting}
-        onPress={() => setConfirming(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        onClose={() => setConfirming(false)}
+        onClose={() => setIsConfirming(false)}
         icon={ICONS[scope]}
         title={t(`deletion.${scope}.title`)}
         message={t(`deletion.${scope}.message`)}
         confirmLabel={t(`deletion.${scope}.confirm`)}
         onConfirm={() => {
-          setConfirming(false);
+          setIsConfirming(false);
           startDeletion();
         }}
       />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ListCard} from '../../components/layout/Card';
 import {InfoRow} from '../../components/layout/InfoRow';
+import {PlaylistFailureNotice} from '../../components/playlists/PlaylistFailureNotice';
 import {usePlaylists} from '../../hooks/playlists/usePlaylists';
 import {joinDetails} from '../../i18n/formatText';
 import type {
@@ -10,7 +11,6 @@ import type {
   RestoreReport,
 } from '../../services/backup/restoreBackup';
 import {spacing} from '../../themes/theme';
-import {FailureNotice} from '../playlists/FailureNotice';
 
 const COUNT_NAMES = [
   'favorites',
@@ -43,7 +43,7 @@ function PlaylistResultRow({
         detail={t('restore.playlist.failed')}
       />
       <View style={styles.failure}>
-        <FailureNotice failure={outcome} />
+        <PlaylistFailureNotice failure={outcome} />
       </View>
     </View>
   );

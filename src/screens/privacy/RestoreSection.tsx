@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
 import {Notice} from '../../components/feedback/Notice';
 import {Section} from '../../components/layout/Section';
+import {ImportProgressCard} from '../../components/playlists/ImportProgressCard';
 import {useRestoreBackup} from '../../hooks/privacy/useRestoreBackup';
 import {MAX_BACKUP_MEGABYTES} from '../../services/backup/backupFormat';
-import {ImportProgressCard} from '../playlists/ImportProgressCard';
 import {RestoreReportCard} from './RestoreReportCard';
 
 export function RestoreSection(): ReactElement {

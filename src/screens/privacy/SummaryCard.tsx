@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../components/base/Icon';
 import {Text} from '../../components/base/Text';
-import {useIsTextLarge} from '../../components/base/useIsTextLarge';
 import {GradientCard} from '../../components/layout/GradientCard';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {spacing} from '../../themes/theme';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {useAnnouncement} from '../../hooks/useAccessibility';
+import {useAnnouncement} from '../../hooks/accessibility';
 
 export function NoResults({query}: {query: string}): ReactElement {
   const {t} = useTranslation('search');

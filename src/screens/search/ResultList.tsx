@@ -7,8 +7,8 @@ import {QueryFallback} from '../../components/feedback/QueryFallback';
 import {cardStyles} from '../../components/layout/Card';
 import {SectionHeading} from '../../components/layout/Section';
 import {ContentRow} from '../../components/media/ContentRow';
+import {useAnnouncement} from '../../hooks/accessibility';
 import {useLibraryQuery} from '../../hooks/libraryQueries';
-import {useAnnouncement} from '../../hooks/useAccessibility';
 import {useContentPadding} from '../../hooks/useContentPadding';
 import {
   countResults,
@@ -17,13 +17,13 @@ import {
 } from '../../services/search/resultGroups';
 import {searchLibrary} from '../../services/search/searchLibrary';
 import {spacing} from '../../themes/theme';
-import type {ChannelRow, Title} from '../../types/library';
+import type {LibraryItem} from '../../types/library';
 import {ChannelResult} from './ChannelResult';
 import {NoResults} from './NoResults';
 
 interface Props {
   query: string;
-  onOpen: (item: ChannelRow | Title) => void;
+  onOpen: (item: LibraryItem) => void;
 }
 
 export function ResultList({query, onOpen}: Props): ReactElement {

@@ -2,8 +2,8 @@ import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {Icon} from '../../components/base/Icon';
+import {BackButton} from '../../components/controls/BackButton';
 import {IconButton} from '../../components/controls/IconButton';
-import {BackButton} from '../../components/layout/StackHeader';
 import {colors, radii, sizes, spacing, typography} from '../../themes/theme';
 
 /** Bounds the size of the stored search history. */

@@ -1,17 +1,16 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
-import {
-  enterQuery,
-  expectSuggestions,
-  findRowImage,
-  listHeadings,
-  submitQuery,
-} from '../../../test/support/listActions';
-import {waitForPlayer} from '../../../test/support/playback';
+import {findRowImage, listHeadings} from '../../../test/support/listActions';
+import {waitForPlayer} from '../../../test/support/playerActions';
 import {
   renderAppWithPlaylist,
   restartApp,
 } from '../../../test/support/renderApp';
+import {
+  enterQuery,
+  expectSuggestions,
+  submitQuery,
+} from '../../../test/support/searchActions';
 import {
   importPlaylistFile,
   pressButton,
@@ -253,11 +252,11 @@ describe('recent queries', () => {
 test.each([
   ['suggestions', enterQuery],
   ['results', submitQuery],
-])('%s read images from the cache only', async (_name, searchFor) => {
+])('%s read images from the cache only', async (_, runSearch) => {
   await openSearch(
     PLAYLIST.replaceAll(':-1', ':-1 tvg-logo="http://media.test/logo.png"'),
   );
-  await searchFor('harbor');
+  await runSearch('harbor');
   expect(await findRowImage(/^Harbor News,/)).toHaveProp('isCacheOnly', true);
   expect(await findRowImage(/^Harbor Lights,/)).toHaveProp('isCacheOnly', true);
 });

@@ -8,7 +8,7 @@ import {useSearchHistory} from '../../hooks/search/useSearchHistory';
 import {useContentPadding} from '../../hooks/useContentPadding';
 import {useOpenTitle} from '../../hooks/useOpenTitle';
 import {canSuggest} from '../../services/search/canSuggest';
-import type {ChannelRow, Title} from '../../types/library';
+import type {LibraryItem} from '../../types/library';
 import {RecentQueries} from './RecentQueries';
 import {ResultList} from './ResultList';
 import {SearchHeader} from './SearchHeader';
@@ -35,7 +35,7 @@ export function SearchScreen(): ReactElement {
     }
   }
 
-  function openItem(item: ChannelRow | Title): void {
+  function openItem(item: LibraryItem): void {
     saveQuery(query);
     if (item.kind === 'channel') {
       launchChannel(item);

@@ -11,12 +11,12 @@ import {ContentRow, getItemName} from '../../components/media/ContentRow';
 import {useLibraryQuery} from '../../hooks/libraryQueries';
 import {listSuggestions} from '../../services/search/searchLibrary';
 import {spacing} from '../../themes/theme';
-import type {ChannelRow, Title} from '../../types/library';
+import type {LibraryItem} from '../../types/library';
 import {NoResults} from './NoResults';
 
 interface Props {
   query: string;
-  onOpen: (item: ChannelRow | Title) => void;
+  onOpen: (item: LibraryItem) => void;
   /** Puts a suggestion's name in the search field. */
   onComplete: (name: string) => void;
   onSubmit: () => void;

@@ -9,10 +9,10 @@ import {Section} from '../../components/layout/Section';
 import {StackHeader} from '../../components/layout/StackHeader';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import {SubscriptionSection} from '../subscription/SubscriptionSection';
-import {CloudSyncSection} from '../sync/CloudSyncSection';
-import {ClearCacheRow} from '../titles/ClearCacheRow';
+import {ClearCacheRow} from './ClearCacheRow';
+import {CloudSyncSection} from './CloudSyncSection';
 import {PlaylistsSection} from './PlaylistsSection';
+import {SubscriptionSection} from './SubscriptionSection';
 
 /** A tab, and also a stack screen that Welcome opens. */
 export function SettingsScreen(): ReactElement {

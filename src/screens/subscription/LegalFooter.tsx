@@ -5,9 +5,9 @@ import {Text} from '../../components/base/Text';
 import {Touchable} from '../../components/controls/Touchable';
 import {useOpenLink} from '../../hooks/useOpenLink';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {STORE_LINKS} from '../../services/billing/storeLinks';
 import {spacing} from '../../themes/theme';
 import type {Billing} from '../../types/billing';
-import {STORE_LINKS} from './storeLinks';
 
 function TextLink({
   label,

@@ -1,12 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/base/Text';
 import {IconButton} from '../../components/controls/IconButton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useDependencies} from '../../hooks/appContexts';
 import {useEntitlement} from '../../hooks/billing/useEntitlement';
+import {useIsWindowShort} from '../../hooks/useIsWindowShort';
 import {TRIAL_DAY_COUNT} from '../../services/billing/entitlement';
 import {spacing} from '../../themes/theme';
 import type {RootScreenProps} from '../../types/navigation';
@@ -15,18 +16,15 @@ import {LegalFooter} from './LegalFooter';
 import {PaywallArtwork} from './PaywallArtwork';
 import {PurchasePanel} from './PurchasePanel';
 
-/** In a shorter window, the artwork would push Subscribe off the screen. */
-const MIN_ARTWORK_WINDOW_HEIGHT = 700;
-
 export function PaywallScreen({
   navigation,
   route,
 }: RootScreenProps<'Paywall'>): ReactElement {
   const {t} = useTranslation(['subscription', 'common']);
   const {provider} = useDependencies().billing;
-  const {status, trialDaysLeft} = useEntitlement();
+  const {status, remainingTrialDayCount} = useEntitlement();
   const isFocused = useIsFocused();
-  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_WINDOW_HEIGHT;
+  const hasArtwork = !useIsWindowShort();
   const {pendingRequest} = route.params;
 
   // A purchase, a restore and a late approval all arrive as this status.
@@ -64,7 +62,7 @@ export function PaywallScreen({
           </Text>
           <Text variant="smallBody" color="secondary" isCentered>
             {status === 'trial'
-              ? t('paywall.trial', {count: trialDaysLeft})
+              ? t('paywall.trial', {count: remainingTrialDayCount})
               : t(`paywall.${status}`, {dayCount: TRIAL_DAY_COUNT})}
           </Text>
         </View>

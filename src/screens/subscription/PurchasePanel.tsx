@@ -6,9 +6,9 @@ import {Text} from '../../components/base/Text';
 import {Button} from '../../components/controls/Button';
 import {Notice} from '../../components/feedback/Notice';
 import {cardStyles} from '../../components/layout/Card';
+import {useAnnouncement} from '../../hooks/accessibility';
 import {usePurchase} from '../../hooks/billing/usePurchase';
 import {useRestorePurchases} from '../../hooks/billing/useRestorePurchases';
-import {useAnnouncement} from '../../hooks/useAccessibility';
 import {colors, spacing} from '../../themes/theme';
 import type {Billing} from '../../types/billing';
 

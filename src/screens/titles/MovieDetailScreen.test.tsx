@@ -1,19 +1,17 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {advanceClock} from '../../../test/support/deviceActions';
 import {
   closePlayer,
   playToPosition,
   waitForPlayer,
-} from '../../../test/support/playback';
+} from '../../../test/support/playerActions';
 import {restartApp} from '../../../test/support/renderApp';
-import {
-  listImages,
-  pressLink,
-  renderMovieGrid,
-} from '../../../test/support/titleActions';
+import {listImages, renderMovieGrid} from '../../../test/support/titleActions';
 import {
   enterText,
   pressButton,
+  pressLink,
   selectTab,
 } from '../../../test/support/userActions';
 import type {MetadataRecord} from '../../types/metadata';
@@ -83,7 +81,7 @@ describe('details', () => {
       records: [HEAT],
       isUnresponsive: true,
     });
-    await act(async () => clock.advanceTime(10_000));
+    await advanceClock(clock, 10_000);
     metadataClient.isUnresponsive = false;
     await pressButton('Heat, 1995');
     await screen.findByText('Details have not loaded yet');

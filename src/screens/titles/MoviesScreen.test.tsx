@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {createTestDependencies} from '../../../test/support/createTestDependencies';
+import {advanceClock} from '../../../test/support/deviceActions';
 import {
   renderAppWithPlaylist,
   restartApp,
@@ -125,7 +126,7 @@ describe('an arriving record', () => {
     await screen.findByText('Details loaded for 0 of 2');
 
     await act(async () => metadataClient.respondTo('Birch'));
-    await act(async () => clock.advanceTime(1000));
+    await advanceClock(clock, 1000);
 
     expect(
       await screen.findByText('Details loaded for 1 of 2'),

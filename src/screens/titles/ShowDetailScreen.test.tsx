@@ -4,7 +4,7 @@ import {
   closePlayer,
   playToPosition,
   waitForPlayer,
-} from '../../../test/support/playback';
+} from '../../../test/support/playerActions';
 import {renderAppWithPlaylist} from '../../../test/support/renderApp';
 import {pressButton, selectTab} from '../../../test/support/userActions';
 

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {listEpisodes} from '../../database/episodes';
-import {useLibraryQuery} from '../../hooks/libraryQueries';
 import {useTitleDetails} from '../../hooks/metadata/useTitleDetails';
+import {useEpisodes} from '../../hooks/titles/useEpisodes';
 import type {RootScreenProps} from '../../types/navigation';
 import {DetailFallback} from './detail/DetailFallback';
 import {ShowDetail} from './show/ShowDetail';
@@ -11,9 +10,7 @@ export function ShowDetailScreen({
 }: RootScreenProps<'ShowDetail'>): ReactElement {
   const {contentKey} = route.params;
   const detailsQuery = useTitleDetails(contentKey);
-  const episodesQuery = useLibraryQuery(['episodes', contentKey], database =>
-    listEpisodes(database, contentKey),
-  );
+  const episodesQuery = useEpisodes(contentKey);
   if (!detailsQuery.data) {
     return <DetailFallback query={detailsQuery} />;
   }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppLogo} from '../../components/base/AppLogo';
 import {Text} from '../../components/base/Text';
 import {IconButton} from '../../components/controls/IconButton';
@@ -8,15 +8,14 @@ import {TileButton} from '../../components/controls/TileButton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useClipboardUrl} from '../../hooks/playlists/useClipboardUrl';
 import {useCopyPlaylistFile} from '../../hooks/playlists/useCopyPlaylistFile';
+import {useIsWindowShort} from '../../hooks/useIsWindowShort';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {spacing} from '../../themes/theme';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation(['playlists', 'common']);
   const navigation = useRootNavigation();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const {hasUrl, pasteUrl} = useClipboardUrl(url =>
     navigation.navigate('AddPlaylist', {sourceType: 'url', url}),
   );
@@ -27,9 +26,9 @@ export function WelcomeScreen(): ReactElement {
   return (
     <ScrollScreen background="highlight">
       <View style={styles.brand}>
-        <AppLogo size={isShortWindow ? 56 : 104} />
+        <AppLogo size={isWindowShort ? 56 : 104} />
         <Text
-          variant={isShortWindow ? 'largeTitle' : 'display'}
+          variant={isWindowShort ? 'largeTitle' : 'display'}
           role="heading"
           style={styles.name}>
           {t('common:appName')}

@@ -2,7 +2,6 @@ import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {addFavorite} from '../../../test/support/createSyncDevice';
 import {createTestLibrary} from '../../../test/support/createTestLibrary';
 import {createTestStores} from '../../../test/support/createTestStores';
-import {registerCleanup} from '../../../test/support/registerCleanup';
 import {startPlaylistServer} from '../../../test/support/startPlaylistServer';
 import {listPlaylists} from '../../database/playlists';
 import {MAX_BACKUP_BYTES} from './backupFormat';
@@ -17,7 +16,6 @@ type Device = Awaited<ReturnType<typeof createDevice>>;
 
 async function createDevice() {
   const library = await createTestLibrary();
-  registerCleanup(library.close);
   return {
     ...library,
     ...(await createTestStores({clock: library.context.clock})),
@@ -69,12 +67,11 @@ beforeEach(async () => {
 });
 
 describe('records', () => {
-  test('every kind of record and the preferences reach a new device', async () => {
+  test('every kind of record reaches a new device', async () => {
     source.stores.recents.getState().setValue(MOVIE_KEY, {playedAt: 1});
     source.stores.corrections
       .getState()
       .setValue(MOVIE_KEY, {type: 'replaced', title: 'Ran', year: 1985});
-    setEnrichEnabled(source, false);
 
     const report = await restoreFile(target, await exportText(source));
 
@@ -94,6 +91,13 @@ describe('records', () => {
         source.stores[name].getState().records,
       );
     }
+  });
+
+  test('the preferences reach a new device', async () => {
+    setEnrichEnabled(source, false);
+
+    await restoreFile(target, await exportText(source));
+
     expect(target.stores.preferences.getState().value.enrichEnabled).toBe(
       false,
     );

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {parseJson} from '../../storage/createCollection';
+import {parseJson} from '../../storage/parseJson';
 import {
   createRecordSchema,
   favoriteSchema,
@@ -9,14 +9,16 @@ import {
   recentSchema,
   timestampSchema,
 } from '../../storage/recordSchemas';
+import {splitIntoBatches} from '../../storage/splitIntoBatches';
 import type {UserRecord} from '../../types/records';
+import {BYTES_PER_MEGABYTE} from '../byteUnits';
 import {hashContentKey} from '../records/hashContentKey';
 import {BackupError} from './BackupError';
 
 export const BACKUP_FORMAT = 'cueshelf-backup';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 20;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;
 
 /** Verifying this many records takes at most two frames on Hermes. */
 const RECORDS_PER_TASK = 250;
@@ -58,10 +60,11 @@ async function verifyKeys({
   corrections,
 }: Backup): Promise<void> {
   const records = [...favorites, ...recents, ...progress, ...corrections];
-  for (let start = 0; start < records.length; start += RECORDS_PER_TASK) {
-    if (!records.slice(start, start + RECORDS_PER_TASK).every(hasValidKey)) {
+  for (const batch of splitIntoBatches(records, RECORDS_PER_TASK)) {
+    if (!batch.every(hasValidKey)) {
       throw new BackupError('damaged', 'hashedKey does not match contentKey');
     }
+    // Yields to the event loop, so that the UI stays responsive.
     await new Promise<void>(resolve => setTimeout(resolve, 0));
   }
 }

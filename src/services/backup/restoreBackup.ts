@@ -3,11 +3,11 @@ import type {Playlist, PlaylistFailure} from '../../types/playlist';
 import type {UserRecord} from '../../types/records';
 import type {BackupStores, RecordAccess} from '../../types/storeAccess';
 import {addPlaylistFromSource} from '../playlist/addPlaylistFromSource';
-import {toPlaylistError} from '../playlist/importErrors';
 import type {
   ImportControls,
   PlaylistContext,
 } from '../playlist/playlistContext';
+import {toPlaylistError} from '../playlist/PlaylistError';
 import type {Backup} from './backupFormat';
 
 /** Supplies cancellation and progress reporting to one playlist import. */

@@ -1,9 +1,7 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {FakeBilling} from '../../../test/fakes/FakeBilling';
-import {
-  createTestStores,
-  flushPromises,
-} from '../../../test/support/createTestStores';
+import {createTestStores} from '../../../test/support/createTestStores';
+import {flushPromises} from '../../../test/support/flushPromises';
 import {
   checkPlaybackAccess,
   purchaseSubscription,

@@ -25,16 +25,12 @@ export function selectFirstInstallAt(
     : platformAt;
 }
 
-function getTrialEndsAt(firstInstallAt: number | null, now: number): number {
-  return (firstInstallAt ?? now) + TRIAL_DURATION_MS;
-}
-
 /** The trial's end is not stored, so a wrong clock blocks only while it is wrong. */
 export function computeEntitlement(
   {subscription, firstInstallAt}: EntitlementRecord,
   now: number,
 ): Entitlement {
-  const trialEndsAt = getTrialEndsAt(firstInstallAt, now);
+  const trialEndsAt = (firstInstallAt ?? now) + TRIAL_DURATION_MS;
   if (subscription) {
     return {status: 'active', trialEndsAt, ...subscription};
   }
@@ -43,7 +39,10 @@ export function computeEntitlement(
 }
 
 /** A partial day counts as one. */
-export function countTrialDaysLeft(trialEndsAt: number, now: number): number {
+export function countRemainingTrialDays(
+  trialEndsAt: number,
+  now: number,
+): number {
   const dayCount = Math.ceil((trialEndsAt - now) / millisecondsInDay);
   return Math.min(dayCount, TRIAL_DAY_COUNT);
 }

@@ -1,12 +1,13 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {
   createMovieNames,
   createTestEnricher,
-  waitUntilIdle,
 } from '../../../test/support/createTestEnricher';
+import {flushPromises} from '../../../test/support/flushPromises';
 import {deletePlaylist} from '../playlist/managePlaylists';
 
-const THIRTY_DAYS_MS = 30 * 24 * 60 * 60 * 1000;
+const THIRTY_DAYS_MS = 30 * millisecondsInDay;
 
 describe('requests', () => {
   test('hold only the title, year and kind', async () => {
@@ -64,10 +65,10 @@ describe('requests', () => {
     enricher.prioritizeTitles(
       (await listMovies()).slice(30).map(title => title.contentKey),
     );
-    await waitUntilIdle();
+    await flushPromises();
     connectivity.setConnected(true);
     enricher.skipBackoff();
-    await waitUntilIdle();
+    await flushPromises();
 
     const firstTitles = listRequestedTitles().slice(0, 30);
     expect([...firstTitles].sort()).toEqual(names.slice(30));
@@ -118,7 +119,7 @@ describe('requests', () => {
     await deletePlaylist(library.context, playlist.id);
     await restartScan();
     client.respondTo('Film000');
-    await waitUntilIdle();
+    await flushPromises();
 
     expect(client.queries).toHaveLength(4);
   });
@@ -133,8 +134,8 @@ test('records that arrive during a transaction are saved together', async () => 
   const runTransaction = jest.spyOn(database, 'runTransaction');
 
   enricher.prioritizeTitles(contentKeys);
-  await database.runTransaction(waitUntilIdle);
-  await waitUntilIdle();
+  await database.runTransaction(flushPromises);
+  await flushPromises();
 
   expect(
     (await listMovies()).filter(title => title.metaStatus === 'pending'),
@@ -174,7 +175,7 @@ describe('the cache', () => {
     expect(await listMovies()).toMatchObject([{rating: 7}]);
 
     client.respondTo('Heat');
-    await waitUntilIdle();
+    await flushPromises();
     expect(await listMovies()).toMatchObject([{rating: 8}]);
   });
 
@@ -232,7 +233,7 @@ describe('a match correction', () => {
     await setCorrection(correction);
 
     await enricher.clearCache();
-    await waitUntilIdle();
+    await flushPromises();
 
     expect(await listMovies()).toMatchObject([{rating}]);
   });

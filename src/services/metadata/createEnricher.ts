@@ -5,7 +5,7 @@ import type {Page, PageCursor, Title} from '../../types/library';
 import type {TitleDetails} from '../../types/metadata';
 import {createRequestQueue, type QueuePosition} from './createRequestQueue';
 import {createSummaryWriter} from './createSummaryWriter';
-import type {EnrichmentOptions} from './EnrichmentOptions';
+import type {EnrichmentOptions} from './enrichmentOptions';
 import {createMetadataQuery} from './metadataQuery';
 import {readTitleDetails} from './readTitleDetails';
 
@@ -35,7 +35,7 @@ function shuffleTitles(titles: Title[]): Title[] {
     .map(({title}) => title);
 }
 
-/** Decides which titles are requested, and in which order. */
+/** Selects the titles to request, and their order. */
 export function createEnricher(options: EnrichmentOptions): Enricher {
   const {database, cache, clock, isEnabled, getCorrections, onStorageError} =
     options;

@@ -1,5 +1,5 @@
 import {createMetadataRecord} from '../../../test/fakes/FakeMetadataClient';
-import {startPlaylistServer} from '../../../test/support/startPlaylistServer';
+import {startLoopbackServer} from '../../../test/support/startLoopbackServer';
 import type {MetadataQuery} from '../../types/metadata';
 import {createHttpMetadataClient} from './createHttpMetadataClient';
 
@@ -7,10 +7,10 @@ const QUERY: MetadataQuery = {title: 'Heat', kind: 'movie'};
 const RECORD = createMetadataRecord({title: 'Heat', rating: 8.3});
 
 async function startBackend(statusCode: number, body = '', headers = {}) {
-  const server = await startPlaylistServer((_, response) =>
+  const server = await startLoopbackServer((_, response) =>
     response.writeHead(statusCode, headers).end(body),
   );
-  const client = createHttpMetadataClient(new URL(server.url).origin);
+  const client = createHttpMetadataClient(server.origin);
   return {
     server,
     fetchMetadata: (query = QUERY, signal = new AbortController().signal) =>

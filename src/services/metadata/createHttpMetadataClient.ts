@@ -1,4 +1,4 @@
-import {parseJson} from '../../storage/createCollection';
+import {parseJson} from '../../storage/parseJson';
 import type {
   MetadataClient,
   MetadataQuery,

@@ -1,8 +1,8 @@
 import {
   createMovieNames,
   createTestEnricher,
-  waitUntilIdle,
 } from '../../../test/support/createTestEnricher';
+import {flushPromises} from '../../../test/support/flushPromises';
 
 const UNAVAILABLE = {status: 'unavailable', retryAfterMs: null} as const;
 
@@ -14,7 +14,7 @@ test('keeps 4 requests in flight', async () => {
   expect(client.queries).toHaveLength(4);
 
   client.respondTo('Film001');
-  await waitUntilIdle();
+  await flushPromises();
   expect(client.queries).toHaveLength(5);
   expect(client.openRequests.size).toBe(4);
 });
@@ -83,7 +83,7 @@ test('retries at once when the backoff is skipped', async () => {
   await restartScan();
 
   enricher.skipBackoff();
-  await waitUntilIdle();
+  await flushPromises();
 
   expect(client.queries).toHaveLength(2);
 });
@@ -95,7 +95,7 @@ test('does not repeat a running request when the scan restarts', async () => {
 
   await restartScan();
   client.respondTo('Heat');
-  await waitUntilIdle();
+  await flushPromises();
 
   expect(client.queries).toHaveLength(1);
   expect(await listMovies()).toMatchObject([{metaStatus: 'notFound'}]);

@@ -1,6 +1,7 @@
 import type {MetadataQuery, MetadataResponse} from '../../types/metadata';
-import {createBackoff} from './createBackoff';
-import type {EnrichmentOptions} from './EnrichmentOptions';
+import {awaitWithTimeout} from '../awaitWithTimeout';
+import {createBackoff} from '../createBackoff';
+import type {EnrichmentOptions} from './enrichmentOptions';
 import {CACHE_LIFETIME_MS} from './metadataCache';
 import {createCacheKey} from './metadataQuery';
 
@@ -49,16 +50,15 @@ export function createRequestQueue({
     query,
     controller,
   }: Job): Promise<MetadataResponse> {
-    const cancelTimeout = clock.startTimer(
-      () => controller.abort(),
-      REQUEST_TIMEOUT_MS,
-    );
     try {
-      return await metadataClient.fetchMetadata(query, controller.signal);
+      return await awaitWithTimeout(
+        clock,
+        metadataClient.fetchMetadata(query, controller.signal),
+        REQUEST_TIMEOUT_MS,
+      );
     } catch {
+      controller.abort();
       return {status: 'unavailable', retryAfterMs: null};
-    } finally {
-      cancelTimeout();
     }
   }
 

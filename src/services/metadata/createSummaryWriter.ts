@@ -4,8 +4,8 @@ import {
 } from '../../database/titleSummaries';
 import {createTaskQueue} from '../../storage/createTaskQueue';
 import type {Title, TitleSummaryUpdate} from '../../types/library';
-import type {EnrichmentOptions} from './EnrichmentOptions';
-import {createSummary, readCacheEntries} from './readTitleDetails';
+import {createSummary, readCacheEntries} from './cacheEntries';
+import type {EnrichmentOptions} from './enrichmentOptions';
 
 interface SummaryWriter {
   /** Calls made during a transaction share the next one. */

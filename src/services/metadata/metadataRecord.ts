@@ -4,6 +4,7 @@ import type {MetadataQuery, MetadataRecord} from '../../types/metadata';
 export const MAX_TITLE_LENGTH = 300;
 export const MIN_YEAR = 1800;
 export const MAX_YEAR = 2200;
+export const MAX_RATING = 10;
 
 export const httpUrlSchema = z.url({protocol: /^https?$/});
 
@@ -18,7 +19,7 @@ export const metadataQuerySchema = z.object({
 export const metadataRecordSchema = z.object({
   title: z.string(),
   year: z.int().nullable(),
-  rating: z.number().min(0).max(10).nullable(),
+  rating: z.number().min(0).max(MAX_RATING).nullable(),
   plot: z.string().nullable(),
   genres: z.array(z.string()),
   cast: z.array(z.string()),

@@ -1,10 +1,10 @@
 import type {Episode} from '../../types/library';
 import type {Progress} from '../../types/records';
+import {sortEpisodes} from '../titles/seasons';
 import {
   isUpNextDue,
   selectFollowingEpisode,
   selectNextEpisode,
-  sortEpisodes,
 } from './nextEpisode';
 
 const WATCHED = {positionSec: 95, durationSec: 100, isWatched: true};

@@ -1,30 +1,15 @@
 import type {Episode} from '../../types/library';
 import type {Timeline} from '../../types/playback';
 import type {Progress} from '../../types/records';
+import {sortEpisodes} from '../titles/seasons';
 import {canResume, hasReachedWatchedPosition} from './progressRules';
 
-export const SPECIALS_SEASON = 0;
-
 const UP_NEXT_REMAINING_SEC = 20;
-const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
 export interface NextEpisode {
   episode: Episode;
   /** 'play' and 'rewatch' start from the beginning. */
   action: 'play' | 'resume' | 'rewatch';
-}
-
-function getSeasonRank({season}: Episode): number {
-  return season === SPECIALS_SEASON ? LAST_RANK : season ?? LAST_RANK - 1;
-}
-
-/** Returns numbered seasons, then unnumbered episodes as given, then specials. */
-export function sortEpisodes(episodes: readonly Episode[]): Episode[] {
-  return [...episodes].sort(
-    (first, second) =>
-      getSeasonRank(first) - getSeasonRank(second) ||
-      (first.episode ?? LAST_RANK) - (second.episode ?? LAST_RANK),
-  );
 }
 
 /** Selects the first unwatched episode. Returns null when episodes is empty. */

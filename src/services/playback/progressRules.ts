@@ -28,16 +28,10 @@ export function getProgressFraction(progress: Progress | undefined): number {
   return Math.min(1, progress.positionSec / progress.durationSec);
 }
 
-/**
- * Returns the value to store for "Mark watched" or "Mark unwatched". An
- * unwatched item has no progress, so it starts from the beginning.
- */
-export function applyWatchedMark(
-  progress: Progress | undefined,
-  isWatched: boolean,
-): Progress | null {
+/** Returns the value to store for "Mark watched". */
+export function applyWatchedMark(progress: Progress | undefined): Progress {
   const durationSec = progress?.durationSec ?? 0;
-  return isWatched ? {positionSec: durationSec, durationSec, isWatched} : null;
+  return {positionSec: durationSec, durationSec, isWatched: true};
 }
 
 export function hasReachedWatchedPosition(

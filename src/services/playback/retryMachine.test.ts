@@ -71,7 +71,7 @@ describe('the stall deadline', () => {
       68_000,
     ],
     ['is absent after closing', [[0, {type: 'closed'}]], null],
-  ])('%s', (_title, steps, expectedDeadline) => {
+  ])('%s', (_, steps, expectedDeadline) => {
     expect(getRetryDeadline(runSteps(...steps))).toBe(expectedDeadline);
   });
 });
@@ -161,7 +161,7 @@ describe('the failure after a successful retry', () => {
       ],
       1,
     ],
-  ])('%s', (_title, steps, expectedRetryCount) => {
+  ])('%s', (_, steps, expectedRetryCount) => {
     expect(runSteps(...FIRST_RETRY, ...steps).retryCount).toBe(
       expectedRetryCount,
     );

@@ -1,6 +1,6 @@
-import type {Content, Entry} from '../../types/library';
-import {isVideoFileUrl} from '../playlist/streamUrl';
-import {getUrlPath} from '../playlist/urlSyntax';
+import type {ContentKind, Entry} from '../../types/library';
+import {isVideoFileUrl} from '../urls/streamUrl';
+import {getUrlPath, hasHttpScheme} from '../urls/urlSyntax';
 
 export type StreamFormat =
   | 'hls'
@@ -30,7 +30,7 @@ const HLS_QUERY_VALUE = /[=.]m3u8(?:&|$)/i;
 
 /** Infers the format from `url` alone; a probe would use a second connection. */
 export function getStreamFormat(url: string): StreamFormat {
-  if (!/^https?:/i.test(url)) {
+  if (!hasHttpScheme(url)) {
     return 'nonHttp';
   }
   const path = getUrlPath(url);
@@ -39,9 +39,6 @@ export function getStreamFormat(url: string): StreamFormat {
 }
 
 /** The duration cannot decide, because live HLS reports its window length. */
-export function isLiveEntry(
-  contentKind: Content['kind'],
-  entry: Entry,
-): boolean {
+export function isLiveEntry(contentKind: ContentKind, entry: Entry): boolean {
   return contentKind === 'channel' && !isVideoFileUrl(entry.streamUrl);
 }

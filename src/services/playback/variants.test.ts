@@ -26,7 +26,7 @@ describe('selectVariant', () => {
       'english-hd',
     ],
     ['language before quality', {language: 'FR', quality: 'FHD'}, 'french-sd'],
-  ])('selects %s', (_title, chosenEntry, expectedId) => {
+  ])('selects %s', (_, chosenEntry, expectedId) => {
     const choice = createVariantChoice(createEntry(chosenEntry));
     expect(selectVariant(ENTRIES, choice)?.id).toBe(expectedId);
   });

@@ -10,3 +10,19 @@ export class PlaylistError extends Error {
     this.failure = failure;
   }
 }
+
+export function throwIfCanceled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new PlaylistError({code: 'canceled'});
+  }
+}
+
+/**
+ * Download and parse failures are PlaylistErrors already, so any other error
+ * comes from a file, the database or the user's records.
+ */
+export function toPlaylistError(error: unknown): PlaylistError {
+  return error instanceof PlaylistError
+    ? error
+    : new PlaylistError({code: 'storage'}, String(error));
+}

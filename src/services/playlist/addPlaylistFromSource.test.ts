@@ -115,7 +115,7 @@ describe('leaves no playlist, rows or file after', () => {
     ],
     ['a reset connection', request => request.destroy(), {code: 'network'}],
     [
-      'a connection cut midway',
+      'a truncated response',
       (_, response) => response.write(PLAYLIST, () => response.socket?.end()),
       {code: 'truncated'},
     ],
@@ -128,7 +128,7 @@ describe('leaves no playlist, rows or file after', () => {
       {code: 'tooManyBytes'},
     ],
     [
-      'an unending body',
+      'a body over the limit without a declared size',
       (_, response) => response.write(Buffer.alloc(MAX_PLAYLIST_BYTES + 1)),
       {code: 'tooManyBytes'},
     ],

@@ -1,12 +1,10 @@
 import {insertPlaylist} from '../../database/playlists';
 import type {Playlist, PlaylistSource} from '../../types/playlist';
-import {toPlaylistError} from './importErrors';
+import {acquirePlaylistFile} from './acquirePlaylistFile';
+import {indexPlaylistFile} from './indexPlaylistFile';
 import type {ImportControls, PlaylistContext} from './playlistContext';
-import {
-  acquirePlaylistFile,
-  indexPlaylistFile,
-  reclaimStorage,
-} from './playlistFile';
+import {toPlaylistError} from './PlaylistError';
+import {reclaimStorage} from './reclaimStorage';
 
 interface AddPlaylistOptions extends ImportControls {
   name: string;

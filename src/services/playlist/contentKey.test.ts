@@ -9,7 +9,7 @@ const EMPTY_FIELDS = {group: '', year: null, language: null};
 
 // Keys are stored and synced. A changed expectation here needs a migration.
 describe('createItemKey', () => {
-  it.each([
+  test.each([
     [
       'channel:1:uk | sport:arena +1',
       {kind: 'channel', baseName: 'Arena  +1', group: 'UK | SPORT'},
@@ -55,24 +55,24 @@ describe.each([
     {season: null, episode: null, episodeTitle: 'Dark: The Reunion'},
   ],
 ])('episode key %s', (episodeKey, fields) => {
-  it('is created from the show key', () => {
+  test('is created from the show key', () => {
     expect(createEpisodeKey('show:1:dark::de', fields)).toBe(episodeKey);
   });
 
-  it('gives back the show key', () => {
+  test('maps to the show key', () => {
     expect(getShowKey(episodeKey)).toBe('show:1:dark::de');
   });
 });
 
 describe('getContentKind', () => {
-  it.each(['channel', 'movie', 'show', 'episode'])(
+  test.each(['channel', 'movie', 'show', 'episode'])(
     'recognizes a %s key',
     kind => {
       expect(getContentKind(`${kind}:1:a:b`)).toBe(kind);
     },
   );
 
-  it('rejects text that is not a key', () => {
+  test('rejects text that is not a key', () => {
     expect(() => getContentKind('movies')).toThrow('contentKey must start');
   });
 });

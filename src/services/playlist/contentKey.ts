@@ -9,11 +9,9 @@
  *   episode:1:TITLE:YEAR:LANGUAGE:SEASON:EPISODE
  *   episode:1:TITLE:YEAR:LANGUAGE::NAME
  */
-import type {Content} from '../../types/library';
+import type {ContentKind} from '../../types/library';
 import type {ClassifiedEntry} from './entryTypes';
 import {normalizeTitle} from './normalizeTitle';
-
-type ContentKind = Content['kind'];
 
 const KEY_VERSION = 1;
 const CONTENT_KINDS: ContentKind[] = ['channel', 'movie', 'show', 'episode'];
@@ -76,6 +74,16 @@ export function createEpisodeKey(
 
 export function getShowKey(episodeKey: string): string {
   return ['show', ...episodeKey.split(':').slice(1, -2)].join(':');
+}
+
+/**
+ * Returns the show's key for an episode, and any other key unchanged. A key in
+ * an unknown format, as from a newer version's backup, matches no item.
+ */
+export function getItemKey(contentKey: string): string {
+  return contentKey.startsWith('episode:')
+    ? getShowKey(contentKey)
+    : contentKey;
 }
 
 export function getContentKind(contentKey: string): ContentKind {

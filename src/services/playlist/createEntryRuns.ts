@@ -1,10 +1,11 @@
-import type {EntryRun} from '../../database/createImportWriter';
-import type {ImportedItem} from '../../database/createItemWriter';
+import type {EntryRun} from '../../database/imports/createImportWriter';
+import type {ImportedItem} from '../../database/imports/createItemWriter';
 import {foldNormalizedName} from '../search/foldSearchText';
 import {createEpisodeKey, createItemKey} from './contentKey';
 import type {ClassifiedEntry} from './entryTypes';
 import {normalizeTitle} from './normalizeTitle';
 
+/** A semicolon, except the one in "Kids &amp; Family". */
 const GROUP_SEPARATOR = /(?<!&amp);/;
 /** A group with more parts than this is one name, not a list. */
 const MAX_GROUP_PART_COUNT = 32;

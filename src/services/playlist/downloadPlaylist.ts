@@ -1,17 +1,15 @@
 import type {DownloadResponse, Unsubscribe} from '../../types/device';
-import type {PlaylistFailure} from '../../types/playlist';
-import {throwIfCanceled} from './importErrors';
+import {EMPTY_ENTRY_COUNTS, type PlaylistFailure} from '../../types/playlist';
+import type {SourceUrl} from '../urls/sourceUrl';
 import {MAX_PLAYLIST_BYTES} from './limits';
 import type {ImportControls, PlaylistContext} from './playlistContext';
-import {PlaylistError} from './PlaylistError';
-import type {SourceUrl} from './sourceUrl';
+import {PlaylistError, throwIfCanceled} from './PlaylistError';
 
 /** Providers build a large playlist on request, which delays the first byte. */
 export const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 /** The wording of ENOSPC in Node, Android and Foundation. */
 const DISK_FULL_MESSAGE = /ENOSPC|no space left|out of space|enough space/i;
-const NO_ENTRIES = {channelCount: 0, movieCount: 0, episodeCount: 0};
 
 type AbortCode = 'canceled' | 'timeout' | 'tooManyBytes';
 
@@ -69,7 +67,7 @@ async function transferFile(
   const cancelTransfer = (): void => abortTransfer('canceled');
   const startIdleTimer = (): Unsubscribe =>
     clock.startTimer(() => abortTransfer('timeout'), DOWNLOAD_IDLE_TIMEOUT_MS);
-  let stopIdleTimer = startIdleTimer();
+  let cancelIdleTimer = startIdleTimer();
 
   function handleProgress(
     byteCount: number,
@@ -78,8 +76,8 @@ async function transferFile(
     if (controller.signal.aborted) {
       return;
     }
-    stopIdleTimer();
-    stopIdleTimer = startIdleTimer();
+    cancelIdleTimer();
+    cancelIdleTimer = startIdleTimer();
     state.hasBodyStarted = true;
     if (Math.max(byteCount, expectedBytes ?? 0) > MAX_PLAYLIST_BYTES) {
       abortTransfer('tooManyBytes');
@@ -88,7 +86,12 @@ async function transferFile(
     const fraction = expectedBytes
       ? Math.min(byteCount / expectedBytes, 1)
       : null;
-    onProgress?.({...NO_ENTRIES, phase: 'download', fraction, byteCount});
+    onProgress?.({
+      ...EMPTY_ENTRY_COUNTS,
+      phase: 'download',
+      fraction,
+      byteCount,
+    });
   }
 
   signal?.addEventListener('abort', cancelTransfer);
@@ -106,7 +109,7 @@ async function transferFile(
       classifyTransferError(error, state, connectivity.isConnected()),
     );
   } finally {
-    stopIdleTimer();
+    cancelIdleTimer();
     signal?.removeEventListener('abort', cancelTransfer);
   }
 }

@@ -1,10 +1,10 @@
 import {
   findRekeyedEntries,
   type RekeyedEntry,
-} from '../../database/findRekeyedEntries';
+} from '../../database/imports/findRekeyedEntries';
 import type {SqlConnection} from '../../types/device';
 import type {ContentKeyChange} from '../../types/records';
-import {getItemKey} from './getItemKey';
+import {getItemKey} from './contentKey';
 
 interface ChangeQuery {
   oldImportId: number;

@@ -3,7 +3,7 @@ import {findEpisodes} from '../../database/episodes';
 import type {Database} from '../../database/openDatabase';
 import {findTitles} from '../../database/titles';
 import type {Content} from '../../types/library';
-import {getItemKey} from './getItemKey';
+import {getItemKey} from './contentKey';
 
 /**
  * Omits a key whose content no playlist has. A channel that several playlists

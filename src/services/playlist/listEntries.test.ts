@@ -25,7 +25,7 @@ function listNewsEntries(playlistId?: string) {
 /** Imports one channel from a protected playlist. HOST stands for its host. */
 async function importStream(streamUrl: string) {
   const server = await startPlaylistServer('');
-  const {host} = new URL(server.url);
+  const {host} = server;
   server.setResponse(
     `#EXTM3U\n#EXTINF:-1 group-title="General",News\n${streamUrl.replace(
       'HOST',
@@ -126,7 +126,7 @@ test.each([
 
 describe('after a redirect to another origin', () => {
   async function importThroughRedirect(text: string) {
-    const {origin} = new URL((await startPlaylistServer(text)).url);
+    const {origin} = await startPlaylistServer(text);
     const {url} = await startPlaylistServer((_, response) =>
       response.writeHead(302, {Location: `${origin}/movies/all.m3u`}).end(),
     );

@@ -1,13 +1,12 @@
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import {URL} from 'whatwg-url-minimum';
 import {listStoredEntries, type StoredEntry} from '../../database/entries';
 import type {Database} from '../../database/openDatabase';
 import type {BasicCredentials, Entry} from '../../types/library';
 import {QUALITIES} from '../../types/playlist';
-import {splitCredentials} from './credentials';
-import {getItemKey} from './getItemKey';
-import {resolveStreamUrl} from './streamUrl';
+import {computeDigest} from '../computeDigest';
+import {splitCredentials} from '../urls/credentials';
+import {resolveStreamUrl} from '../urls/streamUrl';
+import {getItemKey} from './contentKey';
 
 const ENTRY_ID_LENGTH = 16;
 
@@ -36,10 +35,9 @@ export async function listEntries(
 function toEntry({sourceUrl, baseUrl, ...entry}: StoredEntry): Entry {
   const absoluteUrl = resolveStreamUrl(entry.streamUrl, baseUrl);
   const {url, credentials} = splitCredentials(absoluteUrl);
-  const digest = sha256(utf8ToBytes(entry.playlistId + absoluteUrl));
   return {
     ...entry,
-    id: bytesToHex(digest).slice(0, ENTRY_ID_LENGTH),
+    id: computeDigest(entry.playlistId + absoluteUrl, ENTRY_ID_LENGTH),
     streamUrl: url,
     credentials: credentials ?? getPlaylistCredentials(sourceUrl, url),
   };

@@ -47,19 +47,25 @@ function listFilesContaining(text: string) {
     .map(file => file.name);
 }
 
-test('renamePlaylist stores the trimmed name and refuses a blank one', async () => {
-  const {id} = await library.addPlaylistText(
-    buildPlaylist({channels: ['News']}),
-  );
+describe('renamePlaylist', () => {
+  async function renameNewPlaylist(name: string) {
+    const {id} = await library.addPlaylistText(
+      buildPlaylist({channels: ['News']}),
+    );
+    await renamePlaylist(library.context, id, name);
+  }
 
-  await renamePlaylist(library.context, id, ' Cabin ');
-  await expect(renamePlaylist(library.context, id, ' ')).rejects.toThrow(
-    'blank',
-  );
+  test('stores the trimmed name', async () => {
+    await renameNewPlaylist(' Cabin ');
 
-  expect(await listPlaylists(library.context.database)).toMatchObject([
-    {name: 'Cabin'},
-  ]);
+    expect(await listPlaylists(library.context.database)).toMatchObject([
+      {name: 'Cabin'},
+    ]);
+  });
+
+  test('refuses a blank name', async () => {
+    await expect(renameNewPlaylist(' ')).rejects.toThrow('blank');
+  });
 });
 
 describe('deletePlaylist', () => {
@@ -96,7 +102,7 @@ describe('deletePlaylist', () => {
     }
   });
 
-  test('returns the space of the playlist to the device', async () => {
+  test('frees the pages of the playlist', async () => {
     const countPages = () =>
       selectNumber(
         library.context.database.reader,

@@ -1,8 +1,5 @@
-import {
-  deleteAllRows,
-  deleteImport,
-  purgeDeletedRows,
-} from '../../database/deleteImport';
+import {deleteAllRows, purgeDeletedRows} from '../../database/erasure';
+import {deleteImport} from '../../database/imports/deleteImport';
 import {
   deletePlaylistRow,
   findStoredPlaylist,
@@ -10,7 +7,7 @@ import {
   updatePlaylistName,
 } from '../../database/playlists';
 import type {StorageContext} from './playlistContext';
-import {reclaimStorage} from './playlistFile';
+import {reclaimStorage} from './reclaimStorage';
 
 export async function renamePlaylist(
   {database}: StorageContext,

@@ -1,7 +1,7 @@
 import {normalizeTitle} from './normalizeTitle';
 
 describe('normalizeTitle', () => {
-  it.each([
+  test.each([
     ['  Spider-Man:  Homecoming! ', 'spider man homecoming'],
     ["Grey's Anatomy", 'greys anatomy'],
     ['Grey’s Anatomy', 'greys anatomy'],
@@ -17,14 +17,14 @@ describe('normalizeTitle', () => {
     expect(normalizeTitle(title)).toBe(expected);
   });
 
-  it.each(['ガラス', 'мой', '기생충', 'दंगल', 'الأخير'])(
+  test.each(['ガラス', 'мой', '기생충', 'दंगल', 'الأخير'])(
     'keeps the marks in %s',
     title => {
       expect(normalizeTitle(title.normalize('NFD'))).toBe(title);
     },
   );
 
-  it('returns a title that has no word unchanged', () => {
+  test('returns a title that has no word unchanged', () => {
     expect(normalizeTitle('?!')).toBe('?!');
   });
 });

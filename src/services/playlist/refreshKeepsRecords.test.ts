@@ -4,10 +4,8 @@ import {
   createTestLibrary,
   type TestLibrary,
 } from '../../../test/support/createTestLibrary';
-import {
-  createTestStores,
-  flushPromises,
-} from '../../../test/support/createTestStores';
+import {createTestStores} from '../../../test/support/createTestStores';
+import {flushPromises} from '../../../test/support/flushPromises';
 import {startPlaylistServer} from '../../../test/support/startPlaylistServer';
 import {copyUserState, listUserContentKeys} from '../../stores/appStores';
 import type {SqlEngine} from '../../types/device';
@@ -138,7 +136,7 @@ describe('favorites and progress survive', () => {
     ['an empty list', '#EXTM3U\n', 'noEntries'],
     ['a 500', (_, response) => response.writeHead(500).end(), 'httpStatus'],
     [
-      'a connection cut midway',
+      'a truncated response',
       (_, response) =>
         response.write(buildPlaylist({channels: ['A', 'B', 'C']}), () =>
           response.socket?.end(),
@@ -177,7 +175,7 @@ describe('favorites and progress survive', () => {
   });
 
   test('a failure to write the copied records', async () => {
-    records.storage.setMany = () => Promise.reject(new Error('disk is full'));
+    records.storage.isFull = true;
 
     const result = refreshWith(
       buildPlaylist({...CONTENT, channelGroup: 'Live'}),

@@ -1,4 +1,3 @@
-import type {ServerResponse} from 'node:http';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {
   createTestLibrary,
@@ -38,11 +37,9 @@ async function getPlaylist() {
 
 /** Starts a refresh and waits until the server has its request. */
 async function startStalledRefresh() {
-  const request = new Promise<ServerResponse>(resolve =>
-    server.setResponse((_, response) => resolve(response)),
-  );
+  const pendingResponse = server.deferResponse();
   const result = library.refreshPlaylist(playlistId);
-  const response = await request;
+  const response = await pendingResponse;
   return function finishRefresh() {
     response.end(buildPlaylist({channels: OLD_NAMES}));
     return result;

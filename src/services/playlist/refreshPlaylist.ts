@@ -1,4 +1,4 @@
-import {deleteImport} from '../../database/deleteImport';
+import {deleteImport} from '../../database/imports/deleteImport';
 import {
   countEntries,
   findStoredPlaylist,
@@ -9,16 +9,12 @@ import {
 import type {SqlConnection} from '../../types/device';
 import type {Playlist, PlaylistSource} from '../../types/playlist';
 import type {ContentKeyChange} from '../../types/records';
+import {acquirePlaylistFile, type PlaylistFile} from './acquirePlaylistFile';
 import {findContentKeyChanges} from './findContentKeyChanges';
-import {throwIfCanceled, toPlaylistError} from './importErrors';
+import {indexPlaylistFile} from './indexPlaylistFile';
 import type {ImportControls, PlaylistContext} from './playlistContext';
-import {PlaylistError} from './PlaylistError';
-import {
-  acquirePlaylistFile,
-  indexPlaylistFile,
-  type PlaylistFile,
-  reclaimStorage,
-} from './playlistFile';
+import {PlaylistError, throwIfCanceled, toPlaylistError} from './PlaylistError';
+import {reclaimStorage} from './reclaimStorage';
 
 /** A refresh that keeps a smaller part of the entries needs confirmation. */
 const MIN_UNCONFIRMED_ENTRY_RATIO = 0.5;

@@ -1,14 +1,9 @@
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+import {computeDigest} from '../computeDigest';
 import {getContentKind, getShowKey} from '../playlist/contentKey';
 
 const KIND_PREFIXES = {channel: 'c', movie: 'm', show: 's'} as const;
 const DIGEST_LENGTH = 16;
 const EPISODE_DIGEST_LENGTH = 10;
-
-function computeDigest(text: string, length: number): string {
-  return bytesToHex(sha256(utf8ToBytes(text))).slice(0, length);
-}
 
 /**
  * The stored and synced identifier of a record. An episode's starts with its

@@ -27,7 +27,7 @@ test('takes a newer value and keeps the known contentKey', () => {
   ]);
 });
 
-test('learns the contentKey of an unmatched record from an older one', () => {
+test('copies the contentKey of an unmatched record from an older one', () => {
   expect(mergeIntoLocal({updatedAt: 1}, {...LOCAL, contentKey: null})).toEqual([
     LOCAL,
   ]);

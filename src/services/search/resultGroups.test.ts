@@ -1,6 +1,5 @@
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {createTestLibrary} from '../../../test/support/createTestLibrary';
-import {registerCleanup} from '../../../test/support/registerCleanup';
 import {createResultGroups} from './resultGroups';
 import {MAX_RESULT_COUNT_PER_KIND, searchLibrary} from './searchLibrary';
 
@@ -9,7 +8,6 @@ test.each([
   [MAX_RESULT_COUNT_PER_KIND + 1, 'limitReached'],
 ])('the only group of %i matches has status %s', async (matchCount, status) => {
   const library = await createTestLibrary();
-  registerCleanup(library.close);
   const channels = Array.from(
     {length: matchCount},
     (_, index) => `News ${index}`,

@@ -1,4 +1,4 @@
-import type {ChannelRow, SearchResults, Title} from '../../types/library';
+import type {LibraryItem, SearchResults} from '../../types/library';
 import {MAX_RESULT_COUNT_PER_KIND} from './searchLibrary';
 
 const GROUP_KEYS = ['channels', 'movies', 'shows'] as const;
@@ -6,7 +6,7 @@ const COLLAPSED_ROW_COUNT = 4;
 
 export interface ResultGroup {
   key: keyof SearchResults;
-  data: (ChannelRow | Title)[];
+  data: LibraryItem[];
   /** 'limitReached' means that the library can hold further matches. */
   status: 'complete' | 'collapsed' | 'limitReached';
 }

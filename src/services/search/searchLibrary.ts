@@ -6,11 +6,11 @@ import {
   type SearchMatch,
 } from '../../database/search';
 import {findTitles} from '../../database/titles';
-import type {
-  ChannelRow,
-  ItemKind,
-  SearchResults,
-  Title,
+import {
+  ITEM_KINDS,
+  type ItemKind,
+  type LibraryItem,
+  type SearchResults,
 } from '../../types/library';
 import {foldSearchText} from './foldSearchText';
 
@@ -26,11 +26,11 @@ const COMPOUND_CANDIDATE = /^[a-z]{4,20}$/;
 export async function listSuggestions(
   database: Database,
   query: string,
-): Promise<(ChannelRow | Title)[]> {
+): Promise<LibraryItem[]> {
   const contentKeys = await findMatchingKeys(
     database,
     query,
-    ['channel', 'movie', 'show'],
+    ITEM_KINDS,
     MAX_SUGGESTION_COUNT,
   );
   const contents = [
@@ -48,7 +48,7 @@ export async function searchLibrary(
   database: Database,
   query: string,
 ): Promise<SearchResults> {
-  async function searchKind<Item extends ChannelRow | Title>(
+  async function searchKind<Item extends LibraryItem>(
     kind: ItemKind,
     findItems: (database: Database, contentKeys: string[]) => Promise<Item[]>,
   ): Promise<Item[]> {
@@ -75,7 +75,7 @@ export async function searchLibrary(
 async function findMatchingKeys(
   database: Database,
   query: string,
-  kinds: ItemKind[],
+  kinds: readonly ItemKind[],
   limit: number,
 ): Promise<string[]> {
   const foldedPrefix = foldSearchText(query);
@@ -98,7 +98,7 @@ async function findMatchingKeys(
 async function findWordMatches(
   database: Database,
   query: string,
-  kinds: ItemKind[],
+  kinds: readonly ItemKind[],
 ): Promise<SearchMatch[]> {
   const words = query
     .trim()

@@ -1,13 +1,16 @@
 import {listContentKeys} from '../../database/contentKeys';
 import {listEpisodes} from '../../database/episodes';
 import type {Database} from '../../database/openDatabase';
-import type {ItemKind, Page, PageCursor} from '../../types/library';
+import {
+  ITEM_KINDS,
+  type ItemKind,
+  type Page,
+  type PageCursor,
+} from '../../types/library';
 import {hashContentKey} from '../records/hashContentKey';
 
 /** Hashing this many keys takes about one frame on Hermes. */
 const KEYS_PER_PAGE = 250;
-
-const ITEM_KINDS: ItemKind[] = ['channel', 'movie', 'show'];
 
 /** An episode's hashedKey is its show's, a period and a digest. */
 function getItemHashedKey(hashedKey: string): string {

@@ -1,5 +1,5 @@
 import {z, type ZodType} from 'zod';
-import {parseJson} from '../../storage/createCollection';
+import {parseJson} from '../../storage/parseJson';
 import {
   favoriteSchema,
   progressSchema,

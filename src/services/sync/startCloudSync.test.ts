@@ -3,7 +3,7 @@ import {
   createSyncDevice,
   type SyncDevice,
 } from '../../../test/support/createSyncDevice';
-import {flushPromises} from '../../../test/support/createTestStores';
+import {flushPromises} from '../../../test/support/flushPromises';
 import {hashContentKey} from '../records/hashContentKey';
 import {startCloudSync, SYNC_DELAY_MS} from './startCloudSync';
 import {SYNC_TIMEOUT_MS, syncRecords} from './syncRecords';
@@ -86,7 +86,7 @@ test.each([
   },
 );
 
-test('an account change turns sync off before a waiting change is sent', async () => {
+test('an account change turns sync off before a pending change is sent', async () => {
   addFavorite(device, MOVIE_KEY);
   device.syncStore.emitEvent('accountChanged');
   await advanceTime(SYNC_DELAY_MS);

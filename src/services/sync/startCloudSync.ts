@@ -1,7 +1,7 @@
-import type {Clock} from '../../types/device';
+import type {Clock, Unsubscribe} from '../../types/device';
 import type {CloudSyncStores} from '../../types/storeAccess';
 import type {SyncFailure, SyncStore} from '../../types/sync';
-import {createBackoff} from '../metadata/createBackoff';
+import {createBackoff} from '../createBackoff';
 import {serializeSnapshot} from './snapshot';
 import {subscribeToRecords} from './syncedStores';
 import {getSyncFailure} from './SyncError';
@@ -31,7 +31,7 @@ export function startCloudSync(options: CloudSyncOptions): CloudSync {
   const {syncSettings} = stores;
   const backoff = createBackoff(clock, requestSync);
   let publishedText: string | null = null;
-  let cancelFlushTimer: (() => void) | null = null;
+  let cancelFlushTimer: Unsubscribe | null = null;
   let isSyncRequested = false;
   let isSyncing = false;
   let isStopped = false;

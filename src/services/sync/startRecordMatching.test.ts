@@ -3,10 +3,8 @@ import {
   createTestLibrary,
   type TestLibrary,
 } from '../../../test/support/createTestLibrary';
-import {
-  createTestStores,
-  flushPromises,
-} from '../../../test/support/createTestStores';
+import {createTestStores} from '../../../test/support/createTestStores';
+import {flushPromises} from '../../../test/support/flushPromises';
 import {listPlaylists} from '../../database/playlists';
 import type {AppStores} from '../../stores/appStores';
 import {hashContentKey} from '../records/hashContentKey';
@@ -17,16 +15,14 @@ const MISSING_KEY = 'movie:1:ran:1985:';
 let library: TestLibrary;
 
 function receiveFavorite(stores: AppStores, contentKey: string) {
-  return stores.favorites
-    .getState()
-    .importRecords([
-      {
-        hashedKey: hashContentKey(contentKey),
-        contentKey: null,
-        updatedAt: 1,
-        value: {addedAt: 1},
-      },
-    ]);
+  return stores.favorites.getState().importRecords([
+    {
+      hashedKey: hashContentKey(contentKey),
+      contentKey: null,
+      updatedAt: 1,
+      value: {addedAt: 1},
+    },
+  ]);
 }
 
 /** Returns the number of queries that matching ran. */
@@ -64,8 +60,6 @@ beforeEach(async () => {
     }),
   );
 });
-
-afterEach(() => library.close());
 
 test.each([
   'channel:1:general:harbor news',

@@ -2,13 +2,13 @@ import type {Clock} from '../../types/device';
 import type {Recent, UserRecord} from '../../types/records';
 import type {CloudSyncStores} from '../../types/storeAccess';
 import type {SyncStore} from '../../types/sync';
+import {awaitWithTimeout} from '../awaitWithTimeout';
 import {
   getLatestUpdatedAt,
   parseSnapshot,
   serializeSnapshot,
   type Snapshot,
 } from './snapshot';
-import {SyncError} from './SyncError';
 import {updateSyncSettings} from './syncSettings';
 
 export const SYNC_TIMEOUT_MS = 60_000;
@@ -41,19 +41,7 @@ async function sendRequest<Result>(
   }
 
   throwIfCanceled();
-  const result = await new Promise<Result>((resolve, reject) => {
-    const cancelTimer = clock.startTimer(
-      () =>
-        reject(
-          new SyncError(
-            'unreachable',
-            `No response within ${SYNC_TIMEOUT_MS} ms`,
-          ),
-        ),
-      SYNC_TIMEOUT_MS,
-    );
-    void startRequest().then(resolve, reject).finally(cancelTimer);
-  });
+  const result = await awaitWithTimeout(clock, startRequest(), SYNC_TIMEOUT_MS);
   throwIfCanceled();
   return result;
 }

@@ -1,6 +1,7 @@
 import type {Unsubscribe} from '../../types/device';
 import type {UserRecord} from '../../types/records';
 import type {SyncedStores} from '../../types/storeAccess';
+import {combineSubscriptions} from '../combineSubscriptions';
 
 export const SYNCED_STORE_NAMES = ['favorites', 'recents', 'progress'] as const;
 
@@ -15,8 +16,7 @@ export function subscribeToRecords(
   stores: SyncedStores,
   listener: () => void,
 ): Unsubscribe {
-  const subscriptions = SYNCED_STORE_NAMES.map(name =>
-    stores[name].subscribe(listener),
+  return combineSubscriptions(
+    SYNCED_STORE_NAMES.map(name => stores[name].subscribe(listener)),
   );
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -1,6 +1,5 @@
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {createTestLibrary} from '../../../test/support/createTestLibrary';
-import {registerCleanup} from '../../../test/support/registerCleanup';
 import type {TitleKind} from '../../types/library';
 import type {Progress} from '../../types/records';
 import {listContinueWatching} from './continueWatching';
@@ -19,7 +18,6 @@ async function listShelfKeys(
   progressByKey: Record<string, Progress>,
 ) {
   const library = await createTestLibrary();
-  registerCleanup(library.close);
   await library.addPlaylistText(
     buildPlaylist({
       movies: ['Heat (1995)', 'Ronin (1998)'],

@@ -2,11 +2,10 @@ import {listEpisodes} from '../../database/episodes';
 import type {Database} from '../../database/openDatabase';
 import type {Episode, Title, TitleKind} from '../../types/library';
 import type {ActiveRecord, Progress} from '../../types/records';
-import {sortEpisodes} from '../playback/nextEpisode';
 import {canResume} from '../playback/progressRules';
+import {getItemKey} from '../playlist/contentKey';
 import {getContents} from '../playlist/getContents';
-import {getItemKey} from '../playlist/getItemKey';
-import {isRegularSeason} from './seasons';
+import {isRegularSeason, sortEpisodes} from './seasons';
 
 const MAX_ITEM_COUNT = 20;
 /** Exceeds MAX_ITEM_COUNT because finished shows and orphans are omitted. */
@@ -32,9 +31,9 @@ export function selectCandidateKeys(
   const latestByTitle = new Map<string, ActiveRecord<Progress>>();
   for (const record of records.values()) {
     if (isCandidate(record, kind)) {
-      const titleKey = getItemKey(record.contentKey);
-      if (record.updatedAt >= (latestByTitle.get(titleKey)?.updatedAt ?? 0)) {
-        latestByTitle.set(titleKey, record);
+      const itemKey = getItemKey(record.contentKey);
+      if (record.updatedAt >= (latestByTitle.get(itemKey)?.updatedAt ?? 0)) {
+        latestByTitle.set(itemKey, record);
       }
     }
   }

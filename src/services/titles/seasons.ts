@@ -1,8 +1,23 @@
 import type {Episode} from '../../types/library';
-import {sortEpisodes, SPECIALS_SEASON} from '../playback/nextEpisode';
+
+export const SPECIALS_SEASON = 0;
+const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
 /** Null stands for the episodes without numbers. */
 export type SeasonNumber = Episode['season'];
+
+function getSeasonRank({season}: Episode): number {
+  return season === SPECIALS_SEASON ? LAST_RANK : season ?? LAST_RANK - 1;
+}
+
+/** Returns numbered seasons, then unnumbered episodes as given, then specials. */
+export function sortEpisodes(episodes: readonly Episode[]): Episode[] {
+  return [...episodes].sort(
+    (first, second) =>
+      getSeasonRank(first) - getSeasonRank(second) ||
+      (first.episode ?? LAST_RANK) - (second.episode ?? LAST_RANK),
+  );
+}
 
 /** The keys and each list are in viewing order. */
 export function groupBySeason(

@@ -36,7 +36,7 @@ export function CorrectionSheet({
       : {title: title.displayTitle, year: title.year};
   const [titleText, setTitleText] = useState(match.title);
   const [yearText, setYearText] = useState(String(match.year ?? ''));
-  const [wasSubmitted, setSubmitted] = useState(false);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const form = parseCorrection(titleText, yearText);
 
   function saveCorrection(value: MatchCorrection | null): void {
@@ -48,7 +48,7 @@ export function CorrectionSheet({
   }
 
   function submitForm(): void {
-    setSubmitted(true);
+    setWasSubmitted(true);
     if (form.correction) {
       saveCorrection(form.correction);
     }

@@ -2,10 +2,10 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {BackButton} from '../../../components/controls/BackButton';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {QueryFallback} from '../../../components/feedback/QueryFallback';
 import {Screen} from '../../../components/layout/Screen';
-import {BackButton} from '../../../components/layout/StackHeader';
 import {spacing} from '../../../themes/theme';
 
 /** A detail screen that is loading, has failed, or whose title is gone. */

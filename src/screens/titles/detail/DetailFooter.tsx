@@ -15,7 +15,7 @@ interface Props {
 
 export function DetailFooter({details, onMatchChange}: Props): ReactElement {
   const {t} = useTranslation('titles');
-  const [isCorrecting, setCorrecting] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   return (
     <View style={styles.footer}>
       <View style={styles.row}>
@@ -27,7 +27,7 @@ export function DetailFooter({details, onMatchChange}: Props): ReactElement {
         <Button
           variant="text"
           label={t('correction.heading')}
-          onPress={() => setCorrecting(true)}
+          onPress={() => setIsCorrecting(true)}
         />
       </View>
       {details.record?.sources.map(source => (
@@ -36,7 +36,7 @@ export function DetailFooter({details, onMatchChange}: Props): ReactElement {
       <CorrectionSheet
         details={details}
         isVisible={isCorrecting}
-        onClose={() => setCorrecting(false)}
+        onClose={() => setIsCorrecting(false)}
         onMatchChange={onMatchChange}
       />
     </View>

@@ -2,18 +2,18 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsTextLarge} from '../../../components/base/useIsTextLarge';
 import {Button} from '../../../components/controls/Button';
 import {Poster} from '../../../components/media/Poster';
 import {useDependencies} from '../../../hooks/appContexts';
 import {usePosterSource} from '../../../hooks/metadata/usePosterSource';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {usePreference} from '../../../hooks/usePreference';
 import {gradients, spacing} from '../../../themes/theme';
 import type {Title} from '../../../types/library';
 import {TitleFacts} from './TitleFacts';
 
 /** The height of the backdrop between the status bar and the poster. */
-const POSTER_OFFSET = 100;
+const POSTER_OFFSET_DP = 100;
 
 interface Props {
   title: Title;
@@ -35,7 +35,7 @@ export function DetailHero({
   const {top} = useSafeAreaInsets();
   const isStacked = useIsTextLarge();
   const [isEnrichEnabled] = usePreference('enrichEnabled');
-  const [wasPosterRequested, setPosterRequested] = useState(false);
+  const [wasPosterRequested, setWasPosterRequested] = useState(false);
   const [missingUrl, setMissingUrl] = useState<string>();
   const {url, isCacheOnly} = usePosterSource(
     title,
@@ -48,7 +48,7 @@ export function DetailHero({
       style={{
         marginHorizontal: -sidePadding,
         paddingHorizontal: sidePadding,
-        paddingTop: top + POSTER_OFFSET,
+        paddingTop: top + POSTER_OFFSET_DP,
       }}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <Gradient colors={gradients.highlight} style={styles.image}>
@@ -70,7 +70,7 @@ export function DetailHero({
             <Button
               variant="text"
               label={t('detail.loadPoster')}
-              onPress={() => setPosterRequested(true)}
+              onPress={() => setWasPosterRequested(true)}
             />
           )}
         </View>

@@ -14,7 +14,7 @@ import {MissingDetails} from './MissingDetails';
 import {Plot} from './Plot';
 
 /** The scroll offset at which the poster reaches the top bar. */
-const OPAQUE_TOP_BAR_OFFSET = 40;
+const OPAQUE_TOP_BAR_OFFSET_DP = 40;
 
 interface Props {
   details: TitleDetails;
@@ -37,7 +37,7 @@ export function DetailLayout({
 }: Props): ReactElement {
   const {title, record} = details;
   const request = useDetailsRequest(title);
-  const [isScrolled, setScrolled] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const {width} = useWindowDimensions();
   const {paddingBottom} = useContentPadding();
   const paddingHorizontal = Math.max(
@@ -84,7 +84,9 @@ export function DetailLayout({
         // The correction sheet is a descendant, and its buttons need the first tap.
         keyboardShouldPersistTaps="handled"
         onScroll={event =>
-          setScrolled(event.nativeEvent.contentOffset.y > OPAQUE_TOP_BAR_OFFSET)
+          setIsScrolled(
+            event.nativeEvent.contentOffset.y > OPAQUE_TOP_BAR_OFFSET_DP,
+          )
         }
         contentContainerStyle={{paddingHorizontal, paddingBottom}}
       />

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '../../../components/base/Text';
-import {BackButton} from '../../../components/layout/StackHeader';
+import {BackButton} from '../../../components/controls/BackButton';
 import {colors, spacing} from '../../../themes/theme';
 
 interface Props {

@@ -9,7 +9,7 @@ const COLLAPSED_LINE_COUNT = 4;
 
 export function Plot({text}: {text: string | null}): ReactElement | null {
   const {t} = useTranslation('titles');
-  const [isExpanded, setExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   if (!text) {
     return null;
   }
@@ -25,7 +25,7 @@ export function Plot({text}: {text: string | null}): ReactElement | null {
         <Button
           variant="text"
           label={t('detail.readMore')}
-          onPress={() => setExpanded(true)}
+          onPress={() => setIsExpanded(true)}
           style={styles.button}
         />
       )}

@@ -5,6 +5,7 @@ import {ClampedText} from '../../../components/base/ClampedText';
 import {Icon} from '../../../components/base/Icon';
 import {Text} from '../../../components/base/Text';
 import {joinDetails} from '../../../i18n/formatText';
+import {getDisplayYear} from '../../../services/titles/getDisplayYear';
 import {colors, radii, spacing} from '../../../themes/theme';
 import type {Title} from '../../../types/library';
 import {formatRating} from '../formatRating';
@@ -41,11 +42,7 @@ export function TitleFacts({title, lengthText}: Props): ReactElement {
           </View>
         )}
         <Text variant="smallBody" color="secondary">
-          {joinDetails(
-            title.releaseYear ?? title.year,
-            title.language,
-            lengthText,
-          )}
+          {joinDetails(getDisplayYear(title), title.language, lengthText)}
         </Text>
       </View>
       {genres.length > 0 && (

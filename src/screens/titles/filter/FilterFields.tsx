@@ -6,7 +6,7 @@ import {useLiveLibraryQuery} from '../../../hooks/metadata/useLiveLibraryQuery';
 import {spacing} from '../../../themes/theme';
 import type {TitleKind} from '../../../types/library';
 import {EnrichmentProgress} from './EnrichmentProgress';
-import type {FilterFieldProps} from './FilterFieldProps';
+import type {FilterFieldProps} from './filterFieldProps';
 import {GenreField} from './GenreField';
 import {GroupField} from './GroupField';
 import {RatingField} from './RatingField';

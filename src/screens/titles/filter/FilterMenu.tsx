@@ -41,17 +41,17 @@ function ResultButton({
 /** The sheet edits a draft, which applies to the grid however the sheet closes. */
 export function FilterMenu({kind, filter, onChange}: Props): ReactElement {
   const {t} = useTranslation('titles');
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState(filter);
   const criterionCount = countActiveCriteria(filter);
 
   function openSheet(): void {
     setDraft(filter);
-    setOpen(true);
+    setIsOpen(true);
   }
 
   function closeSheet(): void {
-    setOpen(false);
+    setIsOpen(false);
     onChange(draft);
   }
 

@@ -6,7 +6,7 @@ import {Chip} from '../../../components/controls/Chip';
 import {ChipGroup} from '../../../components/controls/ChipGroup';
 import {toggleGenre} from '../../../services/titles/titleFilter';
 import {spacing} from '../../../themes/theme';
-import type {FilterFieldProps} from './FilterFieldProps';
+import type {FilterFieldProps} from './filterFieldProps';
 
 /** Keeps the other fields within the first screen of the sheet. */
 const COLLAPSED_GENRE_COUNT = 8;
@@ -18,7 +18,7 @@ export function GenreField({
 }: FilterFieldProps): ReactElement {
   const {t} = useTranslation('titles');
   const collapsedGenres = facets.genres.slice(0, COLLAPSED_GENRE_COUNT);
-  const [isExpanded, setExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const allGenres = [...new Set([...facets.genres, ...filter.genres])];
   const genres = allGenres.filter(
     genre =>
@@ -48,7 +48,7 @@ export function GenreField({
           <Chip
             label={t('filter.moreGenres')}
             trailingIcon="chevron-down"
-            onPress={() => setExpanded(true)}
+            onPress={() => setIsExpanded(true)}
           />
         )}
         {genres.length === 0 && (

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {spacing} from '../../../themes/theme';
-import type {FilterFieldProps} from './FilterFieldProps';
+import type {FilterFieldProps} from './filterFieldProps';
 import {OptionList} from './OptionList';
 import {SelectField} from './SelectField';
 
@@ -14,7 +14,7 @@ export function GroupField({
 }: FilterFieldProps): ReactElement {
   const {t} = useTranslation('titles');
   const {formatGroupName} = useFormatters();
-  const [isExpanded, setExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   function formatGroup(group: string | null): string {
     return group === null ? t('filter.allGroups') : formatGroupName(group);
@@ -26,7 +26,7 @@ export function GroupField({
         label={t('filter.group')}
         value={formatGroup(filter.group)}
         isExpanded={isExpanded}
-        onPress={() => setExpanded(!isExpanded)}
+        onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
         <OptionList
@@ -35,7 +35,7 @@ export function GroupField({
           columnCount={1}
           formatOption={formatGroup}
           onSelect={group => {
-            setExpanded(false);
+            setIsExpanded(false);
             onChange({...filter, group});
           }}
         />

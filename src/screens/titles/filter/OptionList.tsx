@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/controls/Chip';
 import {radii, sizes, spacing} from '../../../themes/theme';
 
-const ROW_HEIGHT = sizes.touchTarget + 2 * spacing.xs;
+const ROW_HEIGHT_DP = sizes.touchTarget + 2 * spacing.xs;
 /** The partial row indicates that the list scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 3.5;
 
@@ -25,7 +25,7 @@ export function OptionList<Value>({
   onSelect,
 }: Props<Value>): ReactElement {
   const rowCount = Math.ceil(options.length / columnCount);
-  const height = Math.min(rowCount, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT;
+  const height = Math.min(rowCount, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT_DP;
   return (
     <View style={[styles.list, {height}]}>
       <FlashList

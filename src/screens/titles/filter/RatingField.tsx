@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/base/Icon';
 import {Text} from '../../../components/base/Text';
 import {Slider} from '../../../components/controls/Slider';
+import {MAX_RATING} from '../../../services/metadata/metadataRecord';
 import {spacing} from '../../../themes/theme';
 import {formatRating} from '../formatRating';
-import type {FilterFieldProps} from './FilterFieldProps';
+import type {FilterFieldProps} from './filterFieldProps';
 
-const MAX_RATING = 10;
 const RATING_STEP = 0.5;
 const SCALE_MARKS = [0, MAX_RATING / 2, MAX_RATING];
 

@@ -2,14 +2,14 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/base/Text';
-import {useIsTextLarge} from '../../../components/base/useIsTextLarge';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {
   setYearBound,
   type YearBound,
 } from '../../../services/titles/titleFilter';
 import {spacing} from '../../../themes/theme';
-import type {FilterFieldProps} from './FilterFieldProps';
+import type {FilterFieldProps} from './filterFieldProps';
 import {OptionList} from './OptionList';
 import {SelectField} from './SelectField';
 

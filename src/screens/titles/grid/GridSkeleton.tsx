@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Skeleton} from '../../../components/feedback/Skeleton';
 import {POSTER_ASPECT_RATIO} from '../../../components/media/Poster';
 import {spacing} from '../../../themes/theme';
-import {CELL_PADDING, getColumnCount} from './gridLayout';
+import {CELL_PADDING_DP, getColumnCount} from './gridLayout';
 
 const ROW_COUNT = 3;
 
@@ -33,7 +33,7 @@ export function GridSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', paddingBottom: spacing.xxl},
-  cell: {flex: 1, gap: spacing.sm, paddingHorizontal: CELL_PADDING},
+  cell: {flex: 1, gap: spacing.sm, paddingHorizontal: CELL_PADDING_DP},
   poster: {aspectRatio: POSTER_ASPECT_RATIO},
   name: {width: '75%', height: 14},
 });

@@ -15,10 +15,11 @@ import {
   canResume,
   getProgressFraction,
 } from '../../../services/playback/progressRules';
+import {getDisplayYear} from '../../../services/titles/getDisplayYear';
 import {colors, radii, spacing} from '../../../themes/theme';
 import type {Title} from '../../../types/library';
 import {formatRating} from '../formatRating';
-import {CELL_PADDING} from './gridLayout';
+import {CELL_PADDING_DP} from './gridLayout';
 
 /** Reserves the line, so an arriving year does not change the row height. */
 const NO_BREAK_SPACE = '\u00a0';
@@ -26,10 +27,10 @@ const NO_BREAK_SPACE = '\u00a0';
 export function PosterCard({title}: {title: Title}): ReactElement {
   const {t} = useTranslation('titles');
   const openTitle = useOpenTitle();
-  const {contentKey, displayTitle, language} = title;
-  const {rating, releaseYear} = useLiveTitle(title);
+  const liveTitle = useLiveTitle(title);
+  const {contentKey, displayTitle, language, rating} = liveTitle;
   const progress = useProgress(contentKey);
-  const year = releaseYear ?? title.year;
+  const year = getDisplayYear(liveTitle);
   const ratingText = rating !== null && formatRating(rating);
   return (
     <Touchable
@@ -75,7 +76,7 @@ export function PosterCard({title}: {title: Title}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md},
+  card: {paddingHorizontal: CELL_PADDING_DP, paddingBottom: spacing.md},
   poster: {marginBottom: 6, borderRadius: radii.sm, overflow: 'hidden'},
   name: {fontWeight: '600'},
   rating: {

@@ -4,7 +4,7 @@ import {type ReactElement, useRef} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useVisiblePagePriority} from '../../../hooks/metadata/useVisiblePagePriority';
 import type {Title} from '../../../types/library';
-import {getColumnCount, GRID_PADDING} from './gridLayout';
+import {getColumnCount, GRID_PADDING_DP} from './gridLayout';
 import {PosterCard} from './PosterCard';
 
 /** In multiples of the visible height. */
@@ -53,6 +53,6 @@ export function PosterGrid({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: GRID_PADDING},
-  header: {marginHorizontal: -GRID_PADDING},
+  content: {paddingHorizontal: GRID_PADDING_DP},
+  header: {marginHorizontal: -GRID_PADDING_DP},
 });

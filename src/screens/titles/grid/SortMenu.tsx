@@ -3,9 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/controls/Chip';
 import {OptionRow} from '../../../components/controls/OptionRow';
 import {Sheet} from '../../../components/overlays/Sheet';
-import type {TitleSort} from '../../../types/library';
-
-const SORT_OPTIONS: TitleSort[] = ['name', 'recentlyAdded', 'rating'];
+import {TITLE_SORTS, type TitleSort} from '../../../types/library';
 
 interface Props {
   sort: TitleSort;
@@ -14,26 +12,26 @@ interface Props {
 
 export function SortMenu({sort, onChange}: Props): ReactElement {
   const {t} = useTranslation('titles');
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Chip
         icon="sort"
         trailingIcon="chevron-down"
         label={t('sort.label', {order: t(`sort.${sort}`)})}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet
         isVisible={isOpen}
         title={t('sort.heading')}
-        onClose={() => setOpen(false)}>
-        {SORT_OPTIONS.map(option => (
+        onClose={() => setIsOpen(false)}>
+        {TITLE_SORTS.map(option => (
           <OptionRow
             key={option}
             label={t(`sort.${option}`)}
             isSelected={option === sort}
             onPress={() => {
-              setOpen(false);
+              setIsOpen(false);
               onChange(option);
             }}
           />

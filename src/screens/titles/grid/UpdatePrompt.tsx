@@ -15,14 +15,14 @@ interface Props {
 /** Offers to sort and filter again after records arrive, so no card moves unasked. */
 export function UpdatePrompt({kind, onUpdate}: Props): ReactElement | null {
   const {t} = useTranslation('titles');
-  const [isOutdated, setOutdated] = useState(false);
+  const [isOutdated, setIsOutdated] = useState(false);
   useSummaryListener(changes => {
     const hasNewRecord = changes.some(
       ({contentKey, summary}) =>
         summary.metaStatus === 'found' && getContentKind(contentKey) === kind,
     );
     if (hasNewRecord) {
-      setOutdated(true);
+      setIsOutdated(true);
     }
   });
 
@@ -36,7 +36,7 @@ export function UpdatePrompt({kind, onUpdate}: Props): ReactElement | null {
       label={t('grid.update')}
       style={styles.bar}
       onPress={() => {
-        setOutdated(false);
+        setIsOutdated(false);
         onUpdate();
       }}
     />

@@ -13,7 +13,7 @@ import type {TitleDetails} from '../../../types/metadata';
 import {ActionChip} from '../detail/ActionChip';
 import {ResumePosition} from '../detail/ResumePosition';
 import {TitleActions} from '../detail/TitleActions';
-import {VersionMenu} from './VersionMenu';
+import {VariantMenu} from './VariantMenu';
 
 export function MovieControls({
   details,
@@ -60,7 +60,7 @@ export function MovieControls({
             onPress={() => startPlayback({contentKey, startOver: true})}
           />
         )}
-        <VersionMenu title={details.title} />
+        <VariantMenu title={details.title} />
       </TitleActions>
     </View>
   );

@@ -9,6 +9,7 @@ import {Touchable} from '../../../components/controls/Touchable';
 import {ProgressBar} from '../../../components/feedback/ProgressBar';
 import {cardStyles} from '../../../components/layout/Card';
 import {useStartPlayback} from '../../../hooks/billing/useStartPlayback';
+import {useEpisodeName} from '../../../hooks/titles/useEpisodeName';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useProgress} from '../../../hooks/useProgress';
 import {joinDetails, joinLabels} from '../../../i18n/formatText';
@@ -18,7 +19,6 @@ import {
 } from '../../../services/playback/progressRules';
 import {colors, radii, spacing} from '../../../themes/theme';
 import type {Episode} from '../../../types/library';
-import {useEpisodeName} from './useEpisodeName';
 
 interface Props {
   episode: Episode;

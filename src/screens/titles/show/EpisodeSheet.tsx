@@ -4,13 +4,13 @@ import {OptionRow} from '../../../components/controls/OptionRow';
 import type {ModalProps} from '../../../components/overlays/ModalSurface';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useStartPlayback} from '../../../hooks/billing/useStartPlayback';
+import {useEpisodeName} from '../../../hooks/titles/useEpisodeName';
 import {useWatchedMark} from '../../../hooks/titles/useWatchedMark';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useProgress} from '../../../hooks/useProgress';
 import {canResume} from '../../../services/playback/progressRules';
 import {listPreviousEpisodes} from '../../../services/titles/seasons';
 import type {Episode} from '../../../types/library';
-import {useEpisodeName} from './useEpisodeName';
 
 interface Props extends ModalProps {
   episode: Episode;

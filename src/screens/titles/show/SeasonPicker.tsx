@@ -2,13 +2,15 @@ import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LayoutChangeEvent, ScrollView} from 'react-native';
 import {Chip} from '../../../components/controls/Chip';
-import {useTabRole} from '../../../components/controls/useTabRole';
-import {SPECIALS_SEASON} from '../../../services/playback/nextEpisode';
-import type {SeasonNumber} from '../../../services/titles/seasons';
+import {useTabRole} from '../../../hooks/useTabRole';
+import {
+  type SeasonNumber,
+  SPECIALS_SEASON,
+} from '../../../services/titles/seasons';
 import {ChipScroller} from '../ChipScroller';
 
 /** Keeps the previous season in view beside the selected one. */
-const SCROLL_MARGIN = 140;
+const SCROLL_MARGIN_DP = 140;
 
 interface Props {
   seasons: SeasonNumber[];
@@ -35,7 +37,7 @@ export function SeasonPicker({
   }
 
   function scrollToChip({nativeEvent}: LayoutChangeEvent): void {
-    const x = Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN);
+    const x = Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN_DP);
     scrollRef.current?.scrollTo({x, animated: false});
   }
 

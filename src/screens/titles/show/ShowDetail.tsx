@@ -26,7 +26,7 @@ export function ShowDetail({details, episodes}: Props): ReactElement {
   const [selectedSeason, setSelectedSeason] = useState<SeasonNumber>();
   // Two states, so that the sheet keeps its content while it closes.
   const [sheetEpisode, setSheetEpisode] = useState<Episode>();
-  const [isSheetVisible, setSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const seasons = [...episodesBySeason.keys()];
   const seasonCount = seasons.filter(isRegularSeason).length;
@@ -39,7 +39,7 @@ export function ShowDetail({details, episodes}: Props): ReactElement {
   function openSheet(episode: Episode): void {
     setSelectedSeason(episode.season);
     setSheetEpisode(episode);
-    setSheetVisible(true);
+    setIsSheetVisible(true);
   }
 
   return (
@@ -79,7 +79,7 @@ export function ShowDetail({details, episodes}: Props): ReactElement {
           episode={sheetEpisode}
           episodes={episodes}
           isVisible={isSheetVisible}
-          onClose={() => setSheetVisible(false)}
+          onClose={() => setIsSheetVisible(false)}
         />
       )}
     </>

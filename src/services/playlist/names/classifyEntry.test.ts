@@ -17,7 +17,7 @@ function classifyName(
 }
 
 describe('entry kind', () => {
-  it.each([
+  test.each([
     ['Making Of S01E01', 'http://example.com/movie/1.mkv', 'movie'],
     ['The Reunion', SERIES_URL, 'episode'],
     ['Heat (1995)', 'http://example.com/1.MKV?token=a#t=1', 'movie'],
@@ -33,7 +33,7 @@ describe('entry kind', () => {
     expect(classifyName(rawName, {streamUrl}).kind).toBe(kind);
   });
 
-  it.each([
+  test.each([
     ['Holiday', 'http://example.com/1.mp4', 'movie'],
     ['Heat (1995)', 'http://example.com/download', 'movie'],
     ['TV 2000', 'http://example.com/download', 'channel'],
@@ -46,7 +46,7 @@ describe('entry kind', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['heat.mkv', 'movie'],
     ['../clips/heat.mkv', 'channel'],
     ['/heat.mkv', 'channel'],
@@ -58,7 +58,7 @@ describe('entry kind', () => {
     },
   );
 
-  it.each([
+  test.each([
     'News 24x7',
     '新闻7x24小时',
     'News 24x365',
@@ -83,7 +83,7 @@ describe('episode names', () => {
     episode: 5,
   };
 
-  it.each([
+  test.each([
     'Tide Tables S02E05',
     'Tide Tables s2e5',
     'Tide TablesS02E05',
@@ -127,7 +127,7 @@ describe('episode names', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['Tide Tables T2 E5', 2],
     ['Tide Tables 2x5', 2],
     ['Tide Tables S2 - 05', 2],
@@ -146,7 +146,7 @@ describe('episode names', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['DE - Dark (2017) S02E05', 'Dark', 2017, 'DE'],
     ['Doctor.Who.2005.S02E05', 'Doctor Who', 2005, null],
     ['Lost (2004-2010) S02E05', 'Lost', 2004, null],
@@ -162,7 +162,7 @@ describe('episode names', () => {
     expect(classifyName(rawName)).toMatchObject({baseName, year, language});
   });
 
-  it.each([
+  test.each([
     ['Tide Tables - S02E05 - Low Water', null],
     ['Tide Tables S02E05: Low Water [HD]', 'HD'],
     ['Tide Tables [S02E05] Low Water.mkv', null],
@@ -175,7 +175,7 @@ describe('episode names', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['7x24', 7, 24],
     ['1x264', 1, 264],
     ['S00E00', 0, 0],
@@ -188,14 +188,14 @@ describe('episode names', () => {
     });
   });
 
-  it('takes the show from the group when the name starts with the marker', () => {
+  test('takes the show from the group when the name starts with the marker', () => {
     const entry = classifyName('S02E05 - Low Water', {
       group: 'Tide Tables Season 2',
     });
     expect(entry).toMatchObject(expectedEpisode);
   });
 
-  it('lists an episode named by air date under its show, without numbers', () => {
+  test('lists an episode named by air date under its show, without numbers', () => {
     const rawName = 'Late News 2024-03-05';
     expect(classifyName(rawName, {streamUrl: SERIES_URL})).toMatchObject({
       baseName: 'Late News',
@@ -206,7 +206,7 @@ describe('episode names', () => {
     });
   });
 
-  it.each([SERIES_URL, 'http://example.com/1.ts'])(
+  test.each([SERIES_URL, 'http://example.com/1.ts'])(
     'classifies an entry at %s independently of earlier ones',
     streamUrl => {
       const names = [

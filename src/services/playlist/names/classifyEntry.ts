@@ -1,5 +1,5 @@
+import {getUrlPath, hasVideoExtension} from '../../urls/urlSyntax';
 import type {ClassifiedEntry, RawEntry} from '../entryTypes';
-import {getUrlPath, hasVideoExtension} from '../urlSyntax';
 import {createClassifiedEntry, truncateLabel} from './createClassifiedEntry';
 import {createUrlKindReader} from './createUrlKindReader';
 import {createMarkerFinder, type EpisodeMarker} from './episodeMarker';

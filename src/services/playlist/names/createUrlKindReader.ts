@@ -1,4 +1,4 @@
-import {getUrlPath} from '../urlSyntax';
+import {getUrlPath} from '../../urls/urlSyntax';
 
 type UrlKind = 'movie' | 'episode' | null;
 

@@ -17,7 +17,7 @@ const FURTHER_EPISODES =
   '(?:(?:[-+& ]?(?:s\\d\\d?)?e|-(?:\\d\\d?x)?|x)\\d{1,4}){0,8}';
 /** Forms like "1x02" that mean something else. */
 const NON_EPISODE_FORMS = [
-  '24x365|7x24小', // Around the clock
+  '24x365|7x24小', // Continuous broadcasts
   '4x[1248]00', // Relay races
   '(?<=\\d\\.)[01]x26[45]', // Audio channels and codec: "5.1x264"
   '^\\d+x\\d+[ .(]+\\d{4}\\b', // Title and year: "10x10 (2018)"

@@ -22,9 +22,12 @@ const CATALOG_CODES = new Set(
   ),
 );
 
+/** One to three codes: "EN", "4K-DE" or "FR 4K". */
 const CODES = '([A-Z\\d+]{2,7}(?:[-/ ][A-Z\\d+]{2,7}){0,2})';
 const PREFIX_FORMS = [
+  // "EN - " or "DE:".
   `${CODES}\\s{0,2}(?:[:|┃▎•★]|[-–—]\\s)`,
+  // "[IT] - " or "| FR |".
   `[[(|┃] ?${CODES} ?[\\])|┃](?: ?[-:] )?`,
   // A release group, which "[REC] 2" is not.
   '\\[[A-Za-z][\\w.-]{3,30}\\](?= ?[A-Za-z])',

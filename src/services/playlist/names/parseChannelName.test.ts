@@ -1,7 +1,7 @@
 import {parseChannelName} from './parseChannelName';
 
 describe('parseChannelName', () => {
-  it.each([
+  test.each([
     ['Arena UHD', 'UHD'],
     ['Arena 4k', 'UHD'],
     ['Arena Ultra HD', 'UHD'],
@@ -34,7 +34,7 @@ describe('parseChannelName', () => {
     expect(parseChannelName(rawName)).toEqual({baseName: 'Arena', quality});
   });
 
-  it.each([
+  test.each([
     ['UK: Arena +1 HD', 'UK: Arena +1'],
     ['|UK| Arena HD', '|UK| Arena'],
     ['Arena (East) HD', 'Arena (East)'],
@@ -51,7 +51,7 @@ describe('parseChannelName', () => {
     expect(parseChannelName(rawName)).toEqual({baseName, quality: 'HD'});
   });
 
-  it.each([
+  test.each([
     'HD',
     '[HD]',
     'HD Suisse',

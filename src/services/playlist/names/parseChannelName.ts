@@ -11,14 +11,17 @@ interface ChannelName {
 const LABEL = `(?:${QUALITY_PATTERN})`;
 /** A codec, frame rate or time shift. */
 const MODIFIER = '(?:hevc|[hx]\\.?26[45]|hdr|raw|\\d\\d ?fps|\\+\\d)';
+/** "(East)" or "[Geo-blocked]". */
 const NOTE = '[[(][^[\\]()]{0,40}[\\])]';
 const SEPARATOR = '[ _|:–—-]{1,3}';
 
 const NO_BRACKET = /^[^[(（【]*$/;
+/** " (1080p)" or " - [FHD HEVC]". */
 const BRACKETED_LABEL = new RegExp(
   `(?: [-|])? ?[[(（【] ?${LABEL}(?:[ /](?:${LABEL}|${MODIFIER})){0,2} ?[\\])）】]`,
   'gi',
 );
+/** The end of "Arena HD H265" or "Arena HD (East)", after the label. */
 const TRAILING_NOTES = compileSuffix(
   `(?:${SEPARATOR}${MODIFIER}| ?${NOTE}){1,4}`,
 );

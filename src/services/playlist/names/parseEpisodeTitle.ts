@@ -1,4 +1,4 @@
-import {removeVideoExtension} from '../urlSyntax';
+import {removeVideoExtension} from '../../urls/urlSyntax';
 import {normalizeSpaces} from './normalizeSpaces';
 import {isDottedName, removeReleaseTags, restoreSpaces} from './releaseTags';
 import {trimSeparators} from './trimSeparators';

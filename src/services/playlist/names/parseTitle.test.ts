@@ -5,7 +5,7 @@ function expectTitle(name: string, baseName: string, year: number | null) {
 }
 
 describe('parseTitle', () => {
-  it.each([
+  test.each([
     'Paper Lanterns (2016)',
     'Paper Lanterns(2016)',
     'Paper Lanterns [2016]',
@@ -28,7 +28,7 @@ describe('parseTitle', () => {
     expectTitle(name, 'Paper Lanterns', 2016);
   });
 
-  it.each([
+  test.each([
     'Paper Lanterns (2016) 4K HDR',
     'Paper Lanterns 4K (2016)',
     'Paper Lanterns Ultra HD (2016)',
@@ -60,7 +60,7 @@ describe('parseTitle', () => {
     expectTitle(name, 'Paper Lanterns', 2016);
   });
 
-  it.each([
+  test.each([
     ['EN - Heat', 'EN'],
     ['EN- Heat', 'EN'],
     ['EN| Heat', 'EN'],
@@ -86,7 +86,7 @@ describe('parseTitle', () => {
     expect(parseTitle(name)).toMatchObject({baseName: 'Heat', language});
   });
 
-  it.each([
+  test.each([
     '1917',
     '2046',
     '300',
@@ -125,7 +125,7 @@ describe('parseTitle', () => {
     expectTitle(name, name, null);
   });
 
-  it.each([
+  test.each([
     ['1917 2019', '1917', 2019],
     ['EN - 1917', '1917', null],
     ['US - 2019', 'US', 2019],
@@ -139,9 +139,9 @@ describe('parseTitle', () => {
     ["Charlotte's Web 720p", "Charlotte's Web", null],
     ['Up.2009.mkv', 'Up', 2009],
     ['M.1931.mkv', 'M', 1931],
-  ])('tells the title from the year in %s', expectTitle);
+  ])('separates the title from the year in %s', expectTitle);
 
-  it.each([
+  test.each([
     ['Che (2008) - Part Two [HD]', 'Che - Part Two', 2008],
     ['Che.2008.Part.1.1080p', 'Che Part 1', 2008],
     ['Che [Vol. II] (2008)', 'Che [Vol. II]', 2008],
@@ -154,7 +154,7 @@ describe('parseTitle', () => {
     ['Heat 1995 - Bluray-1080p', 'Heat', 1995],
   ])('keeps only the text that identifies the work in %s', expectTitle);
 
-  it.each([
+  test.each([
     ['Heat (1995) 4K', 'UHD'],
     ['4K-EN - Heat', 'UHD'],
     ['Heat.1995.1080p.BluRay', 'FHD'],

@@ -1,5 +1,5 @@
 import type {Quality} from '../../../types/playlist';
-import {removeVideoExtension} from '../urlSyntax';
+import {removeVideoExtension} from '../../urls/urlSyntax';
 import {findLanguageTag, findNamePrefix} from './namePrefix';
 import {normalizeSpaces} from './normalizeSpaces';
 import {findQuality} from './quality';
@@ -22,6 +22,7 @@ export interface ParsedTitle {
 // 1880 to 2039. The range does not follow the clock, because the year is part of
 // a stored key; it excludes the number in "Blade Runner 2049".
 const YEAR = '(?:18[89]|19\\d|20[0-3])\\d';
+/** "(2016)", "[2004-2010]", "(USA, 2016)" or "(2016, Drama)". */
 export const BRACKETED_YEAR = new RegExp(
   `[[(（【] ?(?:[A-Za-z ]{2,20}, )?(${YEAR})(?: ?[-–] ?(?:${YEAR})?|, [^()]{1,30})? ?[\\])）】]`,
 );
@@ -32,7 +33,9 @@ const LAST_BARE_YEAR = new RegExp(
 );
 /** The end of a phrase that a number completes: "Class of 1999", "Space: 1999". */
 const INCOMPLETE_PHRASE = /(?::| (?:[Oo]f|[Ss]ince|in|to)) $/;
+/** The end of the name or a delimiter, as after the year in "Heat 1995 | Drama". */
 const FIELD_END = /^\s*(?:$|[-–—|([])/;
+/** " - Part Two" or " (Day 2)". */
 const LEADING_PART = new RegExp(`^[ :–-]{1,3}[[(]?${PART_PATTERN}[\\])]?`, 'i');
 /**
  * A year inside a title: "Vacation 2019 - Rome" or "Town Hall 2024 03 05". A

@@ -36,6 +36,7 @@ const QUALITY_LABEL = new RegExp(
   `(?:^|[^a-z\\d])(${QUALITY_PATTERN})(?![a-z\\d])(?<!dts.hd)`,
   'i',
 );
+/** Captures 1080 in "1080p" and in "1920x1080". */
 const HEIGHT = /(\d{3,4})[pi](?![a-z])|\d{3}x(\d{3,4})/i;
 
 /**

@@ -58,13 +58,16 @@ const ANY_TAG = `${AMBIGUOUS_TAGS}|${TECHNICAL_TAGS}`;
 const TAG_FORMS = [
   // "History in HD" is a whole title.
   `(?<! in) (?:${ANY_TAG})`,
+  // "(Hindi Dubbed)" or "(4K, Remux)".
   `\\((?:${ANY_TAG}|3d|subs?|dub|[a-z]{2,12} [ds]ubbed)(?:[ ,][^()]{0,30})?\\)`,
+  // "[GRP]" or "{tmdb-2019}", but not "[Part 2]" or "[03]".
   `[[{](?!${PART_PATTERN}|\\d\\d?\\])[^[{]{0,40}[\\]}]`,
 ].join('|');
 const TRAILING_TAGS = compileSuffix(`(?:(?:${TAG_FORMS})[ |–-]{0,3}){1,6}`);
 
 /** No space at all, or three joined words before the first space. */
 const DOTTED_NAME = /^\S*$|^(?![\d.]+\s)[^\s._]+[._][^\s._]{2,}[._][^\s._]/;
+/** "2.0" or "11.22.63". */
 const NUMERIC_NAME = /^[\d.]{0,7}\d$/;
 const ACRONYM_OR_SEPARATOR = /\b((?:[A-Z]\.){2,8})|[._]/g;
 

@@ -1,8 +1,12 @@
+/** Captures `tvg-logo` in ` radio tvg-logo `. */
 const LAST_WORD = /(?:^|[^\w-])([\w-]+)\s*$/;
+/** A comma before a key: `, tvg-id`. */
 const STRAY_COMMA = /^\s*,\s*[\w-]+$/;
 const STANDARD_KEY = /^(?:tvg|group|http)-/;
+/** A key after a quote or before one: `" tvg-id=` or ` tvg-id="`. */
 const NEXT_ATTRIBUTE = /["']\s+[\w-]+=|[\s,"'][\w-]+\s*=\s*["']/g;
 const QUOTE_BEFORE_COMMA = {'"': /"\s*,/g, "'": /'\s*,/g};
+/** A comma or the next key: ` tvg-id=`. */
 const UNQUOTED_VALUE_END = /,|\s[\w-]+=/g;
 
 type Quote = keyof typeof QUOTE_BEFORE_COMMA;

@@ -4,10 +4,10 @@ import type {
   ParseReport,
   SkipReason,
 } from '../../../types/playlist';
+import {escapeFilePath, getUrlType} from '../../urls/urlSyntax';
 import type {RawEntry} from '../entryTypes';
 import {MAX_ENTRY_COUNT} from '../limits';
 import {PlaylistError} from '../PlaylistError';
-import {escapeFilePath, getUrlType} from '../urlSyntax';
 import {createLineSplitter} from './createLineSplitter';
 import {
   addJsonHeaders,
@@ -27,6 +27,7 @@ const HLS_DETECTION_ENTRY_COUNT = 100;
 const SEGMENT_EXTENSION = /\.(?:ts|m4s|aac)(?:$|\?)/i;
 
 const HEADER_TAG = /^#EXTM3U/i;
+/** Captures "EXTGRP" in "#EXTGRP: News". */
 const TAG = /^#([a-z-]*[a-z])[\s:]*/i;
 
 type LineReport = Omit<ParseReport, keyof EntryCounts | 'invalidNameCount'>;
@@ -65,7 +66,7 @@ export function createPlaylistParser({
     const lastLine = lines[MAX_REPORTED_LINE_COUNT - 1];
     if (lastLine === undefined || skippedLineNumber < lastLine.lineNumber) {
       lines.push({lineNumber: skippedLineNumber, reason});
-      lines.sort((left, right) => left.lineNumber - right.lineNumber);
+      lines.sort((first, second) => first.lineNumber - second.lineNumber);
       lines.splice(MAX_REPORTED_LINE_COUNT);
     }
   }

@@ -8,7 +8,7 @@ async function readEntries(lines: string[]) {
 }
 
 describe('request headers', () => {
-  it.each([
+  test.each([
     [
       'attributes',
       [
@@ -45,7 +45,7 @@ describe('request headers', () => {
         `${STREAM_URL}|User-Agent=App 1`,
       ],
     ],
-  ])('applies %s to one entry only', async (_source, lines) => {
+  ])('applies %s to one entry only', async (_, lines) => {
     expect(await readEntries([...lines, EXTINF, STREAM_URL])).toEqual([
       expect.objectContaining({
         streamUrl: STREAM_URL,
@@ -55,7 +55,7 @@ describe('request headers', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['malformed JSON', [EXTINF, '#EXTHTTP:{"User-Agent"', STREAM_URL]],
     [
       'a value that is not text',
@@ -69,11 +69,11 @@ describe('request headers', () => {
       'the options of a skipped entry',
       [EXTINF, '#EXTVLCOPT:http-user-agent=App', EXTINF, STREAM_URL],
     ],
-  ])('ignores %s', async (_description, lines) => {
+  ])('ignores %s', async (_, lines) => {
     expect(await readEntries(lines)).toMatchObject([{httpHeaders: null}]);
   });
 
-  it.each([
+  test.each([
     ['http://a/é', 'http://a/%C3%A9'],
     ['http://a/100%', 'http://a/100%'],
   ])('sends the value %s as %s', async (value, Referer) => {

@@ -1,10 +1,12 @@
 import type {HttpHeaders} from '../../../types/playlist';
+import {decodeIfEncoded} from '../../urls/urlSyntax';
 
 const USER_AGENT_KEY = /^(?:http-)?user-agent$/i;
 const REFERER_KEY = /^(?:http-)?referr?er$/i;
 const QUOTED_VALUE = /^(["'])(.*)\1$/;
 const NON_ASCII_TEXT = /[\u00a0-\ud7ff]+/g;
 const PRINTABLE_ASCII = /^[ -~]+$/;
+/** `|User-Agent=`, but not the bar in `?ids=1|2`. */
 const HEADER_SUFFIX = /\|\s?[\w-]+=/;
 
 function getHeaderName(key: string): keyof HttpHeaders | null {
@@ -67,15 +69,6 @@ export function addJsonHeaders(
   );
 }
 
-function decodeOption(option: string): string {
-  try {
-    return decodeURIComponent(option);
-  } catch {
-    // A literal "%" means that the value is not percent-encoded.
-    return option;
-  }
-}
-
 /** Adds the headers in `|Key=value&Key=value`. */
 export function addSuffixHeaders(
   headers: HttpHeaders | null,
@@ -83,7 +76,7 @@ export function addSuffixHeaders(
 ): HttpHeaders | null {
   return suffix
     .split(/[&|]/)
-    .map(decodeOption)
+    .map(decodeIfEncoded)
     .reduce(addOptionHeader, headers);
 }
 

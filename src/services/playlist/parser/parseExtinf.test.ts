@@ -1,7 +1,7 @@
 import {parseExtinf} from './parseExtinf';
 
 describe('parseExtinf', () => {
-  it.each([
+  test.each([
     '#EXTINF:-1 tvg-id="one" group-title="Local News",Harbor',
     '#extinf:-1 TVG-ID="one" Group-Title="Local News",Harbor',
     '#EXTINF:-1 group-title="Local News" xui-id="1" tvg-id="one",Harbor',
@@ -32,7 +32,7 @@ describe('parseExtinf', () => {
     });
   });
 
-  it.each([
+  test.each([
     'Wind, Sand',
     ', Sand',
     "Editor's Picks",
@@ -57,7 +57,7 @@ describe('parseExtinf', () => {
     ' tvg-id=one',
     ' tvg-id="one" tvg-chno=1',
   ])('after the attributes [%s]', attributes => {
-    it.each([
+    test.each([
       'Cook, Bake',
       'Talk "Live", Late',
       'E=MC2',
@@ -70,7 +70,7 @@ describe('parseExtinf', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['-1', false],
     ['0', false],
     ['', false],

@@ -9,6 +9,7 @@ import {createRawEntry} from './createRawEntry';
 import {addHeader} from './httpHeaders';
 import {parseUsualLayout} from './parseUsualLayout';
 
+/** Captures "-1" in "#EXTINF:-1". */
 const TAG_AND_DURATION = /^#EXTINF[\s:]*([-+]?[\d.]*)/i;
 /** Text editors substitute these quotes during typing. */
 const CURLY_QUOTED_VALUE = /=“([^“”"]*)[“”"]/g;

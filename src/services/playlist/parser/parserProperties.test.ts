@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {readPlaylistText} from '../../../../test/support/readPlaylistText';
+import {resolveStreamUrl} from '../../urls/streamUrl';
+import {getUrlType} from '../../urls/urlSyntax';
 import {createEpisodeKey, createItemKey, getShowKey} from '../contentKey';
 import {PlaylistError} from '../PlaylistError';
-import {resolveStreamUrl} from '../streamUrl';
-import {getUrlType} from '../urlSyntax';
 import {createPlaylistParser} from './createPlaylistParser';
 import {parseExtinf} from './parseExtinf';
 
@@ -71,7 +71,7 @@ function splitText(content: string, chunkLength: number) {
 }
 
 describe('parser properties', () => {
-  it('gives the same result for any chunk length', () => {
+  test('gives the same result for any chunk length', () => {
     // 99 entries make the body cross the point at which batches are released.
     const start = fc.constantFrom(
       '',
@@ -94,7 +94,7 @@ describe('parser properties', () => {
     );
   });
 
-  it.each([0, 1, 2, 3])(
+  test.each([0, 1, 2, 3])(
     'decodes a character that spans two reads, at byte offset %i',
     async offset => {
       const rawName = 'a'.repeat(offset) + '🎬'.repeat(20_000);
@@ -105,7 +105,7 @@ describe('parser properties', () => {
     },
   );
 
-  it('gives each entry of any text a name, a key and an allowed URL', () =>
+  test('gives each entry of any text a name, a key and an allowed URL', () =>
     fc.assert(
       fc.asyncProperty(body, async lines => {
         const {entries} = await readPlaylistText(
@@ -124,7 +124,7 @@ describe('parser properties', () => {
       RUN_OPTIONS,
     ));
 
-  it('reads the usual #EXTINF layout like any other', () => {
+  test('reads the usual #EXTINF layout like any other', () => {
     const value = text.filter(content => !content.includes('"'));
     fc.assert(
       fc.property(value, value, text, (tvgId, group, name) => {
@@ -141,14 +141,14 @@ describe('parser properties', () => {
 
 // Quadratic time at these lengths would not finish.
 describe('long lines', () => {
-  it('displays the first 1,000 characters of a 10 MB name', async () => {
+  test('displays the first 1,000 characters of a 10 MB name', async () => {
     const {entries} = await readPlaylistText(
       `#EXTM3U\n#EXTINF:-1,${'a'.repeat(10_000_000)}\nhttp://a/1`,
     );
     expect(entries[0]?.baseName).toBe('a'.repeat(1000));
   });
 
-  it('reads a 10 MB attribute', async () => {
+  test('reads a 10 MB attribute', async () => {
     const logoUrl = `data:image/png;base64,${'A'.repeat(10_000_000)}`;
     const {entries} = await readPlaylistText(
       `#EXTM3U\n#EXTINF:-1 tvg-logo="${logoUrl}",A\nhttp://a/1`,
@@ -156,7 +156,7 @@ describe('long lines', () => {
     expect(entries).toMatchObject([{rawName: 'A', logoUrl}]);
   });
 
-  it.each([
+  test.each([
     ' ',
     '(',
     '[',

@@ -14,7 +14,7 @@ function expectFailure(promise: Promise<unknown>, code: string) {
 }
 
 describe('header', () => {
-  it.each(['\ufeff#EXTM3U', '\n\n  #EXTM3U', '#extm3u url-tvg="a,b"'])(
+  test.each(['\ufeff#EXTM3U', '\n\n  #EXTM3U', '#extm3u url-tvg="a,b"'])(
     'accepts %j',
     async header => {
       const {entries} = await readPlaylistText(`${header}\n${ENTRY}`);
@@ -24,21 +24,21 @@ describe('header', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['an empty file', ''],
     ['a missing header', ENTRY],
     ['a web page', `<pre>\n#EXTM3U\n${ENTRY}`],
     ['UTF-16', Buffer.from(`\ufeff#EXTM3U\n${ENTRY}`, 'utf16le')],
-  ])('refuses %s', (_description, content) =>
+  ])('refuses %s', (_, content) =>
     expectFailure(readPlaylistText(content), 'notM3u'),
   );
 
-  it('refuses a playlist without a complete entry', () =>
+  test('refuses a playlist without a complete entry', () =>
     expectFailure(readLines(['#EXTINF:-1,A']), 'noEntries'));
 });
 
 describe('entries', () => {
-  it('pairs #EXTINF with the next URL across comments and other text', async () => {
+  test('pairs #EXTINF with the next URL across comments and other text', async () => {
     const {entries, report} = await readLines([
       '#EXTINF:-1,A',
       '',
@@ -52,7 +52,7 @@ describe('entries', () => {
     ]);
   });
 
-  it('prefers group-title, then the entry’s #EXTGRP, then an earlier one', async () => {
+  test('prefers group-title, then the entry’s #EXTGRP, then an earlier one', async () => {
     const {entries} = await readLines([
       ENTRY,
       '#EXTGRP:Default',
@@ -72,7 +72,7 @@ describe('entries', () => {
     ]);
   });
 
-  it('names an unnamed entry by tvg-id or position', async () => {
+  test('names an unnamed entry by tvg-id or position', async () => {
     const {entries} = await readLines([
       '#EXTINF:-1 tvg-id="one",',
       'http://a/1',
@@ -82,14 +82,14 @@ describe('entries', () => {
     expect(entries.map(entry => entry.rawName)).toEqual(['one', '#2']);
   });
 
-  it('counts names that are not valid UTF-8', async () => {
+  test('counts names that are not valid UTF-8', async () => {
     const {report} = await readPlaylistText(
       Buffer.from(`#EXTM3U\n${ENTRY}#EXTINF:-1,A\nhttp://a/2`, 'latin1'),
     );
     expect(report).toMatchObject({channelCount: 2, invalidNameCount: 1});
   });
 
-  it('reports entries and bytes before the end of the file', async () => {
+  test('reports entries and bytes before the end of the file', async () => {
     const {progressUpdates} = await readLines([ENTRY.repeat(5000)]);
     expect(progressUpdates[0]).toMatchObject({
       readByteCount: 65_536,
@@ -104,7 +104,7 @@ describe('entries', () => {
 });
 
 describe('skipped lines', () => {
-  it.each(['\n', '\r\n', '\r'])(
+  test.each(['\n', '\r\n', '\r'])(
     'numbers lines that end in %j',
     async lineEnding => {
       const lines = [
@@ -130,7 +130,7 @@ describe('skipped lines', () => {
     },
   );
 
-  it.each([
+  test.each([
     'file:///a.mkv',
     'FILE:/a.mkv',
     'content://media/1',
@@ -145,8 +145,8 @@ describe('skipped lines', () => {
     ]);
   });
 
-  it.each(['fi\tle:///a.mkv', '\x01file:///a.mkv'])(
-    'does not take %j for a relative URL',
+  test.each(['fi\tle:///a.mkv', '\x01file:///a.mkv'])(
+    'does not read %j as a relative URL',
     async url => {
       const {entries} = await readLines(
         ['#EXTINF:-1,A', url, ENTRY],
@@ -156,7 +156,7 @@ describe('skipped lines', () => {
     },
   );
 
-  it('counts all skipped lines and lists the first 20', async () => {
+  test('counts all skipped lines and lists the first 20', async () => {
     const {report} = await readLines([
       '#EXTINF:-1,A',
       'text\n'.repeat(30),
@@ -170,7 +170,7 @@ describe('skipped lines', () => {
 });
 
 describe('relative file paths', () => {
-  it.each([
+  test.each([
     ['films/#Alive.mkv', 'films/%23Alive.mkv'],
     ['films/Who Am I?.mkv', 'films/Who Am I%3F.mkv'],
     ['films/100% Wolf.mkv', 'films/100%25 Wolf.mkv'],
@@ -184,7 +184,7 @@ describe('relative file paths', () => {
 describe('HLS manifests', () => {
   const masterLines = ['#EXT-X-STREAM-INF:BANDWIDTH=1', 'low.m3u8'];
 
-  it.each([
+  test.each([
     ['master', masterLines],
     [
       'long media',
@@ -194,7 +194,7 @@ describe('HLS manifests', () => {
       'media',
       ['#EXTINF:6,', '1.ts', '#EXT-X-TARGETDURATION:6', '#EXTINF:6,', '2.ts'],
     ],
-  ])('reads a %s manifest as one channel', async (_type, lines) => {
+  ])('reads a %s manifest as one channel', async (_, lines) => {
     const {entries, report} = await readLines(lines, SOURCE_URL);
     expect(entries).toMatchObject([
       {kind: 'channel', baseName: 'Living Room', streamUrl: SOURCE_URL},
@@ -202,10 +202,10 @@ describe('HLS manifests', () => {
     expect(report).toMatchObject({channelCount: 1, skippedLineCount: 0});
   });
 
-  it('refuses a manifest that was picked as a file', () =>
+  test('refuses a manifest that was picked as a file', () =>
     expectFailure(readLines(masterLines), 'hlsFile'));
 
-  it('keeps a long channel list that contains a stray HLS tag', async () => {
+  test('keeps a long channel list that contains a stray HLS tag', async () => {
     const {report} = await readLines(
       [ENTRY.repeat(100), ...masterLines],
       SOURCE_URL,
@@ -215,18 +215,18 @@ describe('HLS manifests', () => {
 });
 
 describe('limits', () => {
-  it('accepts MAX_ENTRY_COUNT entries', async () => {
+  test('accepts MAX_ENTRY_COUNT entries', async () => {
     const {report} = await readLines([ENTRY.repeat(MAX_ENTRY_COUNT)]);
     expect(report.channelCount).toBe(200_000);
   });
 
-  it('refuses one entry more', () =>
+  test('refuses one entry more', () =>
     expectFailure(
       readLines([ENTRY.repeat(MAX_ENTRY_COUNT + 1)]),
       'tooManyEntries',
     ));
 
-  it('refuses a file above MAX_PLAYLIST_BYTES without reading it', async () => {
+  test('refuses a file above MAX_PLAYLIST_BYTES without reading it', async () => {
     const files = {
       getSize: async () => MAX_PLAYLIST_BYTES + 1,
       readBytes: jest.fn(),

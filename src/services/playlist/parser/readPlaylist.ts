@@ -1,6 +1,10 @@
 import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import type {Files} from '../../../types/device';
-import type {EntryCounts, ParseReport} from '../../../types/playlist';
+import {
+  EMPTY_ENTRY_COUNTS,
+  type EntryCounts,
+  type ParseReport,
+} from '../../../types/playlist';
 import type {ClassifiedEntry} from '../entryTypes';
 import {MAX_PLAYLIST_BYTES} from '../limits';
 import {classifyChannel, createEntryClassifier} from '../names/classifyEntry';
@@ -77,7 +81,7 @@ export async function readPlaylist(
   const decoder = new TextDecoder();
   const parser = createPlaylistParser({allowsRelativeUrls: sourceUrl !== null});
   const classifyEntry = createEntryClassifier(options.baseUrl ?? sourceUrl);
-  const counts: EntryCounts = {channelCount: 0, movieCount: 0, episodeCount: 0};
+  const counts: EntryCounts = {...EMPTY_ENTRY_COUNTS};
   let invalidNameCount = 0;
   let readByteCount = 0;
 
