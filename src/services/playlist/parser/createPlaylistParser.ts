@@ -8,6 +8,7 @@ import {escapeFilePath, getUrlType} from '../../urls/urlSyntax';
 import type {RawEntry} from '../entryTypes';
 import {MAX_ENTRY_COUNT} from '../limits';
 import {PlaylistError} from '../PlaylistError';
+import {createExtinfParser} from './createExtinfParser';
 import {createLineSplitter} from './createLineSplitter';
 import {
   addJsonHeaders,
@@ -15,7 +16,6 @@ import {
   addSuffixHeaders,
   removeHeaderSuffix,
 } from './httpHeaders';
-import {parseExtinf} from './parseExtinf';
 
 const MAX_REPORTED_LINE_COUNT = 20;
 
@@ -50,6 +50,7 @@ export function createPlaylistParser({
 }): PlaylistParser {
   const lineReport: LineReport = {skippedLineCount: 0, firstSkippedLines: []};
   const completedEntries: RawEntry[] = [];
+  const parseExtinf = createExtinfParser();
   let format: 'unknown' | ParserResult['type'] = 'unknown';
   let lineNumber = 0;
   let entryCount = 0;

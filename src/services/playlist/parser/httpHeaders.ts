@@ -9,7 +9,7 @@ const PRINTABLE_ASCII = /^[ -~]+$/;
 /** `|User-Agent=`, but not the bar in `?ids=1|2`. */
 const HEADER_SUFFIX = /\|\s?[\w-]+=/;
 
-function getHeaderName(key: string): keyof HttpHeaders | null {
+export function getHeaderName(key: string): keyof HttpHeaders | null {
   if (USER_AGENT_KEY.test(key)) {
     return 'User-Agent';
   }

@@ -4,8 +4,8 @@ import {resolveStreamUrl} from '../../urls/streamUrl';
 import {getUrlType} from '../../urls/urlSyntax';
 import {createEpisodeKey, createItemKey, getShowKey} from '../contentKey';
 import {PlaylistError} from '../PlaylistError';
+import {createExtinfParser} from './createExtinfParser';
 import {createPlaylistParser} from './createPlaylistParser';
-import {parseExtinf} from './parseExtinf';
 
 const RUN_OPTIONS = {seed: 1, numRuns: 1000};
 const SOURCE_URL = 'https://example.com/lists/all.m3u';
@@ -124,15 +124,15 @@ describe('parser properties', () => {
       RUN_OPTIONS,
     ));
 
-  test('reads the usual #EXTINF layout like any other', () => {
-    const value = text.filter(content => !content.includes('"'));
+  test('reads an #EXTINF line the same way after any previous line', () => {
     fc.assert(
-      fc.property(value, value, text, (tvgId, group, name) => {
-        const fields =
-          `tvg-id="${tvgId}" group-title="${group}",${name}`.trim();
-        expect(parseExtinf(`#EXTINF:-1 ${fields}`)).toEqual(
-          parseExtinf(`#EXTINF:0 ${fields}`),
-        );
+      fc.property(text, text, text, (tvgId, group, name) => {
+        const extinf =
+          `#EXTINF:-1 tvg-id="${tvgId}" group-title="${group}",${name}`.trim();
+        const parseExtinf = createExtinfParser();
+        parseExtinf('#EXTINF:-1 tvg-id="" tvg-chno="" group-title="",Name');
+
+        expect(parseExtinf(extinf)).toEqual(createExtinfParser()(extinf));
       }),
       RUN_OPTIONS,
     );

@@ -1,6 +1,13 @@
-import {parseExtinf} from './parseExtinf';
+import {createExtinfParser} from './createExtinfParser';
 
-describe('parseExtinf', () => {
+describe.each([
+  ['a first line', 1],
+  ['a line that repeats the layout', 2],
+])('%s', (_, lineCount) => {
+  function parseExtinf(line: string) {
+    return Array(lineCount).fill(line).map(createExtinfParser()).at(-1);
+  }
+
   test.each([
     '#EXTINF:-1 tvg-id="one" group-title="Local News",Harbor',
     '#extinf:-1 TVG-ID="one" Group-Title="Local News",Harbor',
