@@ -46,6 +46,40 @@ export async function findEpisodes(
   return toEpisodes(rows, shows);
 }
 
+/**
+ * Finds the first episode outside watchedKeys for the show of each of
+ * latestEpisodes, in the order of sortEpisodes. Within the regular seasons,
+ * episodes before the latest one are skipped.
+ */
+export async function findUnwatchedEpisodes(
+  database: Database,
+  latestEpisodes: readonly Episode[],
+  watchedKeys: readonly string[],
+): Promise<Episode[]> {
+  const positions = latestEpisodes.map(({show, season, episode}) => ({
+    showKey: show.contentKey,
+    season,
+    episode,
+  }));
+  const rows = await database.reader.execute<{episodeKey: string | null}>(
+    `SELECT (
+       SELECT episode_key FROM playlists CROSS JOIN item_entries USING (import_id)
+       WHERE item_id = items.id AND episode_key NOT IN ${JSON_LIST}
+         AND (season > 0 AND (season, episode) <=
+           (latest.value ->> 'season', latest.value ->> 'episode')) IS NOT TRUE
+       ORDER BY season IS 0, season NULLS LAST, episode, item_entries.id
+     ) AS episodeKey
+     FROM json_each(?) AS latest
+       CROSS JOIN items ON content_key = latest.value ->> 'showKey'`,
+    [JSON.stringify(watchedKeys), JSON.stringify(positions)],
+  );
+  return findEpisodes(
+    database,
+    latestEpisodes.map(episode => episode.show),
+    rows.flatMap(row => row.episodeKey ?? []),
+  );
+}
+
 function toEpisodes(
   rows: EpisodeColumns[],
   shows: readonly Title[],

@@ -13,6 +13,15 @@ const [SPECIAL, S1E1, S1E2, S2E1] = ['0:1', '1:1', '1:2', '2:1'].map(
 );
 
 /** progressByKey is ordered from oldest to newest. */
+function createRecords(progressByKey: Record<string, Progress>) {
+  return new Map(
+    Object.entries(progressByKey).map(([contentKey, value], updatedAt) => [
+      contentKey,
+      {contentKey, hashedKey: '', updatedAt, value},
+    ]),
+  );
+}
+
 async function listShelfKeys(
   kind: TitleKind,
   progressByKey: Record<string, Progress>,
@@ -26,12 +35,7 @@ async function listShelfKeys(
       ),
     }),
   );
-  const records = new Map(
-    Object.entries(progressByKey).map(([contentKey, value], updatedAt) => [
-      contentKey,
-      {contentKey, hashedKey: '', updatedAt, value},
-    ]),
-  );
+  const records = createRecords(progressByKey);
   const items = await listContinueWatching(
     library.context.database,
     records,
@@ -88,4 +92,45 @@ test('returns to the regular seasons after a special', async () => {
   expect(
     await listShelfKeys('show', {[S1E1]: WATCHED, [SPECIAL]: WATCHED}),
   ).toEqual([S1E2]);
+});
+
+test('lists 20 shows when newer ones are finished', async () => {
+  const library = await createTestLibrary();
+  const indexes = Array.from({length: 30}, (_, index) => index);
+  await library.addPlaylistText(
+    buildPlaylist({
+      episodes: [
+        ...indexes.map(index => `Show${index} S01E01`),
+        ...indexes.slice(0, 25).map(index => `Show${index} S01E02`),
+      ],
+    }),
+  );
+  const records = createRecords(
+    Object.fromEntries(
+      indexes.map(index => [`episode:1:show${index}:::1:1`, WATCHED]),
+    ),
+  );
+
+  const items = await listContinueWatching(
+    library.context.database,
+    records,
+    'show',
+  );
+
+  expect(items.map(item => item.contentKey)).toEqual(
+    indexes
+      .slice(5, 25)
+      .reverse()
+      .map(index => `episode:1:show${index}:::1:2`),
+  );
+});
+
+test('offers a special after the last regular episode', async () => {
+  expect(await listShelfKeys('show', {[S2E1]: WATCHED})).toEqual([SPECIAL]);
+});
+
+test('skips a later episode that is already watched', async () => {
+  expect(
+    await listShelfKeys('show', {[S1E2]: WATCHED, [S1E1]: WATCHED}),
+  ).toEqual([S2E1]);
 });

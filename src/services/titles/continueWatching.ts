@@ -1,11 +1,10 @@
-import {listEpisodes} from '../../database/episodes';
+import {findUnwatchedEpisodes} from '../../database/episodes';
 import type {Database} from '../../database/openDatabase';
 import type {Episode, Title, TitleKind} from '../../types/library';
 import type {ActiveRecord, Progress} from '../../types/records';
 import {canResume} from '../playback/progressRules';
 import {getItemKey} from '../playlist/contentKey';
 import {getContents} from '../playlist/getContents';
-import {isRegularSeason, sortEpisodes} from './seasons';
 
 const MAX_ITEM_COUNT = 20;
 /** Exceeds MAX_ITEM_COUNT because finished shows and orphans are omitted. */
@@ -43,52 +42,37 @@ export function selectCandidateKeys(
     .map(record => record.contentKey);
 }
 
-/** Within the regular seasons, episodes before latestEpisode count as skipped. */
-async function findUnwatchedEpisode(
-  database: Database,
-  latestEpisode: Episode,
-  records: ProgressRecords,
-): Promise<Episode | undefined> {
-  function isUnwatched({contentKey}: Episode): boolean {
-    return !records.get(contentKey)?.value.isWatched;
-  }
-
-  if (isUnwatched(latestEpisode)) {
-    return latestEpisode;
-  }
-  const episodes = sortEpisodes(
-    await listEpisodes(database, latestEpisode.show.contentKey),
-  );
-  if (!isRegularSeason(latestEpisode.season)) {
-    return episodes.find(isUnwatched);
-  }
-  const index = episodes.findIndex(
-    episode => episode.contentKey === latestEpisode.contentKey,
-  );
-  return episodes.slice(index + 1).find(isUnwatched);
-}
-
 /** Lists the movies, or one episode per show, that the user can continue. */
 export async function listContinueWatching(
   database: Database,
   records: ProgressRecords,
   kind: TitleKind,
 ): Promise<(Title | Episode)[]> {
+  function isWatched(contentKey: string): boolean {
+    return records.get(contentKey)?.value.isWatched === true;
+  }
+
   const candidateKeys = selectCandidateKeys(records, kind);
   const contents = await getContents(database, candidateKeys);
-  const items: (Title | Episode)[] = [];
-  for (const contentKey of candidateKeys) {
-    const content = contents.get(contentKey);
-    const item =
-      content?.kind === 'episode'
-        ? await findUnwatchedEpisode(database, content, records)
-        : content;
-    if (item && item.kind !== 'channel') {
-      items.push(item);
-    }
-    if (items.length === MAX_ITEM_COUNT) {
-      break;
-    }
-  }
-  return items;
+  const candidates = candidateKeys
+    .flatMap(key => contents.get(key) ?? [])
+    .filter(content => content.kind !== 'channel');
+  const watchedEpisodes = candidates
+    .filter(content => content.kind === 'episode')
+    .filter(episode => isWatched(episode.contentKey));
+  const nextEpisodes =
+    watchedEpisodes.length > 0
+      ? await findUnwatchedEpisodes(
+          database,
+          watchedEpisodes,
+          [...records.keys()].filter(isWatched),
+        )
+      : [];
+  return candidates
+    .flatMap(content =>
+      content.kind === 'episode' && isWatched(content.contentKey)
+        ? nextEpisodes.filter(({show}) => show === content.show)
+        : content,
+    )
+    .slice(0, MAX_ITEM_COUNT);
 }
