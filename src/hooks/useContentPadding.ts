@@ -1,4 +1,4 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../themes/theme';
@@ -10,7 +10,7 @@ interface ContentPadding {
 
 /** Padding for scrolling content. Inside the tabs, the tab bar has the inset. */
 export function useContentPadding(): ContentPadding {
-  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInsideTabs = useContext(TabBarLayoutContext) !== undefined;
   const {bottom} = useSafeAreaInsets();
   return {
     paddingHorizontal: spacing.lg,
