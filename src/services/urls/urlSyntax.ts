@@ -1,4 +1,4 @@
-/** URL checks that run for each entry, where a URL parser would be too slow. */
+/** URL helpers without a URL parser, which is too slow to run for each entry. */
 
 /** Regular expression source, without the dot. */
 export const VIDEO_EXTENSION_PATTERN = 'mp4|mkv|avi|mov|m4v|webm';
