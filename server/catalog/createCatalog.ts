@@ -1,7 +1,7 @@
 import type {Database} from 'better-sqlite3';
 import type {MetadataQuery} from '../../src/types/metadata';
-import {getYearDifference, MAX_YEAR_DIFFERENCE} from './yearDifference';
 import {createTitleKeys} from './titleKeys';
+import {MAX_YEAR_DIFFERENCE} from './yearDifference';
 
 interface CatalogMatch {
   publicId: string;
@@ -20,7 +20,6 @@ export interface Catalog {
   close(): void;
 }
 
-type KeyRow = [titleId: number, year: number | null, score: number];
 type TitleRow = [
   publicId: string,
   posterUrl: string | null,
@@ -28,73 +27,54 @@ type TitleRow = [
   detailsJson: string,
 ];
 
-interface Candidate {
-  titleId?: number;
-  yearDifference: number;
-  score: number;
-}
-
-const NO_CANDIDATE: Candidate = {yearDifference: Infinity, score: 0};
-
 /** The app names an entry without a name by its position in the playlist. */
 const ENTRY_POSITION = /^#\d+$/;
 
+const SELECT_TITLE =
+  'SELECT public_id, poster_url, trailer_url, details_json FROM titles';
+
+/** Selects the title with the highest score for one key. */
+function createCandidateSql(
+  keyParameter: string,
+  maxYearDifference: number,
+): string {
+  return `(SELECT title_id FROM title_keys
+    WHERE key = ${keyParameter} AND kind = :kind
+      AND (:year IS NULL OR abs(year - :year) <= ${maxYearDifference})
+    ORDER BY score DESC)`;
+}
+
+// The loose key wins only with a nearer year, so "The Batman" without a year
+// selects that movie and not the more popular "Batman".
+const SELECT_BY_KEYS = `${SELECT_TITLE} WHERE id = coalesce(
+  ${createCandidateSql(':strictKey', 0)},
+  ${createCandidateSql(':looseKey', 0)},
+  ${createCandidateSql(':strictKey', MAX_YEAR_DIFFERENCE)},
+  ${createCandidateSql(':looseKey', MAX_YEAR_DIFFERENCE)})`;
+
+const SELECT_BY_PUBLIC_ID = `${SELECT_TITLE}
+  WHERE id = (SELECT title_id FROM public_ids WHERE public_id = ?)`;
+
+function convertRow(row: TitleRow | undefined): CatalogMatch | null {
+  if (!row) {
+    return null;
+  }
+  const [publicId, posterUrl, trailerUrl, detailsJson] = row;
+  return {publicId, posterUrl, trailerUrl, detailsJson};
+}
+
 export function createCatalog(database: Database): Catalog {
-  // Candidates are ranked in JavaScript: IN and ORDER BY each build a temporary
-  // table, which doubles the time of a lookup.
-  const selectKeyRows = database
-    .prepare<[string, string], KeyRow>(
-      'SELECT title_id, year, score FROM title_keys WHERE key = ? AND kind = ?',
-    )
-    .raw();
-  const selectTitleId = database
-    .prepare<[string], number>(
-      'SELECT title_id FROM public_ids WHERE public_id = ?',
-    )
-    .pluck();
-  const selectTitle = database
-    .prepare<[number], TitleRow>(
-      'SELECT public_id, poster_url, trailer_url, details_json FROM titles WHERE id = ?',
-    )
+  const selectByKeys = database.prepare<object, TitleRow>(SELECT_BY_KEYS).raw();
+  const selectByPublicId = database
+    .prepare<[string], TitleRow>(SELECT_BY_PUBLIC_ID)
     .raw();
   const countTitles = database.prepare('SELECT count(*) FROM titles').pluck();
 
-  function readTitle(titleId: number | undefined): CatalogMatch | null {
-    const row = titleId === undefined ? undefined : selectTitle.get(titleId);
-    if (!row) {
-      return null;
-    }
-    const [publicId, posterUrl, trailerUrl, detailsJson] = row;
-    return {publicId, posterUrl, trailerUrl, detailsJson};
-  }
-
-  /** The nearest year wins, then the highest score. */
-  function findCandidate(key: string, {year, kind}: MetadataQuery): Candidate {
-    let best = NO_CANDIDATE;
-    for (const [titleId, titleYear, score] of selectKeyRows.all(key, kind)) {
-      const yearDifference = year ? getYearDifference(year, titleYear) : 0;
-      const comparison =
-        yearDifference - best.yearDifference || best.score - score;
-      if (yearDifference <= MAX_YEAR_DIFFERENCE && comparison < 0) {
-        best = {titleId, yearDifference, score};
-      }
-    }
-    return best;
-  }
-
-  /**
-   * The loose key wins only with a nearer year, so "The Batman" without a year
-   * selects that movie and not the more popular "Batman".
-   */
-  function findByKeys(query: MetadataQuery): CatalogMatch | null {
-    const {strictKey, looseKey} = createTitleKeys(query.title);
-    const strict = findCandidate(strictKey, query);
-    if (strict.yearDifference === 0 || looseKey === strictKey) {
-      return readTitle(strict.titleId);
-    }
-    const loose = findCandidate(looseKey, query);
-    const best = loose.yearDifference < strict.yearDifference ? loose : strict;
-    return readTitle(best.titleId);
+  function findByKeys({title, year, kind}: MetadataQuery): CatalogMatch | null {
+    const {strictKey, looseKey} = createTitleKeys(title);
+    return convertRow(
+      selectByKeys.get({strictKey, looseKey, kind, year: year ?? null}),
+    );
   }
 
   function findByQuery(query: MetadataQuery): CatalogMatch | null {
@@ -115,7 +95,7 @@ export function createCatalog(database: Database): Catalog {
   return {
     titleCount: Number(countTitles.get()),
     findByQuery,
-    findById: publicId => readTitle(selectTitleId.get(publicId)),
+    findById: publicId => convertRow(selectByPublicId.get(publicId)),
     close: () => database.close(),
   };
 }

@@ -19,24 +19,19 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
+const NON_ASCII = /[^ -~]/;
 // Marks outside this range, such as Hindi vowel signs, distinguish words.
 const ACCENTS = /[\u0300-\u036f]/g;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 const DOTTED_INITIALISM = /\b[a-z](?:\.[a-z]\b)+/gi;
 
-const ROMAN_NUMERAL = /^(x{0,3})(ix|iv|v?i{0,3})$/;
-const ROMAN_UNITS = [
-  '',
-  'i',
-  'ii',
-  'iii',
-  'iv',
-  'v',
-  'vi',
-  'vii',
-  'viii',
-  'ix',
-];
+const ROMAN_UNITS = ['', ...'i ii iii iv v vi vii viii ix'.split(' ')];
+/** From "i" to "xxxix". */
+const ARABIC_BY_ROMAN_NUMERAL = new Map(
+  ['', 'x', 'xx', 'xxx']
+    .flatMap(tens => ROMAN_UNITS.map(units => tens + units))
+    .map((numeral, value) => [numeral, String(value)]),
+);
 
 interface TitleKeys {
   /** Ignores case, accents, punctuation, spacing and "&" against "and". */
@@ -55,25 +50,23 @@ export function transliterateUmlauts(title: string): string {
   return title.replace(/[äöü]/gi, umlaut => `${umlaut.normalize('NFD')[0]}e`);
 }
 
-function splitWords(text: string): string[] {
-  const foldedText = text
+function foldLetters(text: string): string {
+  if (!NON_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
+  return text
     .replaceAll('™', '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
-    .replace(/[ß-œ]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(/[ß-œ]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+function splitWords(text: string): string[] {
+  const foldedText = foldLetters(text)
     .replace(DOTTED_INITIALISM, initialism => initialism.replaceAll('.', ''))
     .replaceAll('&', ' and ');
   return foldedText.match(WORD) ?? [];
-}
-
-function convertRomanNumeral(word: string): string {
-  const match = ROMAN_NUMERAL.exec(word);
-  if (!match) {
-    return word;
-  }
-  const [, tens = '', units = ''] = match;
-  return String(tens.length * 10 + ROMAN_UNITS.indexOf(units));
 }
 
 /** Both keys are empty for a title without letters or digits. */
@@ -89,7 +82,7 @@ export function createTitleKeys(title: string): TitleKeys {
     ARTICLES.includes(words[0] ?? '') && title.search(DOTTED_INITIALISM) !== 0;
   const looseKey = words
     .slice(hasArticle ? 1 : 0)
-    .map(convertRomanNumeral)
+    .map(word => ARABIC_BY_ROMAN_NUMERAL.get(word) ?? word)
     .join('');
   return {strictKey, looseKey};
 }

@@ -29,7 +29,7 @@ const SCHEMA = `
     title_id INTEGER NOT NULL,
     year INTEGER,
     score REAL NOT NULL,
-    PRIMARY KEY (key, kind, title_id)
+    PRIMARY KEY (key, kind, score DESC, title_id)
   ) WITHOUT ROWID;
   PRAGMA user_version = ${CATALOG_VERSION};
 `;
@@ -73,7 +73,7 @@ export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
       insertTitle.run(
         titleId,
         publicIds[0],
-        posterUrl,
+        posterUrl && new URL(posterUrl).href,
         trailerUrl,
         JSON.stringify(details),
       );

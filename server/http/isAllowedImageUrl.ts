@@ -1,7 +1,11 @@
+/** Captures the host with its port, and with any userinfo, which is refused. */
+const HTTP_AUTHORITY = /^https?:\/\/([^/]+)\//;
+
+/** imageUrl must be normalized, as `URL.href` and the catalog's addresses are. */
 export function isAllowedImageUrl(
   imageUrl: string,
   imageHosts: string[],
 ): boolean {
-  const {protocol, host} = new URL(imageUrl);
-  return /^https?:$/.test(protocol) && imageHosts.includes(host);
+  const authority = HTTP_AUTHORITY.exec(imageUrl)?.[1];
+  return authority !== undefined && imageHosts.includes(authority);
 }
