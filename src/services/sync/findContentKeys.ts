@@ -7,7 +7,7 @@ import {
   type Page,
   type PageCursor,
 } from '../../types/library';
-import {hashContentKey} from '../records/hashContentKey';
+import {hashContentKey, hashEpisodeKey} from '../records/hashContentKey';
 
 /** Hashing this many keys takes about one frame on Hermes. */
 const KEYS_PER_PAGE = 250;
@@ -70,7 +70,7 @@ export async function findContentKeys(
         ? await listEpisodes(database, itemKey)
         : [];
       for (const {contentKey} of episodes) {
-        contentKeys.set(hashContentKey(contentKey), contentKey);
+        contentKeys.set(hashEpisodeKey(hashedKey, contentKey), contentKey);
       }
     }
   }
