@@ -87,7 +87,7 @@ export const TITLE_SORTS = ['name', 'recentlyAdded', 'rating'] as const;
 export type TitleSort = (typeof TITLE_SORTS)[number];
 
 export interface TitleFilter {
-  /** A title matches when it has any of these genres. Empty disables. */
+  /** A title matches when it has one of these genres. Empty disables. */
   genres: string[];
   minYear: number | null;
   maxYear: number | null;

@@ -46,13 +46,11 @@ function applyEdit(
   } else if (storeName === 'recents') {
     stores.recents.getState().setValue(contentKey, {playedAt: clock.now()});
   } else {
-    stores.progress
-      .getState()
-      .setValue(contentKey, {
-        positionSec: amount,
-        durationSec: 6000,
-        isWatched: false,
-      });
+    stores.progress.getState().setValue(contentKey, {
+      positionSec: amount,
+      durationSec: 6000,
+      isWatched: false,
+    });
   }
 }
 
