@@ -42,6 +42,19 @@ interface ImportState {
 
 export type ImportStore = StoreApi<ImportState>;
 
+/** A large import reports hundreds of batches, and each update costs a render. */
+function haveSamePercent(
+  first: ImportProgress,
+  second: ImportProgress,
+): boolean {
+  return (
+    first.phase === second.phase &&
+    first.fraction !== null &&
+    second.fraction !== null &&
+    Math.floor(first.fraction * 100) === Math.floor(second.fraction * 100)
+  );
+}
+
 export function createImportStore(): ImportStore {
   return createStore<ImportState>((set, get) => ({
     tasks: new Map(),
@@ -50,8 +63,12 @@ export function createImportStore(): ImportStore {
     runTask: async (taskId, importPlaylist) => {
       const controller = new AbortController();
       const cancel = (): void => controller.abort();
-      const onProgress = (progress: ImportProgress): void =>
-        set({tasks: new Map(get().tasks).set(taskId, {progress, cancel})});
+      const onProgress = (progress: ImportProgress): void => {
+        const task = get().tasks.get(taskId);
+        if (!task || !haveSamePercent(task.progress, progress)) {
+          set({tasks: new Map(get().tasks).set(taskId, {progress, cancel})});
+        }
+      };
 
       onProgress(INITIAL_PROGRESS);
       try {
