@@ -52,19 +52,11 @@ export async function startServer(
   const {host, port, extraImageHosts = []} = options;
   const settings = {...DEFAULT_HTTP_SETTINGS, ...options};
   const catalog = await loadCatalog(options);
-  try {
-    const app = await createApp(catalog, {
-      ...settings,
-      imageHosts: [...settings.imageHosts, ...extraImageHosts],
-    });
-    const closeApp = prepareGracefulClose(app);
-    return {
-      url: await app.listen({host, port}),
-      titleCount: catalog.titleCount,
-      close: () => closeApp().finally(() => catalog.close()),
-    };
-  } catch (error) {
-    catalog.close();
-    throw error;
-  }
+  const app = await createApp(catalog, {
+    ...settings,
+    imageHosts: [...settings.imageHosts, ...extraImageHosts],
+  });
+  const close = prepareGracefulClose(app);
+  const url = await app.listen({host, port});
+  return {url, titleCount: catalog.titleCount, close};
 }

@@ -11,9 +11,5 @@ export function combineCatalogs(
       preferred.findByQuery(query) ?? fallback.findByQuery(query),
     findById: publicId =>
       preferred.findById(publicId) ?? fallback.findById(publicId),
-    close() {
-      preferred.close();
-      fallback.close();
-    },
   };
 }

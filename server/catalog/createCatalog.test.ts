@@ -1,4 +1,3 @@
-import {registerCleanup} from '../../test/support/registerCleanup';
 import {mergeSources} from '../builder/mergeSources';
 import {openMemoryCatalog} from './openCatalog';
 
@@ -12,7 +11,6 @@ function openMovieCatalog(...movies: Movie[]) {
       ),
     ),
   );
-  registerCleanup(() => catalog.close());
 
   function findMovie(title: string, year?: number) {
     const match = catalog.findByQuery({title, year, kind: 'movie'});

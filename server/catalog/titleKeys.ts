@@ -23,6 +23,7 @@ const NON_ASCII = /[^ -~]/;
 // Marks outside this range, such as Hindi vowel signs, distinguish words.
 const ACCENTS = /[\u0300-\u036f]/g;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+const NON_WORD = /[^\p{L}\p{N}\p{M}]+/gu;
 const DOTTED_INITIALISM = /\b[a-z](?:\.[a-z]\b)+/gi;
 
 const ROMAN_UNITS = ['', ...'i ii iii iv v vi vii viii ix'.split(' ')];
@@ -33,16 +34,12 @@ const ARABIC_BY_ROMAN_NUMERAL = new Map(
     .map((numeral, value) => [numeral, String(value)]),
 );
 
-interface TitleKeys {
-  /** Ignores case, accents, punctuation, spacing and "&" against "and". */
-  strictKey: string;
-  /** Also ignores the article and roman against arabic numerals. */
-  looseKey: string;
-}
-
 /** Turns "Goonies, The" into "The Goonies". */
 export function moveArticleToFront(title: string): string {
-  return title.replace(TRAILING_ARTICLE, '$2 $1');
+  // With a replacement pattern, replace() is slow even when nothing matches.
+  return TRAILING_ARTICLE.test(title)
+    ? title.replace(TRAILING_ARTICLE, '$2 $1')
+    : title;
 }
 
 /** Turns "Die Brücke" into "Die Bruecke", as in German file names. */
@@ -62,31 +59,33 @@ function foldLetters(text: string): string {
     .replace(/[ß-œ]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
-function splitWords(text: string): string[] {
-  const foldedText = foldLetters(text)
-    .replace(DOTTED_INITIALISM, initialism => initialism.replaceAll('.', ''))
-    .replaceAll('&', ' and ');
-  return foldedText.match(WORD) ?? [];
+function normalizeTitle(title: string): string {
+  return foldLetters(moveArticleToFront(title)).replaceAll('&', ' and ');
 }
 
-/** Both keys are empty for a title without letters or digits. */
-export function createTitleKeys(title: string): TitleKeys {
-  const words = splitWords(moveArticleToFront(title));
-  const strictKey = words.join('');
+/**
+ * Ignores case, accents, punctuation, spacing and "&" against "and". The key is
+ * empty for a title without letters or digits.
+ */
+export function createStrictKey(title: string): string {
+  return normalizeTitle(title).replace(NON_WORD, '');
+}
+
+/** Also ignores the article and roman against arabic numerals. */
+export function createLooseKey(title: string): string {
+  const words =
+    normalizeTitle(title)
+      .replace(DOTTED_INITIALISM, initialism => initialism.replaceAll('.', ''))
+      .match(WORD) ?? [];
   // A single word is a name rather than an article or numeral: "X" is not "10".
   if (words.length < 2) {
-    return {strictKey, looseKey: strictKey};
+    return words.join('');
   }
   // The first word of "L.A. Confidential" is not the article "la".
   const hasArticle =
     ARTICLES.includes(words[0] ?? '') && title.search(DOTTED_INITIALISM) !== 0;
-  const looseKey = words
+  return words
     .slice(hasArticle ? 1 : 0)
     .map(word => ARABIC_BY_ROMAN_NUMERAL.get(word) ?? word)
     .join('');
-  return {strictKey, looseKey};
-}
-
-export function createStrictKey(text: string): string {
-  return createTitleKeys(text).strictKey;
 }

@@ -1,9 +1,13 @@
 import type {Database} from 'better-sqlite3';
 import type {CatalogTitle} from './catalogTitle';
-import {createTitleKeys, transliterateUmlauts} from './titleKeys';
+import {
+  createLooseKey,
+  createStrictKey,
+  transliterateUmlauts,
+} from './titleKeys';
 
-/** Increase when the tables or the output of createTitleKeys change. */
-export const CATALOG_VERSION = 1;
+/** Increase when the tables or the title keys change. */
+export const CATALOG_VERSION = 2;
 
 // A key's score is the title's popularity times these weights. "Godfather" then
 // selects "The Godfather" over an obscure movie with exactly that name, while
@@ -15,6 +19,7 @@ const SCHEMA = `
   CREATE TABLE titles (
     id INTEGER PRIMARY KEY,
     public_id TEXT NOT NULL,
+    year INTEGER,
     poster_url TEXT,
     trailer_url TEXT,
     details_json TEXT NOT NULL
@@ -27,7 +32,6 @@ const SCHEMA = `
     key TEXT NOT NULL,
     kind TEXT NOT NULL,
     title_id INTEGER NOT NULL,
-    year INTEGER,
     score REAL NOT NULL,
     PRIMARY KEY (key, kind, score DESC, title_id)
   ) WITHOUT ROWID;
@@ -47,9 +51,8 @@ function getKeyWeights({names, aliases}: CatalogTitle): Map<string, number> {
   ]);
   for (const name of new Set(spellings)) {
     const weight = names.includes(name) ? 1 : ALIAS_WEIGHT;
-    const {strictKey, looseKey} = createTitleKeys(name);
-    addKey(strictKey, weight);
-    addKey(looseKey, weight * LOOSE_KEY_WEIGHT);
+    addKey(createStrictKey(name), weight);
+    addKey(createLooseKey(name), weight * LOOSE_KEY_WEIGHT);
   }
   return weights;
 }
@@ -58,13 +61,13 @@ function getKeyWeights({names, aliases}: CatalogTitle): Map<string, number> {
 export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
   database.exec(SCHEMA);
   const insertTitle = database.prepare(
-    'INSERT INTO titles VALUES (?, ?, ?, ?, ?)',
+    'INSERT INTO titles VALUES (?, ?, ?, ?, ?, ?)',
   );
   const insertPublicId = database.prepare(
     'INSERT OR IGNORE INTO public_ids VALUES (?, ?)',
   );
   const insertKey = database.prepare(
-    'INSERT INTO title_keys VALUES (?, ?, ?, ?, ?)',
+    'INSERT INTO title_keys VALUES (?, ?, ?, ?)',
   );
   database.transaction(() => {
     for (const [titleId, title] of titles.entries()) {
@@ -73,6 +76,7 @@ export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
       insertTitle.run(
         titleId,
         publicIds[0],
+        record.year,
         posterUrl && new URL(posterUrl).href,
         trailerUrl,
         JSON.stringify(details),
@@ -81,7 +85,7 @@ export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
         insertPublicId.run(publicId, titleId);
       }
       for (const [key, weight] of getKeyWeights(title)) {
-        insertKey.run(key, kind, titleId, record.year, popularity * weight);
+        insertKey.run(key, kind, titleId, popularity * weight);
       }
     }
   })();

@@ -1,4 +1,5 @@
 import type {FastifyInstance} from 'fastify';
+import {z} from 'zod';
 import {metadataQuerySchema} from '../../src/services/metadata/metadataRecord';
 import type {MetadataQuery} from '../../src/types/metadata';
 import type {Catalog} from '../catalog/createCatalog';
@@ -8,6 +9,8 @@ import type {HttpSettings} from './httpSettings';
 import {isAllowedImageUrl} from './isAllowedImageUrl';
 
 const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
+const compiledQuerySchema = z.compile(metadataQuerySchema);
 
 type QueryParameters = Record<string, string | string[] | undefined>;
 
@@ -20,7 +23,7 @@ function parseYearParameter(year: QueryParameters[string]): unknown {
 }
 
 function parseQuery({title, year, kind}: QueryParameters): MetadataQuery {
-  const result = metadataQuerySchema.safeParse({
+  const result = compiledQuerySchema.safeParse({
     title,
     year: parseYearParameter(year),
     kind,
