@@ -58,6 +58,8 @@ function mergeGroup(group: TitleGroup): CatalogTitle {
     kind: group[0].kind,
     names: group.map(({title}) => title),
     aliases: group.flatMap(title => title.aliases),
+    countryCode:
+      rankedTitles.find(title => title.countryCode)?.countryCode ?? null,
     popularity: sumPopularity(group),
     record: {...fields, sources: [...attributions.values()]},
   };

@@ -11,6 +11,8 @@ export interface CatalogTitle {
   /** The title according to each source. */
   names: string[];
   aliases: string[];
+  /** Distinguishes a show from its foreign remakes. */
+  countryCode: string | null;
   /** Positive, on the scale of an omdb.org vote count (up to about 100). */
   popularity: number;
   /** posterUrl and trailerUrl are the upstream addresses. */

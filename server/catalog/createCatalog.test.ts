@@ -125,3 +125,34 @@ test('a movie does not match a query for a show', () => {
   const {catalog} = openMovieCatalog(['Fargo', 1996]);
   expect(catalog.findByQuery({title: 'Fargo', kind: 'show'})).toBeNull();
 });
+
+function findShowYear(title: string) {
+  const catalog = openMemoryCatalog(
+    [
+      {year: 2001, countryCode: 'GB', popularity: 5},
+      {year: 2005, countryCode: 'US', popularity: 1},
+      {year: 2019, countryCode: null, popularity: 90},
+    ].flatMap(({year, ...fields}) =>
+      mergeSources([{kind: 'show', title: 'The Office', year}]).map(
+        catalogTitle => ({...catalogTitle, ...fields}),
+      ),
+    ),
+  );
+  return catalog.findByQuery({title, kind: 'show'})?.year;
+}
+
+test.each([
+  ['The Office (US)', 2005],
+  ['The Office (U.S.)', 2005],
+  ['The Office US', 2005],
+  ['Office (UK)', 2001],
+])('the country in "%s" selects the show of %i', (title, expectedYear) => {
+  expect(findShowYear(title)).toBe(expectedYear);
+});
+
+test.each(['The Office (AU)', 'The Office Us', 'THE OFFICE US'])(
+  '"%s" names no country of a show and has no match',
+  title => {
+    expect(findShowYear(title)).toBeUndefined();
+  },
+);

@@ -1,4 +1,5 @@
 import type {MetadataQuery} from '../../src/types/metadata';
+import {splitCountrySuffix} from './countries';
 import type {CatalogIndex, IndexedTitle} from './readCatalogIndex';
 import {createLooseKey, createStrictKey} from './titleKeys';
 import {getYearDifference, MAX_YEAR_DIFFERENCE} from './yearDifference';
@@ -9,18 +10,22 @@ export interface Catalog {
   findById(publicId: string): IndexedTitle | null;
 }
 
+interface MatchCriteria extends MetadataQuery {
+  countryCode?: string;
+}
+
 /** The app names an entry without a name by its position in the playlist. */
 const ENTRY_POSITION = /^#\d+$/;
 
-function findByYear(
+function selectCandidate(
   candidates: IndexedTitle[] | undefined,
-  year: number | undefined,
+  {year, countryCode}: MatchCriteria,
   maxYearDifference: number,
 ): IndexedTitle | undefined {
   return candidates?.find(
     candidate =>
-      year === undefined ||
-      getYearDifference(candidate.year, year) <= maxYearDifference,
+      (!year || getYearDifference(candidate.year, year) <= maxYearDifference) &&
+      (!countryCode || candidate.countryCode === countryCode),
   );
 }
 
@@ -29,21 +34,39 @@ function findByYear(
  * selects that movie and not the more popular "Batman".
  */
 function findByKeys(
-  {titlesByKey}: CatalogIndex,
-  {title, year, kind}: MetadataQuery,
-): IndexedTitle | null {
-  const strictCandidates = titlesByKey[kind].get(createStrictKey(title));
-  const exactMatch = findByYear(strictCandidates, year, 0);
+  index: CatalogIndex,
+  criteria: MatchCriteria,
+): IndexedTitle | undefined {
+  const titlesByKey = index.titlesByKey[criteria.kind];
+  const strictCandidates = titlesByKey.get(createStrictKey(criteria.title));
+  const exactMatch = selectCandidate(strictCandidates, criteria, 0);
   if (exactMatch) {
     return exactMatch;
   }
-  const looseCandidates = titlesByKey[kind].get(createLooseKey(title));
+  const looseCandidates = titlesByKey.get(createLooseKey(criteria.title));
   return (
-    findByYear(looseCandidates, year, 0) ??
-    findByYear(strictCandidates, year, MAX_YEAR_DIFFERENCE) ??
-    findByYear(looseCandidates, year, MAX_YEAR_DIFFERENCE) ??
-    null
+    selectCandidate(looseCandidates, criteria, 0) ??
+    selectCandidate(strictCandidates, criteria, MAX_YEAR_DIFFERENCE) ??
+    selectCandidate(looseCandidates, criteria, MAX_YEAR_DIFFERENCE)
   );
+}
+
+/** A name such as "Wonder Woman 1984" is parsed as a title and a year. */
+function findByYearInTitle(
+  index: CatalogIndex,
+  {title, year, kind}: MetadataQuery,
+): IndexedTitle | undefined {
+  return year
+    ? findByKeys(index, {title: `${title} ${year}`, kind})
+    : undefined;
+}
+
+function findByCountrySuffix(
+  index: CatalogIndex,
+  query: MetadataQuery,
+): IndexedTitle | undefined {
+  const parts = splitCountrySuffix(query.title);
+  return parts ? findByKeys(index, {...query, ...parts}) : undefined;
 }
 
 export function createCatalog(index: CatalogIndex): Catalog {
@@ -51,15 +74,12 @@ export function createCatalog(index: CatalogIndex): Catalog {
     if (ENTRY_POSITION.test(query.title)) {
       return null;
     }
-    const match = findByKeys(index, query);
-    if (match || query.year === undefined) {
-      return match;
-    }
-    // A name such as "Wonder Woman 1984" is parsed as a title and a year.
-    return findByKeys(index, {
-      title: `${query.title} ${query.year}`,
-      kind: query.kind,
-    });
+    return (
+      findByKeys(index, query) ??
+      findByYearInTitle(index, query) ??
+      findByCountrySuffix(index, query) ??
+      null
+    );
   }
 
   return {

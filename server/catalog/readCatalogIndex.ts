@@ -3,8 +3,10 @@ import type {TitleKind} from '../../src/types/library';
 import {appendToList} from '../appendToList';
 
 export interface IndexedTitle {
+  id: number;
   publicId: string;
   year: number | null;
+  countryCode: string | null;
   /** The upstream address. */
   posterUrl: string | null;
   /** The upstream address. */
@@ -20,33 +22,29 @@ export interface CatalogIndex {
   titleByPublicId: Map<string, IndexedTitle>;
 }
 
-type TitleRow = [
-  id: number,
-  publicId: string,
-  year: number | null,
-  posterUrl: string | null,
-  trailerUrl: string | null,
-  detailsJson: string,
-];
-type KeyRow = [kind: TitleKind, key: string, titleId: number];
-type PublicIdRow = [publicId: string, titleId: number];
+type KeyRow = {kind: TitleKind; key: string; titleId: number};
+type PublicIdRow = {publicId: string; titleId: number};
 
-const SELECT_TITLES =
-  'SELECT id, public_id, year, poster_url, trailer_url, details_json FROM titles';
-const SELECT_KEYS =
-  'SELECT kind, key, title_id FROM title_keys ORDER BY key, kind, score DESC, title_id';
-const SELECT_PUBLIC_IDS = 'SELECT public_id, title_id FROM public_ids';
+const SELECT_TITLES = `
+  SELECT id, public_id AS publicId, year, country_code AS countryCode,
+    poster_url AS posterUrl, trailer_url AS trailerUrl,
+    details_json AS detailsJson
+  FROM titles`;
+const SELECT_KEYS = `
+  SELECT kind, key, title_id AS titleId FROM title_keys
+  ORDER BY key, kind, score DESC, title_id`;
+const SELECT_PUBLIC_IDS =
+  'SELECT public_id AS publicId, title_id AS titleId FROM public_ids';
 
 /** Reads the whole catalog into memory, so that a lookup runs no SQL. */
 export function readCatalogIndex(database: Database): CatalogIndex {
   function selectRows<Row>(sql: string): Iterable<Row> {
-    return database.prepare<[], Row>(sql).raw().iterate();
+    return database.prepare<[], Row>(sql).iterate();
   }
 
   const titleById = new Map<number, IndexedTitle>();
-  for (const row of selectRows<TitleRow>(SELECT_TITLES)) {
-    const [id, publicId, year, posterUrl, trailerUrl, detailsJson] = row;
-    titleById.set(id, {publicId, year, posterUrl, trailerUrl, detailsJson});
+  for (const title of selectRows<IndexedTitle>(SELECT_TITLES)) {
+    titleById.set(title.id, title);
   }
 
   function getTitle(titleId: number): IndexedTitle {
@@ -62,10 +60,10 @@ export function readCatalogIndex(database: Database): CatalogIndex {
     titlesByKey: {movie: new Map(), show: new Map()},
     titleByPublicId: new Map(),
   };
-  for (const [kind, key, titleId] of selectRows<KeyRow>(SELECT_KEYS)) {
+  for (const {kind, key, titleId} of selectRows<KeyRow>(SELECT_KEYS)) {
     appendToList(index.titlesByKey[kind], key, getTitle(titleId));
   }
-  for (const [publicId, titleId] of selectRows<PublicIdRow>(
+  for (const {publicId, titleId} of selectRows<PublicIdRow>(
     SELECT_PUBLIC_IDS,
   )) {
     index.titleByPublicId.set(publicId, getTitle(titleId));

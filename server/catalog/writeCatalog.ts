@@ -20,6 +20,7 @@ const SCHEMA = `
     id INTEGER PRIMARY KEY,
     public_id TEXT NOT NULL,
     year INTEGER,
+    country_code TEXT,
     poster_url TEXT,
     trailer_url TEXT,
     details_json TEXT NOT NULL
@@ -61,7 +62,7 @@ function getKeyWeights({names, aliases}: CatalogTitle): Map<string, number> {
 export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
   database.exec(SCHEMA);
   const insertTitle = database.prepare(
-    'INSERT INTO titles VALUES (?, ?, ?, ?, ?, ?)',
+    'INSERT INTO titles VALUES (?, ?, ?, ?, ?, ?, ?)',
   );
   const insertPublicId = database.prepare(
     'INSERT OR IGNORE INTO public_ids VALUES (?, ?)',
@@ -71,12 +72,13 @@ export function writeCatalog(database: Database, titles: CatalogTitle[]): void {
   );
   database.transaction(() => {
     for (const [titleId, title] of titles.entries()) {
-      const {publicIds, kind, popularity, record} = title;
+      const {publicIds, kind, countryCode, popularity, record} = title;
       const {posterUrl, trailerUrl, ...details} = record;
       insertTitle.run(
         titleId,
         publicIds[0],
         record.year,
+        countryCode,
         posterUrl && new URL(posterUrl).href,
         trailerUrl,
         JSON.stringify(details),

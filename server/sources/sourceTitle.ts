@@ -23,6 +23,8 @@ export interface SourceTitle extends Partial<TitleFields> {
   title: string;
   year: number | null;
   aliases: string[];
+  /** A show's country of origin, as an ISO 3166 code. */
+  countryCode?: string;
   /** This source's addend to CatalogTitle.popularity. */
   popularity: number;
   /** 'suspected' drops the title unless another source has 'refuted'. */

@@ -50,3 +50,13 @@ test.each([
 ])('the summary %s gives the plot %s', async (summary, plot) => {
   expect(await readTvmazeTitles(writeIndex({summary}))).toMatchObject([{plot}]);
 });
+
+test.each([
+  [{network: {country: {code: 'GB'}}, webChannel: null}, 'GB'],
+  [{network: null, webChannel: {country: {code: 'US'}}}, 'US'],
+  [{network: null, webChannel: {country: null}}, undefined],
+])('the broadcaster %j gives countryCode %s', async (fields, countryCode) => {
+  expect(await readTvmazeTitles(writeIndex(fields))).toMatchObject([
+    {countryCode},
+  ]);
+});

@@ -11,6 +11,11 @@ import type {SourceTitle} from './sourceTitle';
 
 const MAX_WEIGHT = 100;
 
+/** A worldwide streaming service has no country. */
+const broadcasterSchema = z
+  .object({country: z.object({code: z.string()}).nullish()})
+  .nullish();
+
 const showSchema = z.object({
   id: z.int(),
   url: httpUrlSchema,
@@ -22,6 +27,8 @@ const showSchema = z.object({
   weight: z.number().max(MAX_WEIGHT),
   image: z.object({medium: httpUrlSchema}).nullable(),
   summary: z.string().nullable(),
+  network: broadcasterSchema,
+  webChannel: broadcasterSchema,
   externals: z.object({imdb: z.string().nullable()}).optional(),
 });
 
@@ -51,6 +58,7 @@ function convertShow(show: Show, cast: string[] | undefined): SourceTitle {
     title: collapseWhitespace(show.name),
     year: parseYear(show.premiered),
     aliases: [],
+    countryCode: (show.network ?? show.webChannel)?.country?.code,
     // weight is a rank from 0 to 100; the reciprocal gives it the long-tailed
     // distribution of a vote count.
     popularity: MAX_WEIGHT / (MAX_WEIGHT + 1 - show.weight),

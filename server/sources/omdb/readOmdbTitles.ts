@@ -1,4 +1,5 @@
 import type {TitleKind} from '../../../src/types/library';
+import {parseArticleCountry} from '../../catalog/countries';
 import {mapGenres} from '../../catalog/genres';
 import {createStrictKey} from '../../catalog/titleKeys';
 import {collapseWhitespace, parseYear} from '../sourceText';
@@ -28,7 +29,7 @@ const MIN_RATING_VOTE_COUNT = 2;
 function selectDisplayTitle(
   originalName: string,
   aliases: Alias[],
-  articleName = '',
+  articleName: string,
 ): string {
   const articleTitle = removeDisambiguation(articleName);
   const articleKey = createStrictKey(articleTitle);
@@ -58,6 +59,7 @@ export async function readOmdbTitles(
   ): SourceTitle {
     const originalName = collapseWhitespace(name);
     const aliases = aliasesById.get(id) ?? [];
+    const articleName = articleNames.get(id) ?? '';
     const labels = labelsById.get(id) ?? [];
     const votes = votesById.get(id) ?? {average: 0, count: 0};
     return {
@@ -70,9 +72,10 @@ export async function readOmdbTitles(
       publicId: `omdb-${id}`,
       externalId: (kind === 'movie' ? articleNames : imdbIds).get(id) ?? null,
       kind,
-      title: selectDisplayTitle(originalName, aliases, articleNames.get(id)),
+      title: selectDisplayTitle(originalName, aliases, articleName),
       year: parseYear(premiereDates.get(id) ?? date),
       aliases: [originalName, ...aliases.map(alias => alias.name)],
+      countryCode: parseArticleCountry(articleName),
       popularity: 1 + votes.count,
       adultContent: assessAdultContent({
         labels,
