@@ -135,3 +135,18 @@ test('an id stays valid when a later build adds titles and sources', () => {
 
   expect(secondCatalog.findById(publicId)?.detailsJson).toContain('Harbor');
 });
+
+test("a name wins over a popular title's alias in the same year", () => {
+  const popularFields = {title: 'Port', aliases: ['Harbor'], popularity: 90};
+  const catalog = openMemoryCatalog(
+    mergeSources(
+      [],
+      [
+        createTitle('omdb', popularFields),
+        createTitle('omdb', {publicId: 'omdb-2'}),
+      ],
+    ),
+  );
+
+  expect(catalog.findByQuery(HARBOR)?.publicId).toBe('omdb-2');
+});

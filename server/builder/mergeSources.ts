@@ -10,6 +10,7 @@ import {
 } from '../sources/sourceTitle';
 import {addCuratedTitles} from './addCuratedTitles';
 import {groupTitles} from './groupTitles';
+import {removeConflictingAliases} from './removeConflictingAliases';
 import {sumPopularity, type TitleGroup} from './titleGroup';
 
 const SOURCE_PRECEDENCE: SourceName[] = [
@@ -83,7 +84,8 @@ export function mergeSources(
     openTitles.filter(title => title.sourceName !== 'omdb'),
   );
   addCuratedTitles(groups, curatedRecords.map(convertCuratedRecord));
-  return groups
+  const titles = groups
     .filter(group => group[0].sourceName === 'curated' || !isAdultTitle(group))
     .map(mergeGroup);
+  return removeConflictingAliases(titles);
 }
