@@ -45,6 +45,16 @@ test.each([
     'Quiet Harbor',
     {externalId: 'Quiet Harbor (2012 film)'},
   ],
+  [
+    "takes the English article's name as an alias",
+    'Night Ferry',
+    {aliases: ['Night Ferry', 'The Late Boat']},
+  ],
+  [
+    "takes a series' country from its article",
+    'Night Ferry',
+    {countryCode: 'GB'},
+  ],
   ['drops a rating from a single vote', 'Lone Vote', {rating: null}],
   ['drops a note in place of a plot', 'Lone Vote', {plot: undefined}],
   ['drops a malformed trailer key', 'Lone Vote', {trailerUrl: undefined}],

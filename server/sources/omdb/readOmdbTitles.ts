@@ -74,7 +74,11 @@ export async function readOmdbTitles(
       kind,
       title: selectDisplayTitle(originalName, aliases, articleName),
       year: parseYear(premiereDates.get(id) ?? date),
-      aliases: [originalName, ...aliases.map(alias => alias.name)],
+      aliases: [
+        originalName,
+        ...aliases.map(alias => alias.name),
+        removeDisambiguation(articleName),
+      ].filter(Boolean),
       countryCode: parseArticleCountry(articleName),
       popularity: 1 + votes.count,
       adultContent: assessAdultContent({

@@ -8,5 +8,8 @@ export function decodeArticleName(pathSegment: string): string {
 
 /** Turns "Heat (1995 film)" into "Heat". */
 export function removeDisambiguation(articleName: string): string {
-  return articleName.replace(/ \([^()]*\bfilm\)$/, '');
+  return articleName.replace(
+    / \([^()]*\b(?:film|(?:mini)?series|serial)\)$/,
+    '',
+  );
 }
