@@ -35,6 +35,12 @@ test('the genre Adult confirms adult content', async () => {
   );
 });
 
+test('other genres refute adult content', async () => {
+  expect(await readTvmazeTitles(writeIndex())).toMatchObject([
+    {adultContent: 'refuted'},
+  ]);
+});
+
 test('a downloaded cast file gives the cast', async () => {
   const show = {id: 7, _embedded: {cast: [{person: {name: 'Ada Lead'}}]}};
   const directory = writeJsonFile('show-7.json', show, writeIndex());

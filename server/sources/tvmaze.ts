@@ -62,7 +62,7 @@ function convertShow(show: Show, cast: string[] | undefined): SourceTitle {
     // weight is a rank from 0 to 100; the reciprocal gives it the long-tailed
     // distribution of a vote count.
     popularity: MAX_WEIGHT / (MAX_WEIGHT + 1 - show.weight),
-    adultContent: show.genres.includes('Adult') ? 'confirmed' : 'unknown',
+    adultContent: show.genres.includes('Adult') ? 'confirmed' : 'refuted',
     rating: show.rating.average,
     plot: cleanPlot(convertHtmlToText(show.summary ?? '')),
     genres: mapGenres([show.type ?? '', ...show.genres]),

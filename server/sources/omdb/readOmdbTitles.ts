@@ -19,6 +19,7 @@ import {
 } from './readDetails';
 import {readSeriesParts} from './readSeriesParts';
 import {readTable, type TableRow} from './readTable';
+import {suspectAdultCasts} from './suspectAdultCasts';
 
 const MIN_RATING_VOTE_COUNT = 2;
 
@@ -102,5 +103,5 @@ export async function readOmdbTitles(
   await readTable(directory, 'all_series', row =>
     titles.push(convertRow(row, 'show')),
   );
-  return titles;
+  return suspectAdultCasts(titles);
 }
