@@ -29,3 +29,31 @@ export async function readJsonFiles<Value>(
   }
   return values;
 }
+
+/**
+ * Like readJsonFiles, but refuses a sequence with a gap. `fileNamePattern`
+ * captures a number, which increases by `step` from one file to the next.
+ */
+export async function readJsonFileSequence<Value>(
+  directory: string,
+  fileNamePattern: RegExp,
+  step: number,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  const fileNumbers = (await readdir(directory))
+    .flatMap(fileName => fileNamePattern.exec(fileName)?.[1] ?? [])
+    .map(Number);
+  const lastNumber = Math.max(...fileNumbers);
+  const missingNumber = fileNumbers
+    .map(fileNumber => fileNumber + step)
+    .find(
+      nextNumber =>
+        nextNumber < lastNumber && !fileNumbers.includes(nextNumber),
+    );
+  if (missingNumber !== undefined) {
+    throw new Error(
+      `The file numbered ${missingNumber} is missing from ${directory} (run "npm run catalog:download")`,
+    );
+  }
+  return readJsonFiles(directory, fileNamePattern, schema);
+}

@@ -116,6 +116,21 @@ test('a missing source names the download command', async () => {
   await expect(buildCatalogFile(options)).rejects.toThrow('catalog:download');
 });
 
+test.each([
+  ['tvmaze', 'shows-page-2.json', 1],
+  ['wikipedia', 'movies-1990s.json', 2000],
+])(
+  'a gap in the %s files fails the build',
+  async (sourceName, fileName, missingNumber) => {
+    const options = createBuildOptions();
+    writeJsonFile(fileName, [], path.join(options.sourceDirectory, sourceName));
+
+    await expect(buildCatalogFile(options)).rejects.toThrow(
+      `numbered ${missingNumber} is missing`,
+    );
+  },
+);
+
 test.each(['Sex Film Subgenre', 'Unrated Erotica'])(
   'the adult movie "%s" is omitted',
   async title => {

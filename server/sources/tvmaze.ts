@@ -5,7 +5,7 @@ import {
   metadataRecordSchema,
 } from '../../src/services/metadata/metadataRecord';
 import {mapGenres} from '../catalog/genres';
-import {readJsonFiles} from '../jsonFiles';
+import {readJsonFiles, readJsonFileSequence} from '../jsonFiles';
 import {cleanPlot, collapseWhitespace, parseYear} from './sourceText';
 import type {SourceTitle} from './sourceTitle';
 
@@ -74,7 +74,7 @@ function convertShow(show: Show, cast: string[] | undefined): SourceTitle {
 export async function readTvmazeIndex(directory: string): Promise<Show[]> {
   const schema = z.array(showSchema);
   return (
-    await readJsonFiles(directory, /^shows-page-\d+\.json$/, schema)
+    await readJsonFileSequence(directory, /^shows-page-(\d+)\.json$/, 1, schema)
   ).flat();
 }
 

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {httpUrlSchema} from '../../../src/services/metadata/metadataRecord';
 import {mapGenres} from '../../catalog/genres';
 import {moveArticleToFront} from '../../catalog/titleKeys';
-import {readJsonFiles} from '../../jsonFiles';
+import {readJsonFileSequence} from '../../jsonFiles';
 import {collapseWhitespace} from '../sourceText';
 import {createHashedId, type SourceTitle} from '../sourceTitle';
 import {decodeArticleName, removeDisambiguation} from './articleName';
@@ -19,6 +19,8 @@ const NON_PERSON = /^(?:Unknown|[JS]r\.?)$| (?:by|of)$|\blife of /;
 /** Wikimedia serves only standard widths, and the files' 320 px is not one. */
 const POSTER_WIDTH_PX = 330;
 const THUMBNAIL_WIDTH = /(?<=\/thumb\/.*[/-])\d+(?=px-[^/]+$)/;
+
+const YEARS_PER_FILE = 10;
 
 const movieSchema = z.object({
   title: z.string(),
@@ -96,9 +98,10 @@ function convertMovie(movie: Movie): SourceTitle {
 export async function readWikipediaTitles(
   directory: string,
 ): Promise<SourceTitle[]> {
-  const files = await readJsonFiles(
+  const files = await readJsonFileSequence(
     directory,
-    /^movies-\d{4}s\.json$/,
+    /^movies-(\d{4})s\.json$/,
+    YEARS_PER_FILE,
     z.array(movieSchema),
   );
   // A movie can be listed under two years; the earlier row is kept.
