@@ -59,6 +59,7 @@ export type PlaylistFailure =
   | {
       code:
         | 'invalidUrl'
+        | 'ambiguousUrl'
         | 'offline'
         | 'network'
         | 'timeout'

@@ -2,7 +2,10 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState, Platform} from 'react-native';
-import {parseSourceUrl} from '../../services/urls/sourceUrl';
+import {
+  isAmbiguousSourceUrl,
+  parseSourceUrl,
+} from '../../services/urls/sourceUrl';
 import {useDependencies, useShowToast} from '../appContexts';
 
 interface ClipboardUrl {
@@ -30,8 +33,9 @@ export function useClipboardUrl(onPaste: (url: string) => void): ClipboardUrl {
 
   async function pasteUrl(): Promise<void> {
     const text = (await clipboard.readText()).trim();
+    const isAddress = parseSourceUrl(text) || isAmbiguousSourceUrl(text);
     // A link is often copied together with the message around it.
-    const url = parseSourceUrl(text) ? text : /https?:\/\/\S+/i.exec(text)?.[0];
+    const url = isAddress ? text : /https?:\/\/\S+/i.exec(text)?.[0];
     if (url) {
       onPaste(url);
     } else {

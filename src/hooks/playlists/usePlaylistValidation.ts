@@ -1,5 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {parseSourceUrl} from '../../services/urls/sourceUrl';
+import {
+  isAmbiguousSourceUrl,
+  parseSourceUrl,
+} from '../../services/urls/sourceUrl';
 import type {PlaylistSource} from '../../types/playlist';
 import {usePlaylists} from './usePlaylists';
 
@@ -19,7 +22,9 @@ export function usePlaylistValidation(
   function validateUrl(text: string): string | null {
     const sourceUrl = parseSourceUrl(text);
     if (!sourceUrl) {
-      return t('form.urlInvalid');
+      return isAmbiguousSourceUrl(text)
+        ? t('failures.ambiguousUrl.hint')
+        : t('form.urlInvalid');
     }
     const duplicate = playlists?.find(
       playlist =>

@@ -1,6 +1,6 @@
 import type {PlaylistContent} from '../../database/playlists';
 import type {PlaylistSource} from '../../types/playlist';
-import {parseSourceUrl} from '../urls/sourceUrl';
+import {isAmbiguousSourceUrl, parseSourceUrl} from '../urls/sourceUrl';
 import {downloadPlaylist} from './downloadPlaylist';
 import type {ImportControls, PlaylistContext} from './playlistContext';
 import {PlaylistError} from './PlaylistError';
@@ -27,7 +27,9 @@ export async function acquirePlaylistFile(
   }
   const sourceUrl = parseSourceUrl(source.url);
   if (!sourceUrl) {
-    throw new PlaylistError({code: 'invalidUrl'});
+    throw new PlaylistError({
+      code: isAmbiguousSourceUrl(source.url) ? 'ambiguousUrl' : 'invalidUrl',
+    });
   }
   const fileName = `${context.generateId()}.m3u`;
   try {

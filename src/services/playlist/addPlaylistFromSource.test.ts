@@ -103,6 +103,15 @@ test('imports from a reachable server while the device reports no connection', a
   expect((await importResponse(PLAYLIST)).entryCount).toBe(5);
 });
 
+test('sends no request to an address whose host may be a part of its password', async () => {
+  const {host, requests} = await startPlaylistServer(PLAYLIST);
+
+  await expect(
+    library.addPlaylistUrl(`http://ann:p@${host}/1@${host}/list.m3u`),
+  ).rejects.toMatchObject({failure: {code: 'ambiguousUrl'}});
+  expect(requests).toEqual([]);
+});
+
 describe('leaves no playlist, rows or file after', () => {
   test.each<[string, string | RequestListener, object]>([
     ['an HTML page', '<html></html>', {code: 'notM3u'}],

@@ -5,9 +5,6 @@ import {decodeIfEncoded} from './urlSyntax';
 
 /** The userinfo ends at the authority's last "@", so a password can contain one. */
 const USERINFO_PATTERN = /^([a-z][a-z\d+.-]*:\/\/)([^/?#]*)@/i;
-/** "user:p@ss" or "user:123", then a delimiter, then another "@host/". */
-const AMBIGUOUS_AUTHORITY =
-  /^\w+:\/\/(?:[^/@]*@[^/]*|[^/.]*:\d+)\/.*@[\w.:-]+\//;
 const PERCENT_ENCODED_RUN = /(?:%[\da-f]{2})+/gi;
 
 /** Removes `user:password@` from `url` and leaves the rest as written. */
@@ -29,14 +26,6 @@ export function splitCredentials(url: string): {
       password: decodePercentEncoding(passwordParts.join(':')),
     },
   };
-}
-
-/**
- * True when the host of the normalized `url` can also be read as a part of a
- * password that contains "/" or "?". Such a host is never displayed.
- */
-export function hasAmbiguousHost(url: string): boolean {
-  return AMBIGUOUS_AUTHORITY.test(url);
 }
 
 /** Returns the value of an Authorization header, with UTF-8 credentials. */

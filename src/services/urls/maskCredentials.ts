@@ -1,5 +1,5 @@
 import {URL} from 'whatwg-url-minimum';
-import {hasAmbiguousHost} from './credentials';
+import {isAmbiguousSourceUrl} from './sourceUrl';
 import {VIDEO_EXTENSION_PATTERN} from './urlSyntax';
 
 const MASK = '•••';
@@ -20,7 +20,7 @@ const FILE_EXTENSION = new RegExp(
 /** Hides userinfo, query values and path segments. Drops the fragment. */
 export function maskCredentials(url: string): string {
   const parsedUrl = URL.parse(url);
-  if (!parsedUrl?.host || hasAmbiguousHost(parsedUrl.href)) {
+  if (!parsedUrl?.host || isAmbiguousSourceUrl(url)) {
     return MASK;
   }
   const {protocol, username, password, host, pathname, search} = parsedUrl;

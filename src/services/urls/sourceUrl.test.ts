@@ -1,4 +1,5 @@
-import {parseSourceUrl} from './sourceUrl';
+import fc from 'fast-check';
+import {isAmbiguousSourceUrl, parseSourceUrl} from './sourceUrl';
 
 function decodeAuthorization(text: string) {
   const header = parseSourceUrl(text)?.headers.Authorization ?? '';
@@ -26,11 +27,66 @@ describe('parseSourceUrl', () => {
       'http://tv.test/?password=p%23ss&type=m3u',
     ],
     [
-      'http://ann:secret@nas/ann@mail.test/a.m3u',
-      'http://nas/ann@mail.test/a.m3u',
+      'http://ann:secret@nas/ann%40mail.test/a.m3u',
+      'http://nas/ann%40mail.test/a.m3u',
     ],
+    ['http:/tv.test#top', 'http://tv.test/'],
+    ['http://ann:12#x@tv.test', 'http://tv.test/'],
+    ['http://ann:12#x@tv.test?type=m3u', 'http://tv.test/?type=m3u'],
+    ['http://ann:12#x@[fd00::1]:81/a.m3u', 'http://[fd00::1]:81/a.m3u'],
   ])('requests %j as %s', (text, expectedUrl) => {
     expect(parseSourceUrl(text)?.requestUrl).toBe(expectedUrl);
+  });
+
+  test.each([
+    'https://cdn.test/gh/ann/lists@main/a.m3u',
+    'https://proxy.test/http://ann:secret@tv.test/a.m3u',
+    'http://tv.test:8080/get.php?username=ann&password=p@ss/1',
+    'http://tv.test:8080/get?email=ann@mail.test',
+    'http://tv.test:8080/get?u=ann@mail.test&p=secret',
+    'http://192.168.1.5:8080/ann@mail.test/a.m3u',
+    'http://[fd00::1]:81/ann@mail.test/a.m3u',
+    'http://nas:8080/tv@home.m3u',
+  ])('does not read the "@" in %s as the end of a password', url => {
+    expect(parseSourceUrl(url)?.requestUrl).toBe(url);
+  });
+
+  test.each([
+    'http://ann:p@ss/1@tv.test/a.m3u',
+    'http://ann:123/abc@tv.test/a.m3u',
+    'http://ann:80?x@tv.test/a.m3u',
+    'http://ann:12\\x@tv.test/a.m3u',
+    'http://ann:p/s@s/1@tv.test/a.m3u',
+    'http://ann.lee:123/abc@nas/a.m3u',
+    'http://ann@mail.test:123/abc@tv.test/a.m3u',
+    'http://ann:123/abc@tv.test',
+    'http://ann:123/abc@[fd00::1]/a.m3u',
+    'http://ann:123/abc@bücher.test/a.m3u',
+    'http://ann:123/abc@tv.\ntest/a.m3u',
+    'http://HOME\\ann:secret@tv.test/a.m3u',
+    'ann:123/abc@tv.test/a.m3u',
+    'http://ann:secret@nas/ann@mail.test/a.m3u',
+  ])('refuses %j, which has two possible hosts', text => {
+    expect(parseSourceUrl(text)).toBeNull();
+    expect(isAmbiguousSourceUrl(text)).toBe(true);
+  });
+
+  test('reads any unescaped password like its escaped form, unless it is ambiguous', () => {
+    const passwords = fc.string({unit: fc.constantFrom(...'a1.:@/?#\\=&[ ')});
+    const suffixes = fc.constantFrom('nas', 'nas:81?a', 'tv.test/a.m3u#top');
+
+    fc.assert(
+      fc.property(passwords, suffixes, (password, suffix) => {
+        const text = `http://ann:${password}@${suffix}`;
+        fc.pre(!isAmbiguousSourceUrl(text));
+
+        expect(decodeAuthorization(text)).toBe(`ann:${password}`);
+        expect(parseSourceUrl(text)?.requestUrl).toBe(
+          parseSourceUrl(`http://${suffix}`)?.requestUrl,
+        );
+      }),
+      {seed: 1, numRuns: 2000},
+    );
   });
 
   test.each([
@@ -68,6 +124,7 @@ describe('parseSourceUrl', () => {
     ['ann:/ss', 'ann:/ss'],
     ['ann:123#ss', 'ann:123#ss'],
     ['ann:P@ssw0rd#1', 'ann:P@ssw0rd#1'],
+    ['ann#2:secret', 'ann#2:secret'],
   ])('sends the userinfo %s as Basic credentials', (userinfo, expected) => {
     const text = `http://${userinfo}@tv.test/a.m3u`;
 

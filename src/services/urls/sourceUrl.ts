@@ -1,5 +1,6 @@
 import {URL} from 'whatwg-url-minimum';
 import {formatBasicAuthorization, splitCredentials} from './credentials';
+import {listUrlCandidates} from './listUrlCandidates';
 import {hasHttpScheme} from './urlSyntax';
 
 const MAX_SOURCE_URL_LENGTH = 8192;
@@ -14,12 +15,6 @@ const SCHEMELESS_ADDRESS =
 /** The URL parser would join two addresses, and send the second to the first. */
 const SECOND_ADDRESS = /\shttps?:\/\//i;
 const HOSTNAME = /^[\w.:[\]-]+$/;
-/** Unlike a URL parser, this reads past delimiters, up to the first "@host/". */
-const RAW_USERINFO = /(?<=^https?:\/\/)[^/?#:[]*:.*?(?=@[\w.:-]+\/)/i;
-/** "http://ann:/ss@tv.test", which a URL parser reads as the host "ann". */
-const EMPTY_PORT = /^https?:\/\/[^/?#:]*:[/?\\]/i;
-const URL_DELIMITERS = /[/?#\\]/g;
-const CREDENTIAL_PARAMETER = /[?&](?:username|password)=[^&]*/gi;
 
 export interface SourceUrl {
   /** Normalized, with its userinfo. A playlist stores this form. */
@@ -31,14 +26,13 @@ export interface SourceUrl {
   hostname: string;
 }
 
-/** Parses a pasted or typed address. Returns null unless it is http or https. */
+/**
+ * Parses a pasted or typed address. Returns null unless it is http or https and
+ * has exactly one possible host.
+ */
 export function parseSourceUrl(text: string): SourceUrl | null {
-  if (text.length > MAX_SOURCE_URL_LENGTH) {
-    return null;
-  }
-  const address = addMissingScheme(cleanPastedText(text));
-  const isOneHttpUrl = hasHttpScheme(address) && !SECOND_ADDRESS.test(address);
-  const parsedUrl = isOneHttpUrl ? URL.parse(escapeCredentials(address)) : null;
+  const [url, ...otherUrls] = listSourceUrlCandidates(text);
+  const parsedUrl = url && otherUrls.length === 0 ? URL.parse(url) : null;
   if (!parsedUrl || !HOSTNAME.test(parsedUrl.hostname)) {
     return null;
   }
@@ -54,6 +48,21 @@ export function parseSourceUrl(text: string): SourceUrl | null {
   };
 }
 
+/** True when a part of an unescaped password in `text` could be the host. */
+export function isAmbiguousSourceUrl(text: string): boolean {
+  return listSourceUrlCandidates(text).length > 1;
+}
+
+function listSourceUrlCandidates(text: string): string[] {
+  if (text.length > MAX_SOURCE_URL_LENGTH) {
+    return [];
+  }
+  const address = addMissingScheme(cleanPastedText(text));
+  return hasHttpScheme(address) && !SECOND_ADDRESS.test(address)
+    ? listUrlCandidates(address)
+    : [];
+}
+
 function cleanPastedText(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
@@ -61,22 +70,6 @@ function cleanPastedText(text: string): string {
     .replace(ENCLOSED_TEXT, '$1')
     .trim()
     .replaceAll('&amp;', '&');
-}
-
-/**
- * Escapes the delimiters in a password. "#" is always literal there, because a
- * playlist has no fragments; "/" and "?" only when the URL is otherwise invalid.
- */
-function escapeCredentials(address: string): string {
-  const escapeHashes = (text: string): string => text.replaceAll('#', '%23');
-  const escapedAddress = address
-    .replace(RAW_USERINFO, escapeHashes)
-    .replace(CREDENTIAL_PARAMETER, escapeHashes);
-  return URL.parse(escapedAddress) && !EMPTY_PORT.test(address)
-    ? escapedAddress
-    : escapedAddress.replace(RAW_USERINFO, userinfo =>
-        userinfo.replace(URL_DELIMITERS, encodeURIComponent),
-      );
 }
 
 /** http, because providers and home servers often have no certificate. */
