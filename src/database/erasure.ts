@@ -11,10 +11,9 @@ const TABLES = [
 
 /**
  * secure_delete misses the copies of a row that B-tree balancing leaves in the
- * unused part of a page, and FTS5 keeps deleted tokens until it merges segments.
- * Emptying a table zeroes all of its pages.
+ * unused part of a page. Emptying a table zeroes all of its pages.
  */
-export async function purgeDeletedRows(
+export async function purgeDeletedUrls(
   transaction: SqlConnection,
 ): Promise<void> {
   for (const table of TABLES_WITH_URLS) {
@@ -25,6 +24,13 @@ export async function purgeDeletedRows(
     await transaction.execute(`INSERT INTO ${table} SELECT * FROM kept_rows`);
     await transaction.execute('DROP TABLE kept_rows');
   }
+}
+
+/** Also purges names, which FTS5 keeps until it merges its segments. */
+export async function purgeDeletedRows(
+  transaction: SqlConnection,
+): Promise<void> {
+  await purgeDeletedUrls(transaction);
   await transaction.execute(
     "INSERT INTO item_search (item_search) VALUES ('optimize')",
   );

@@ -25,3 +25,14 @@ export function buildPlaylist({
     ),
   ].join('');
 }
+
+/** Movies in shuffled order, with `password` in every stream and logo URL. */
+export function buildProviderPlaylist(password: string, entryCount: number) {
+  const entries = Array.from({length: entryCount}, (_, index) => {
+    const logoUrl = `http://tv.test/${index}.png?key=${password}`;
+    const name = `Film ${(index * 7919) % entryCount} (2001)`;
+    const streamUrl = `http://tv.test/movie/ann/${password}/${index}.mp4`;
+    return `#EXTINF:-1 tvg-logo="${logoUrl}",${name}\n${streamUrl}\n`;
+  });
+  return `#EXTM3U\n${entries.join('')}`;
+}

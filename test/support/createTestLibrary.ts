@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
 import {createNodeSqlEngine} from '../../dev/node/createNodeSqlEngine';
 import {openDatabase} from '../../src/database/openDatabase';
 import {addPlaylistFromSource} from '../../src/services/playlist/addPlaylistFromSource';
@@ -46,11 +48,23 @@ export async function createTestLibrary() {
     return {rows: rows.flat(), fileNames: await context.files.listFileNames()};
   }
 
+  /** Searches the raw bytes of the database, its log and the playlist files. */
+  function listFilesContaining(text: string) {
+    return readdirSync(directory, {recursive: true, withFileTypes: true})
+      .filter(
+        file =>
+          file.isFile() &&
+          readFileSync(path.join(file.parentPath, file.name)).includes(text),
+      )
+      .map(file => file.name);
+  }
+
   return {
     directory,
     context,
     createFileSource,
     readStoredData,
+    listFilesContaining,
 
     addPlaylistText: async (text: string, name = 'Playlist') =>
       addPlaylistFromSource(context, {

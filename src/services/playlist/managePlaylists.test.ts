@@ -1,7 +1,8 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
 import fc from 'fast-check';
-import {buildPlaylist} from '../../../test/support/buildPlaylist';
+import {
+  buildPlaylist,
+  buildProviderPlaylist,
+} from '../../../test/support/buildPlaylist';
 import {
   createTestLibrary,
   type TestLibrary,
@@ -26,25 +27,10 @@ beforeEach(async () => {
 
 /** `password` appears in the source URL and in every stream and logo URL. */
 async function addProviderPlaylist(password: string, entryCount: number) {
-  const entries = Array.from(
-    {length: entryCount},
-    (_, index) =>
-      `#EXTINF:-1 tvg-logo="http://tv.test/${index}.png?key=${password}",Film ${
-        (index * 7919) % entryCount
-      } (2001)\n` + `http://tv.test/movie/ann/${password}/${index}.mp4\n`,
+  const {url} = await startPlaylistServer(
+    buildProviderPlaylist(password, entryCount),
   );
-  const {url} = await startPlaylistServer(`#EXTM3U\n${entries.join('')}`);
   return library.addPlaylistUrl(`${url}?password=${password}`);
-}
-
-function listFilesContaining(text: string) {
-  return readdirSync(library.directory, {recursive: true, withFileTypes: true})
-    .filter(
-      file =>
-        file.isFile() &&
-        readFileSync(path.join(file.parentPath, file.name)).includes(text),
-    )
-    .map(file => file.name);
 }
 
 describe('renamePlaylist', () => {
@@ -95,9 +81,9 @@ describe('deletePlaylist', () => {
       playlists.push({id, password});
       if (playlists.length === 3) {
         const [playlist] = playlists.splice(entryCount % 3, 1);
-        expect(listFilesContaining(playlist.password)).toHaveLength(2);
+        expect(library.listFilesContaining(playlist.password)).toHaveLength(2);
         await deletePlaylist(library.context, playlist.id);
-        expect(listFilesContaining(playlist.password)).toEqual([]);
+        expect(library.listFilesContaining(playlist.password)).toEqual([]);
       }
     }
   });
@@ -135,6 +121,6 @@ test('eraseLibrary leaves no row, file, password or title on disk', async () => 
   await eraseLibrary(library.context);
 
   expect(await library.readStoredData()).toEqual({rows: [], fileNames: []});
-  expect(listFilesContaining('first-secret')).toEqual([]);
-  expect(listFilesContaining('film')).toEqual([]);
+  expect(library.listFilesContaining('first-secret')).toEqual([]);
+  expect(library.listFilesContaining('film')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import {purgeDeletedUrls} from '../../database/erasure';
 import {deleteImport} from '../../database/imports/deleteImport';
 import {
   countEntries,
@@ -161,6 +162,7 @@ function replaceContent(
       content,
     );
     await deleteImport(transaction, importId);
+    await purgeDeletedUrls(transaction);
     throwIfCanceled(signal);
     if (changes.length > 0) {
       // A copy leaves the old keys valid in case the commit fails.
