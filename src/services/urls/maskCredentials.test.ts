@@ -18,6 +18,7 @@ test.each([
   ],
   ['http://tv.test/ann/secret.m3u', 'http://tv.test/•••/•••.m3u'],
   ['https://tv.test/k3Xb91Qz.m3u8#secret', 'https://tv.test/•••.m3u8'],
+  ['http://tv.test/secretword.m3u', 'http://tv.test/•••.m3u'],
   ['rtsp://ann:secret@camera.test/stream', 'rtsp://•••@camera.test/stream'],
   ['ann:secret@tv.test', '•••'],
   ['http://ann:P@ssw0rd?@tv.test/a.m3u', '•••'],
@@ -28,7 +29,7 @@ test.each([
 
 test.each([
   'https://tv.test/iptv/index.m3u',
-  'http://192.168.1.5:8080/family.m3u',
+  'http://192.168.1.5:8080/playlist.m3u',
 ])('leaves %s readable', url => {
   expect(maskCredentials(url)).toBe(url);
 });

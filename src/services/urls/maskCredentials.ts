@@ -10,8 +10,6 @@ const MASK = '•••';
  */
 const GENERIC_NAME =
   /^(?:|api|channels|get|hls|index|iptv|lists?|live|m3u8?|m3u_plus|master|movies?|playlists?|series|streams?|timeshift|tv)$/i;
-/** A path such as "/family.m3u", but not "/k3Xb91Qz.m3u". */
-const WORD_FILE_PATH = /^\/[a-z_-]{1,16}\.m3u8?$/;
 const FILE_EXTENSION = new RegExp(
   `\\.(?:m3u8?|php|txt|ts|${VIDEO_EXTENSION_PATTERN})$`,
   'i',
@@ -25,14 +23,8 @@ export function maskCredentials(url: string): string {
   }
   const {protocol, username, password, host, pathname, search} = parsedUrl;
   const userinfo = username || password ? `${MASK}@` : '';
-  const pathAndQuery = maskPath(pathname) + maskQuery(search);
-  return `${protocol}//${userinfo}${host}${pathAndQuery}`;
-}
-
-function maskPath(pathname: string): string {
-  return WORD_FILE_PATH.test(pathname)
-    ? pathname
-    : pathname.split('/').map(maskSegment).join('/');
+  const path = pathname.split('/').map(maskSegment).join('/');
+  return `${protocol}//${userinfo}${host}${path}${maskQuery(search)}`;
 }
 
 function maskSegment(segment: string): string {
