@@ -1,6 +1,8 @@
 import {useEffect, type ReactElement} from 'react';
+import {splitCredentials} from '../../src/services/urls/credentials';
 import type {ImageCache} from '../../src/types/device';
 import type {CachedImageProps} from '../../src/types/views';
+import {createProxyUrl} from './createProxyUrl';
 
 /** localStorage lists the URLs that have loaded; the browser caches the bytes. */
 export const previewImageCache: ImageCache = {
@@ -17,7 +19,8 @@ export function PreviewImage({
   onLoad,
   onError,
 }: CachedImageProps): ReactElement | null {
-  const isCacheMiss = isCacheOnly && localStorage.getItem(url) === null;
+  const {url: requestUrl, credentials} = splitCredentials(url);
+  const isCacheMiss = isCacheOnly && localStorage.getItem(requestUrl) === null;
 
   useEffect(() => {
     if (isCacheMiss) {
@@ -31,12 +34,12 @@ export function PreviewImage({
   return (
     <img
       key={url}
-      src={url}
+      src={credentials ? createProxyUrl(requestUrl, credentials) : requestUrl}
       alt=""
       draggable={false}
       style={{width: '100%', height: '100%', objectFit: resizeMode}}
       onLoad={() => {
-        localStorage.setItem(url, '');
+        localStorage.setItem(requestUrl, '');
         onLoad?.();
       }}
       onError={event => {

@@ -3,7 +3,6 @@ import {SystemPlayer} from '../../src/adapters/playback/SystemPlayer';
 import type {IconName} from '../../src/components/base/Icon';
 import {IconButton} from '../../src/components/controls/IconButton';
 import {useShowToast} from '../../src/hooks/appContexts';
-import {formatBasicAuthorization} from '../../src/services/urls/credentials';
 import type {
   CastStatus,
   PlaybackDependencies,
@@ -11,18 +10,15 @@ import type {
   VideoPlayerProps,
   VideoSource,
 } from '../../src/types/playback';
+import {createProxyUrl} from './createProxyUrl';
 
 const CAST_STATUS: CastStatus = {state: 'noDevices', deviceName: null};
 
-/** A video element ignores URL credentials, so the preview server sends them. */
 function toPreviewSource(source: VideoSource): VideoSource {
   if (!source.credentials) {
     return source;
   }
-  const authorization = encodeURIComponent(
-    formatBasicAuthorization(source.credentials),
-  );
-  const url = `${location.origin}/stream/${authorization}/${source.url}`;
+  const url = createProxyUrl(source.url, source.credentials);
   return {...source, url, credentials: null};
 }
 

@@ -38,3 +38,11 @@ test('completes the percent-encoding of a partly encoded URL', () => {
     'http://nas.test/Kids%20TV%20%5B%C3%A9%F0%9F%93%BA%5D.png',
   );
 });
+
+test('moves credentials from the URL, which is the cache key, to a header', () => {
+  renderImage({url: 'http://ann:p%40ss@nas.test/a.png'});
+  expect(screen.root.props.source).toMatchObject({
+    uri: 'http://nas.test/a.png',
+    headers: {Authorization: `Basic ${btoa('ann:p@ss')}`},
+  });
+});

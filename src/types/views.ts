@@ -11,6 +11,7 @@ export interface GradientProps {
 
 /** A decorative image that fills its parent. */
 export interface CachedImageProps {
+  /** Its `user:password@` is sent as Basic credentials, to its origin only. */
   url: string;
   resizeMode: 'cover' | 'contain';
   /** Reads the image cache only and sends no request. */
