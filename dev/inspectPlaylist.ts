@@ -7,6 +7,10 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {describeError} from '../server/describeError';
 import {resolveLogoUrl} from '../src/database/resolveLogoUrl';
+import {
+  createEpisodeKey,
+  createItemKey,
+} from '../src/services/playlist/contentKey';
 import type {ClassifiedEntry} from '../src/services/playlist/entryTypes';
 import {readPlaylist} from '../src/services/playlist/parser/readPlaylist';
 import {PlaylistError} from '../src/services/playlist/PlaylistError';
@@ -51,9 +55,13 @@ function parseOptions(): InspectOptions | null {
 }
 
 function formatEntry(entry: ClassifiedEntry, sourceUrl: string | null): object {
+  const itemKey = createItemKey(entry);
   return {
     ...entry,
-    title: entry.kind === 'channel' ? null : entry.baseName,
+    contentKey:
+      entry.kind === 'episode' ? createEpisodeKey(itemKey, entry) : itemKey,
+    title:
+      entry.kind === 'channel' ? null : entry.lookupTitle ?? entry.baseName,
     streamUrl: resolveStreamUrl(entry.streamUrl, sourceUrl),
     logoUrl: resolveLogoUrl(entry.logoUrl, sourceUrl),
     httpHeaders: entry.httpHeaders ?? {},

@@ -1,6 +1,7 @@
 import {buildPlaylist} from '../../test/support/buildPlaylist';
 import {createTestLibrary} from '../../test/support/createTestLibrary';
-import {listEpisodes} from './episodes';
+import {getEpisodeNumber} from '../services/playlist/contentKey';
+import {findUnwatchedEpisodes, listEpisodes} from './episodes';
 
 test('lists each episode of all playlists once, in numeric order', async () => {
   const library = await createTestLibrary();
@@ -18,4 +19,47 @@ test('lists each episode of all playlists once, in numeric order', async () => {
     {season: 1, episode: 10, name: 'Alpha'},
     {season: 2, episode: 1, name: null},
   ]);
+});
+
+describe('the videos of one episode number', () => {
+  async function importReversedParts() {
+    const library = await createTestLibrary();
+    await library.addPlaylistText(
+      buildPlaylist({
+        episodes: [
+          'Dark S01E06',
+          'Dark S01E05c',
+          'Dark S01E05b',
+          'Dark S01E05a',
+        ],
+      }),
+    );
+    const {database} = library.context;
+    return {database, episodes: await listEpisodes(database, 'show:1:dark::')};
+  }
+
+  test('are listed in the order of their suffixes', async () => {
+    const {episodes} = await importReversedParts();
+
+    expect(episodes.map(getEpisodeNumber)).toEqual(['5a', '5b', '5c', '6']);
+  });
+
+  test.each([
+    ['5a', '5b'],
+    ['5b', '5c'],
+    ['5c', '6'],
+  ])('continue from %s with %s', async (watchedNumber, expectedNumber) => {
+    const {database, episodes} = await importReversedParts();
+    const watchedEpisodes = episodes.filter(
+      episode => getEpisodeNumber(episode) === watchedNumber,
+    );
+
+    const nextEpisodes = await findUnwatchedEpisodes(
+      database,
+      watchedEpisodes,
+      watchedEpisodes.map(episode => episode.contentKey),
+    );
+
+    expect(nextEpisodes.map(getEpisodeNumber)).toEqual([expectedNumber]);
+  });
 });

@@ -13,6 +13,9 @@ const SELECT_EPISODES = `SELECT content_key AS showKey, episode_key AS contentKe
   CROSS JOIN item_entries ON item_entries.import_id = playlists.import_id
     AND item_id = items.id`;
 
+/** Orders the videos that share an episode number, such as 5a and 5b. */
+const SUFFIX_ORDER = 'iif(episode IS NULL, NULL, episode_key)';
+
 /** By season and episode number. Episodes without numbers follow in file order. */
 export async function listEpisodes(
   database: Database,
@@ -22,7 +25,8 @@ export async function listEpisodes(
   const rows = await database.reader.execute<EpisodeColumns>(
     `${SELECT_EPISODES} WHERE content_key = ? AND episode_key IS NOT NULL
     GROUP BY episode_key
-    ORDER BY season NULLS LAST, episode NULLS LAST, min(item_entries.id)`,
+    ORDER BY season NULLS LAST, episode NULLS LAST, ${SUFFIX_ORDER},
+      min(item_entries.id)`,
     [showKey],
   );
   return toEpisodes(rows, shows);
@@ -56,18 +60,23 @@ export async function findUnwatchedEpisodes(
   latestEpisodes: readonly Episode[],
   watchedKeys: readonly string[],
 ): Promise<Episode[]> {
-  const positions = latestEpisodes.map(({show, season, episode}) => ({
-    showKey: show.contentKey,
-    season,
-    episode,
-  }));
+  const positions = latestEpisodes.map(
+    ({show, season, episode, contentKey}) => ({
+      showKey: show.contentKey,
+      season,
+      episode,
+      contentKey,
+    }),
+  );
   const rows = await database.reader.execute<{episodeKey: string | null}>(
     `SELECT (
        SELECT episode_key FROM playlists CROSS JOIN item_entries USING (import_id)
        WHERE item_id = items.id AND episode_key NOT IN ${JSON_LIST}
-         AND (season > 0 AND (season, episode) <=
-           (latest.value ->> 'season', latest.value ->> 'episode')) IS NOT TRUE
-       ORDER BY season IS 0, season NULLS LAST, episode, item_entries.id
+         AND (season > 0 AND (season, episode, episode_key) <=
+           (latest.value ->> 'season', latest.value ->> 'episode',
+             latest.value ->> 'contentKey')) IS NOT TRUE
+       ORDER BY season IS 0, season NULLS LAST, episode, ${SUFFIX_ORDER},
+         item_entries.id
      ) AS episodeKey
      FROM json_each(?) AS latest
        CROSS JOIN items ON content_key = latest.value ->> 'showKey'`,

@@ -26,6 +26,7 @@ const CREATE_LIBRARY = [
     kind TEXT NOT NULL,
     name TEXT NOT NULL,
     folded_name TEXT NOT NULL,
+    lookup_title TEXT, -- NULL when metadata is requested by name
     channel_group TEXT,
     year INTEGER,
     language TEXT,

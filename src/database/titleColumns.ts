@@ -9,7 +9,8 @@ export interface TitleColumns extends Omit<Title, 'genres' | 'logoUrl'> {
 }
 
 export const TITLE_COLUMNS = `items.id, kind, content_key AS contentKey,
-  items.name AS displayTitle, year, items.language, meta_status AS metaStatus,
+  items.name AS displayTitle, coalesce(lookup_title, items.name) AS lookupTitle,
+  year, items.language, meta_status AS metaStatus,
   poster_url AS posterUrl, rating, genres, release_year AS releaseYear,
   (SELECT json_array(logo_url, base_url)
     FROM playlists CROSS JOIN entry_runs USING (import_id)
@@ -25,6 +26,7 @@ export function toTitle(row: TitleColumns): Title {
     kind: row.kind,
     contentKey: row.contentKey,
     displayTitle: row.displayTitle,
+    lookupTitle: row.lookupTitle,
     year: row.year,
     language: row.language,
     logoUrl: resolveLogoUrl(logoUrl, baseUrl),

@@ -37,6 +37,8 @@ export interface Title extends TitleSummary {
   kind: TitleKind;
   contentKey: string;
   displayTitle: string;
+  /** The title for metadata: "Heat" when displayTitle is "Heat - CD 1". */
+  lookupTitle: string;
   /** The year in the entry name. */
   year: number | null;
   /** The language prefix, when it is part of contentKey. */

@@ -8,6 +8,7 @@ export interface ImportedItem {
   kind: ItemKind;
   name: string;
   foldedName: string;
+  lookupTitle: string | null;
   channelGroup: string | null;
   year: number | null;
   language: string | null;
@@ -41,6 +42,7 @@ const ITEMS = {
     'kind',
     'name',
     'folded_name',
+    'lookup_title',
     'channel_group',
     'year',
     'filter_year',
@@ -77,6 +79,7 @@ export async function createItemWriter(
         kind,
         name,
         foldedName,
+        item.lookupTitle,
         channelGroup,
         year,
         year,

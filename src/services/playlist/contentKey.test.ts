@@ -2,6 +2,7 @@ import {
   createEpisodeKey,
   createItemKey,
   getContentKind,
+  getEpisodeNumber,
   getShowKey,
 } from './contentKey';
 
@@ -49,6 +50,14 @@ describe('createItemKey', () => {
 
 describe.each([
   ['episode:1:dark::de:2:8', {season: 2, episode: 8, episodeTitle: 'Endings'}],
+  [
+    'episode:1:dark::de:2:8a',
+    {season: 2, episode: 8, episodeSuffix: 'a', episodeTitle: null},
+  ],
+  [
+    'episode:1:dark::de:2:0 recap',
+    {season: 2, episode: 0, episodeTitle: 'Recap'},
+  ],
   ['episode:1:dark::de:0:0', {season: 0, episode: 0, episodeTitle: null}],
   [
     'episode:1:dark::de::dark the reunion',
@@ -56,11 +65,24 @@ describe.each([
   ],
 ])('episode key %s', (episodeKey, fields) => {
   test('is created from the show key', () => {
-    expect(createEpisodeKey('show:1:dark::de', fields)).toBe(episodeKey);
+    expect(
+      createEpisodeKey('show:1:dark::de', {episodeSuffix: '', ...fields}),
+    ).toBe(episodeKey);
   });
 
   test('maps to the show key', () => {
     expect(getShowKey(episodeKey)).toBe('show:1:dark::de');
+  });
+});
+
+describe('getEpisodeNumber', () => {
+  test.each([
+    ['episode:1:dark:::1:5', 5, '5'],
+    ['episode:1:dark:::1:5a', 5, '5a'],
+    ['episode:1:dark:::1:5-6 part 2', 5, '5-6'],
+    ['episode:1:dark::::5 years later', null, null],
+  ])('reads %s', (contentKey, episode, expected) => {
+    expect(getEpisodeNumber({contentKey, episode})).toBe(expected);
   });
 });
 

@@ -6,10 +6,10 @@
  *   channel:1:GROUP:BASE_NAME
  *   movie:1:TITLE:YEAR:GROUP       (GROUP is empty when YEAR is known)
  *   show:1:TITLE:YEAR:LANGUAGE     (LANGUAGE is empty when YEAR is known)
- *   episode:1:TITLE:YEAR:LANGUAGE:SEASON:EPISODE
+ *   episode:1:TITLE:YEAR:LANGUAGE:SEASON:EPISODE   ("5", "5a" or "5 part 2")
  *   episode:1:TITLE:YEAR:LANGUAGE::NAME
  */
-import type {ContentKind} from '../../types/library';
+import type {ContentKind, Episode} from '../../types/library';
 import type {ClassifiedEntry} from './entryTypes';
 import {normalizeTitle} from './normalizeTitle';
 
@@ -63,13 +63,32 @@ export function createEpisodeKey(
   {
     season,
     episode,
+    episodeSuffix,
     episodeTitle,
-  }: Pick<ClassifiedEntry, 'season' | 'episode' | 'episodeTitle'>,
+  }: Pick<
+    ClassifiedEntry,
+    'season' | 'episode' | 'episodeSuffix' | 'episodeTitle'
+  >,
 ): string {
   const prefix = `episode${showKey.slice('show'.length)}`;
-  return season === null || episode === null
-    ? `${prefix}::${formatTitleField(episodeTitle ?? '')}`
-    : `${prefix}:${season}:${episode}`;
+  if (season === null || episode === null) {
+    return `${prefix}::${formatTitleField(episodeTitle ?? '')}`;
+  }
+  const suffix = episodeSuffix && escapeField(episodeSuffix);
+  const key = `${prefix}:${season}:${episode}${suffix}`;
+  // Several extras of one season can all have the number 0.
+  return episode === 0 && episodeTitle !== null
+    ? `${key} ${formatTitleField(episodeTitle)}`
+    : key;
+}
+
+/** Returns the number to display: "5", "5a", "5.5" or "5-6". */
+export function getEpisodeNumber({
+  contentKey,
+  episode,
+}: Pick<Episode, 'contentKey' | 'episode'>): string | null {
+  const episodeField = contentKey.slice(contentKey.lastIndexOf(':') + 1);
+  return episode === null ? null : episodeField.replace(/ .*/, '');
 }
 
 export function getShowKey(episodeKey: string): string {

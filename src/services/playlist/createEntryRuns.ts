@@ -62,6 +62,7 @@ function createItem(entry: ClassifiedEntry): ImportedItem {
     kind: kind === 'episode' ? 'show' : kind,
     name: baseName,
     foldedName: foldNormalizedName(baseName, normalizedName),
+    lookupTitle: entry.lookupTitle,
     channelGroup: kind === 'channel' ? group : null,
     year,
     language: kind === 'episode' && year === null ? language : null,

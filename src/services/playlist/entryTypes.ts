@@ -21,6 +21,8 @@ export interface ClassifiedEntry extends Omit<RawEntry, 'hasDuration'> {
   kind: EntryKind;
   /** A channel's name without quality, a movie's title or a show's title. */
   baseName: string;
+  /** The title for metadata, when it is not baseName: "Heat" for "Heat - CD 1". */
+  lookupTitle: string | null;
   quality: Quality | null;
   /** The year of the movie or show. */
   year: number | null;
@@ -29,5 +31,10 @@ export interface ClassifiedEntry extends Omit<RawEntry, 'hasDuration'> {
   /** `season` and `episode` are both numbers or both null. */
   season: number | null;
   episode: number | null;
+  /**
+   * Tells apart the videos that share an episode number: "a", ".5", "-6" or
+   * " part 2". Usually empty.
+   */
+  episodeSuffix: string;
   episodeTitle: string | null;
 }

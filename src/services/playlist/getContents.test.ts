@@ -39,3 +39,18 @@ test('gives a channel the row of the first playlist that has it', async () => {
 
   expect([...contents.values()]).toMatchObject([{playlistId: id}]);
 });
+
+test('gives each part of a movie its own name and the lookupTitle of the movie', async () => {
+  const library = await createTestLibrary();
+  await library.addPlaylistText(
+    buildPlaylist({movies: ['Heat (1995)', 'Heat (1995) CD2']}),
+  );
+  const contentKeys = ['movie:1:heat:1995:', 'movie:1:heat cd 2:1995:'];
+
+  const contents = await getContents(library.context.database, contentKeys);
+
+  expect(contentKeys.map(key => contents.get(key))).toMatchObject([
+    {displayTitle: 'Heat', lookupTitle: 'Heat'},
+    {displayTitle: 'Heat - CD 2', lookupTitle: 'Heat'},
+  ]);
+});

@@ -3,6 +3,9 @@ const ACCENTED_LATIN_LETTER = /([a-zæø])[\u0300-\u036f]+/g;
 /** Apostrophes, the trademark sign, and the inner dots of "S.W.A.T.". */
 const IGNORED_CHARACTERS =
   /['`´‘’ʼ™]|\.(?<=(?:^|[ .])[A-Z]\.)(?=[A-Z](?:[ .:]|$))/gi;
+const SPOKEN_SYMBOL = /[&+#]/;
+/** The sign in "C#" and "F# minor". */
+const SHARP_SIGN = /#(?<=\b[A-Ga-g]#)(?!\d)/g;
 
 /** Letters that Unicode decomposition and lowercasing leave unchanged. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -35,6 +38,16 @@ const SEPARATOR_RANGES = [
 const SEPARATORS = new RegExp(`[${SEPARATOR_RANGES.join('')}]+`, 'g');
 const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]|[\ufe00-\ufe0f]/g;
 
+/** Replaces the symbols that are read as words. */
+function spellSymbols(text: string): string {
+  return SPOKEN_SYMBOL.test(text)
+    ? text
+        .replaceAll(' & ', ' and ')
+        .replaceAll('++', ' plus plus ')
+        .replace(SHARP_SIGN, ' sharp ')
+    : text;
+}
+
 function foldUnicode(text: string): string {
   return text
     .normalize('NFKD')
@@ -51,7 +64,7 @@ function foldUnicode(text: string): string {
  * has no word. A change to the result changes every stored contentKey.
  */
 export function normalizeTitle(title: string): string {
-  const text = title.replace(IGNORED_CHARACTERS, '').replaceAll(' & ', ' and ');
+  const text = spellSymbols(title.replace(IGNORED_CHARACTERS, ''));
   const folded = NON_ASCII.test(text) ? foldUnicode(text) : text.toLowerCase();
   return folded.replace(SEPARATORS, ' ').trim() || title.trim();
 }

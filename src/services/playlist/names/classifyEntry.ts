@@ -3,22 +3,45 @@ import type {ClassifiedEntry, RawEntry} from '../entryTypes';
 import {createClassifiedEntry, truncateLabel} from './createClassifiedEntry';
 import {createUrlKindReader} from './createUrlKindReader';
 import {createMarkerFinder, type EpisodeMarker} from './episodeMarker';
+import {BRACKETED_YEAR} from './findYear';
+import {findNamePrefix} from './namePrefix';
 import {parseChannelName} from './parseChannelName';
-import {parseEpisodeTitle} from './parseEpisodeTitle';
+import {parseEpisodeText} from './parseEpisodeText';
 import {parseShowTitle} from './parseShowTitle';
-import {BRACKETED_YEAR, type ParsedTitle, parseTitle} from './parseTitle';
+import {type ParsedTitle, parseTitle} from './parseTitle';
 import {findQuality} from './quality';
 
 const MOVIE_DIRECTORY = /\/(?:movies|films)\//i;
+const NUMERIC_MARKER = /^\d+[x×]/i;
+const CONTINUOUS_BROADCAST = /^(?:7[x×]24|24[x×](?:07|24))/i;
 
 export function classifyChannel(entry: RawEntry): ClassifiedEntry {
   const {baseName, quality} = parseChannelName(truncateLabel(entry.rawName));
   return createClassifiedEntry(entry, 'channel', {
     baseName,
+    lookupTitle: null,
     quality,
     year: null,
     language: null,
   });
+}
+
+/** The text after the show's title identifies the episode, not the show. */
+function classifyUnnumberedEpisode(
+  entry: RawEntry,
+  name: string,
+): ClassifiedEntry {
+  const show = parseShowTitle(name, 'title') ?? parseGroupAsShow(entry, name);
+  const result = createClassifiedEntry(entry, 'episode', show);
+  result.episodeTitle =
+    parseEpisodeText(name.slice(findNamePrefix(name).length)).title ?? name;
+  result.quality = parseTitle(name).quality;
+  return result;
+}
+
+/** In "S01E02 - Pilot", only the group names the show. */
+function parseGroupAsShow(entry: RawEntry, name: string): ParsedTitle {
+  return parseShowTitle(truncateLabel(entry.group)) ?? parseTitle(name);
 }
 
 /**
@@ -38,30 +61,42 @@ export function createEntryClassifier(
   function classifyEpisode(
     entry: RawEntry,
     name: string,
-    marker: EpisodeMarker | null,
+    marker: EpisodeMarker,
   ): ClassifiedEntry {
-    const showText = marker?.showText ?? name;
+    const {showText} = marker;
     if (showText !== lastShowText) {
       lastShowText = showText;
       lastShow = parseShowTitle(showText);
     }
-    // In "S01E02 - Pilot", only the group names the show.
-    const show =
-      lastShow ??
-      parseShowTitle(truncateLabel(entry.group)) ??
-      parseTitle(name);
+    const show = lastShow ?? parseGroupAsShow(entry, name);
     const result = createClassifiedEntry(entry, 'episode', show);
-    if (marker === null) {
-      result.episodeTitle = name;
-      return result;
-    }
     result.season = marker.season;
     result.episode = marker.episode;
+    result.episodeSuffix = marker.suffix;
     if (marker.episodeText !== '') {
-      result.episodeTitle = parseEpisodeTitle(marker.episodeText);
+      const {title, suffix} = parseEpisodeText(marker.episodeText);
+      result.episodeTitle = title;
+      result.episodeSuffix += suffix;
       result.quality = findQuality(marker.episodeText) ?? show.quality;
     }
     return result;
+  }
+
+  /** True for "Sports 7x24" on a stream, and for any "1x02" under /live/. */
+  function isChannelName(
+    entry: RawEntry,
+    name: string,
+    marker: EpisodeMarker,
+  ): boolean {
+    const markerText = name.slice(marker.showText.length);
+    if (entry.hasDuration || !NUMERIC_MARKER.test(markerText)) {
+      return false;
+    }
+    const path = getUrlPath(entry.streamUrl, basePath);
+    return (
+      !hasVideoExtension(path) &&
+      (CONTINUOUS_BROADCAST.test(markerText) || path.includes('/live/'))
+    );
   }
 
   return function classifyEntry(entry) {
@@ -72,8 +107,11 @@ export function createEntryClassifier(
     }
     const isSeries = urlKind === 'episode';
     const marker = findEpisodeMarker(name, isSeries);
-    if (isSeries || marker !== null) {
+    if (marker !== null && (isSeries || !isChannelName(entry, name, marker))) {
       return classifyEpisode(entry, name, marker);
+    }
+    if (isSeries) {
+      return classifyUnnumberedEpisode(entry, name);
     }
     const path = getUrlPath(entry.streamUrl, basePath);
     if (hasVideoExtension(path)) {

@@ -28,11 +28,13 @@ export function createClassifiedEntry(
     tvgId: entry.tvgId,
     httpHeaders: entry.httpHeaders,
     baseName: name.baseName,
+    lookupTitle: name.lookupTitle,
     quality: name.quality,
     year: name.year,
     language: name.language,
     season: null,
     episode: null,
+    episodeSuffix: '',
     episodeTitle: null,
   };
 }

@@ -1,13 +1,28 @@
-import {type ParsedTitle, parseTitle} from './parseTitle';
+import {
+  appendQualifier,
+  type ParsedTitle,
+  parseTitle,
+  type TitleScope,
+} from './parseTitle';
+import {removeSeasonOrAirDate} from './seasonAndDate';
 import {trimSeparators} from './trimSeparators';
 
-/** Ends the show's name in "Dark S01 Dark - S01E02" and "Newsnight 2024-03-05". */
-const SEASON_OR_AIR_DATE =
-  /[ ._([](?:S\d\d|[Ss]eason[ .]\d\d?|\d{4}[-.]\d\d[-.]\d\d)\b/;
+/** The country of a remake, after its year: "The Traitors (2022) (AU)". */
+const COUNTRY = /\d{4}\)?[ .]\(?(US|UK|AU|NZ|CA)\W*$/;
 
 /** Returns null when `showText` has nothing but separators. */
-export function parseShowTitle(showText: string): ParsedTitle | null {
-  const index = showText.search(SEASON_OR_AIR_DATE);
-  const text = index === -1 ? showText : showText.slice(0, index + 1);
-  return trimSeparators(text) === '' ? null : parseTitle(text);
+export function parseShowTitle(
+  showText: string,
+  scope?: TitleScope,
+): ParsedTitle | null {
+  const text = removeSeasonOrAirDate(showText);
+  if (trimSeparators(text) === '') {
+    return null;
+  }
+  const show = parseTitle(text, scope);
+  const country = show.year !== null && COUNTRY.exec(text)?.[1];
+  if (country) {
+    appendQualifier(show, `(${country})`);
+  }
+  return show;
 }

@@ -1,15 +1,21 @@
+import {LANGUAGE_NAME_PATTERN} from './languages';
 import {QUALITY_PATTERN} from './quality';
 import {compileSuffix, findSuffix} from './suffixPattern';
+import {BRACKETED_NUMBER_PATTERN, DISC_PATTERN} from './videoLabels';
 
-/** Tags that are not words, so the title ends wherever one appears. */
-const TECHNICAL_TAGS = [
-  '\\d{3,4}[pi]',
+const SOURCE_TAGS = [
   'blu-?ray',
-  '(?:bd|br|dvd|hd|web|tv)-?rip',
+  '(?:bd|br|dvd|hd|hdtv|sat|tv|vhs|web|web-?dl)-?rip',
   'web-?dl',
   'hd(?:tv|cam|ts)',
   'dvdscr',
-  'remux',
+  '(?:bd)?remux',
+].join('|');
+
+/** Tags that are not words, so the title ends wherever one appears. */
+const TECHNICAL_TAGS = [
+  '(?:[bh]d)?\\d{3,4}[pi](?:\\d\\d)?',
+  SOURCE_TAGS,
   '[hx][. ]?26[45]',
   'hevc',
   '(?:aac|e?ac3|dts) ?[257]\\.[01]',
@@ -50,18 +56,20 @@ const FIRST_TECHNICAL_TAG = new RegExp(
   'i',
 );
 
-/** Regular expression source for "Part 2" or "Vol. II", which is not a tag. */
-export const PART_PATTERN =
-  '(?:part|pt|vol|volume|chapter|day)\\.? ?(?:\\d{1,3}|[ivx]{1,4}|one|two|three)\\b';
+const SOURCE_TAG = new RegExp(`\\b(?:${SOURCE_TAGS}|web)\\b`, 'i');
 
-const ANY_TAG = `${AMBIGUOUS_TAGS}|${TECHNICAL_TAGS}`;
+/** Regular expression source for a technical or ambiguous tag. */
+export const TAG_PATTERN = `${AMBIGUOUS_TAGS}|${TECHNICAL_TAGS}`;
+/** Regular expression source for "[GRP]" or "{tmdb-2019}", but not "[03]". */
+export const BRACKETED_TAG_PATTERN = `[[{](?!${BRACKETED_NUMBER_PATTERN})[^[{]{0,40}[\\]}]`;
+
 const TAG_FORMS = [
   // "History in HD" is a whole title.
-  `(?<! in) (?:${ANY_TAG})`,
+  `(?<! in) (?:${TAG_PATTERN}|${DISC_PATTERN})`,
   // "(Hindi Dubbed)" or "(4K, Remux)".
-  `\\((?:${ANY_TAG}|3d|subs?|dub|[a-z]{2,12} [ds]ubbed)(?:[ ,][^()]{0,30})?\\)`,
-  // "[GRP]" or "{tmdb-2019}", but not "[Part 2]" or "[03]".
-  `[[{](?!${PART_PATTERN}|\\d\\d?\\])[^[{]{0,40}[\\]}]`,
+  `\\((?:${TAG_PATTERN}|3d|subs?|dub|[a-z]{2,12} [ds]ubbed)(?:[ ,][^()]{0,30})?\\)`,
+  `\\((?:${LANGUAGE_NAME_PATTERN})\\)`,
+  BRACKETED_TAG_PATTERN,
 ].join('|');
 const TRAILING_TAGS = compileSuffix(`(?:(?:${TAG_FORMS})[ |–-]{0,3}){1,6}`);
 
@@ -81,6 +89,11 @@ export function removeReleaseTags(text: string): string {
   return removeTrailingTags(
     index === -1 ? text : text.slice(0, index).replace(RELEASE_WORDS, ''),
   );
+}
+
+/** True when `text` names the source of a release, such as "BluRay". */
+export function hasSourceTag(text: string): boolean {
+  return SOURCE_TAG.test(text);
 }
 
 /** True for a file name whose words are joined by dots or underscores. */
