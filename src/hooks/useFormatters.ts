@@ -1,5 +1,6 @@
 import {formatRelative} from 'date-fns/formatRelative';
 import {useTranslation} from 'react-i18next';
+import {getEpisodeNumber} from '../services/playlist/contentKey';
 import {SPECIALS_SEASON} from '../services/titles/seasons';
 import type {Episode} from '../types/library';
 import type {Progress} from '../types/records';
@@ -40,7 +41,9 @@ export function useFormatters(): Formatters {
       t('time.remaining', {
         duration: formatDuration(durationSec - positionSec),
       }),
-    formatEpisodeNumber: ({season, episode}) => {
+    formatEpisodeNumber: content => {
+      const {season} = content;
+      const episode = getEpisodeNumber(content);
       if (season === null || episode === null) {
         return null;
       }

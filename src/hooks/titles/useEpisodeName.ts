@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {joinLabels} from '../../i18n/formatText';
+import {getEpisodeNumber} from '../../services/playlist/contentKey';
 import type {Episode} from '../../types/library';
 
 interface EpisodeName {
@@ -9,7 +10,9 @@ interface EpisodeName {
   label: string;
 }
 
-export function useEpisodeName({episode, name, show}: Episode): EpisodeName {
+export function useEpisodeName(content: Episode): EpisodeName {
+  const {name, show} = content;
+  const episode = getEpisodeNumber(content);
   const {t} = useTranslation('titles');
   const numberedName =
     episode === null ? null : t('episodes.numberedName', {episode});
