@@ -42,12 +42,10 @@ export function addMediaRoutes(
   for (const [route, clipPath] of Object.entries(CLIP_PATH_BY_ROUTE)) {
     app.get(route, (_request, reply) => reply.sendFile(clipPath));
   }
-}
 
-export function addImageRoutes(app: FastifyInstance, prefix: string): void {
   for (const directory of IMAGE_DIRECTORIES) {
     app.get<{Params: {fileName: string}}>(
-      `${prefix}/${directory}/:fileName`,
+      `/${directory}/:fileName`,
       (request, reply) =>
         reply.sendFile(`${directory}/${request.params.fileName}`),
     );

@@ -6,7 +6,7 @@ import {
   requireSampleCredentials,
   SAMPLE_CREDENTIALS,
 } from './basicAuthentication';
-import {addImageRoutes, addMediaRoutes, PLAYLIST_PATH} from './mediaRoutes';
+import {addMediaRoutes, PLAYLIST_PATH} from './mediaRoutes';
 import {throttleStream} from './throttleStream';
 
 const MEDIA_DIRECTORY = path.join(__dirname, 'media');
@@ -47,9 +47,6 @@ export async function startMediaServer({
 
   // The Host header holds the address at which a phone or emulator reaches this server.
   addMediaRoutes(app, request => `http://${request.host}/`);
-  addImageRoutes(app, '');
-  // The app requests images without credentials.
-  addImageRoutes(app, PRIVATE_PREFIX);
   await app.register(
     (privateApp, _options, done) => {
       privateApp.addHook('onRequest', requireSampleCredentials);

@@ -16,6 +16,7 @@ interface ChannelColumns {
   name: string;
   groupName: string;
   logoUrl: string | null;
+  sourceUrl: string | null;
   baseUrl: string | null;
   /** A JSON array with the quality, or null, of each variant. */
   qualities: string;
@@ -25,7 +26,8 @@ const IN_THIS_PLAYLIST =
   'import_id = playlists.import_id AND item_id = items.id';
 
 const CHANNEL_COLUMNS = `content_key AS contentKey, playlists.id AS playlistId,
-  items.name, channel_group AS groupName, base_url AS baseUrl,
+  items.name, channel_group AS groupName,
+  source_url AS sourceUrl, base_url AS baseUrl,
   (SELECT logo_url FROM entry_runs
     WHERE ${IN_THIS_PLAYLIST} AND logo_url IS NOT NULL) AS logoUrl,
   (SELECT json_group_array(quality)
@@ -105,7 +107,7 @@ function toChannelRow(row: ChannelColumns): ChannelRow {
     playlistId: row.playlistId,
     name: row.name,
     group: row.groupName,
-    logoUrl: resolveLogoUrl(row.logoUrl, row.baseUrl),
+    logoUrl: resolveLogoUrl(row.logoUrl, row),
     qualities: QUALITIES.filter(quality => qualities.includes(quality)),
   };
 }

@@ -4,7 +4,7 @@ import {resolveLogoUrl} from './resolveLogoUrl';
 export interface TitleColumns extends Omit<Title, 'genres' | 'logoUrl'> {
   id: number;
   genres: string;
-  /** JSON: [logoUrl, baseUrl] of the first playlist that has a logo. */
+  /** JSON: [logoUrl, sourceUrl, baseUrl] of the first playlist that has a logo. */
   logo: string | null;
 }
 
@@ -12,16 +12,15 @@ export const TITLE_COLUMNS = `items.id, kind, content_key AS contentKey,
   items.name AS displayTitle, coalesce(lookup_title, items.name) AS lookupTitle,
   year, items.language, meta_status AS metaStatus,
   poster_url AS posterUrl, rating, genres, release_year AS releaseYear,
-  (SELECT json_array(logo_url, base_url)
+  (SELECT json_array(logo_url, source_url, base_url)
     FROM playlists CROSS JOIN entry_runs USING (import_id)
     WHERE item_id = items.id AND logo_url IS NOT NULL
     ORDER BY playlists.position) AS logo`;
 
 export function toTitle(row: TitleColumns): Title {
-  const [logoUrl = null, baseUrl = null] = JSON.parse(row.logo ?? '[]') as (
-    | string
-    | null
-  )[];
+  const [logoUrl = null, sourceUrl = null, baseUrl = null] = JSON.parse(
+    row.logo ?? '[]',
+  ) as (string | null)[];
   return {
     kind: row.kind,
     contentKey: row.contentKey,
@@ -29,7 +28,7 @@ export function toTitle(row: TitleColumns): Title {
     lookupTitle: row.lookupTitle,
     year: row.year,
     language: row.language,
-    logoUrl: resolveLogoUrl(logoUrl, baseUrl),
+    logoUrl: resolveLogoUrl(logoUrl, {sourceUrl, baseUrl}),
     metaStatus: row.metaStatus,
     posterUrl: row.posterUrl,
     rating: row.rating,

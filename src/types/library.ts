@@ -16,6 +16,7 @@ export interface ChannelRow {
   playlistId: string;
   name: string;
   group: string;
+  /** Can hold credentials; see `resolveLogoUrl`. */
   logoUrl: string | null;
   /** Distinct labeled qualities, best first. */
   qualities: Quality[];
@@ -43,6 +44,7 @@ export interface Title extends TitleSummary {
   year: number | null;
   /** The language prefix, when it is part of contentKey. */
   language: string | null;
+  /** Can hold credentials; see `resolveLogoUrl`. */
   logoUrl: string | null;
 }
 

@@ -1,7 +1,7 @@
-import {URL} from 'whatwg-url-minimum';
+import {addPlaylistCredentials} from '../../database/addPlaylistCredentials';
 import {listStoredEntries, type StoredEntry} from '../../database/entries';
 import type {Database} from '../../database/openDatabase';
-import type {BasicCredentials, Entry} from '../../types/library';
+import type {Entry} from '../../types/library';
 import {QUALITIES} from '../../types/playlist';
 import {computeDigest} from '../computeDigest';
 import {splitCredentials} from '../urls/credentials';
@@ -39,22 +39,10 @@ function toEntry({sourceUrl, baseUrl, ...entry}: StoredEntry): Entry {
     ...entry,
     id: computeDigest(entry.playlistId + absoluteUrl, ENTRY_ID_LENGTH),
     streamUrl: url,
-    credentials: credentials ?? getPlaylistCredentials(sourceUrl, url),
+    credentials:
+      credentials ??
+      splitCredentials(addPlaylistCredentials(url, sourceUrl)).credentials,
   };
-}
-
-/** A playlist's credentials apply only to streams on its own origin. */
-function getPlaylistCredentials(
-  sourceUrl: string | null,
-  streamUrl: string,
-): BasicCredentials | null {
-  if (sourceUrl === null) {
-    return null;
-  }
-  const {url, credentials} = splitCredentials(sourceUrl);
-  return credentials && URL.parse(streamUrl)?.origin === new URL(url).origin
-    ? credentials
-    : null;
 }
 
 function getQualityRank({quality}: Entry): number {
