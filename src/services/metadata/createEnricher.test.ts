@@ -144,6 +144,23 @@ test('records that arrive during a transaction are saved together', async () => 
   expect(runTransaction).toHaveBeenCalledTimes(3);
 });
 
+test('a record is saved within 1 s while its batch is incomplete', async () => {
+  const {client, restartScan, advanceTime, listMovies} =
+    await createTestEnricher(['Heat', 'Ronin']);
+  client.addRecord({title: 'Heat', rating: 8.3});
+  client.isUnresponsive = true;
+  await restartScan();
+
+  client.respondTo('Heat');
+  await flushPromises();
+  await advanceTime(1000);
+
+  expect(await listMovies()).toMatchObject([
+    {rating: 8.3},
+    {metaStatus: 'pending'},
+  ]);
+});
+
 describe('the cache', () => {
   test('keeps found and notFound results for 30 days', async () => {
     const {client, restartScan, advanceTime} = await createTestEnricher([

@@ -3,13 +3,18 @@ import {listTitlesToEnrich} from '../../database/titleSummaries';
 import type {Unsubscribe} from '../../types/device';
 import type {Page, PageCursor, Title} from '../../types/library';
 import type {TitleDetails} from '../../types/metadata';
-import {createRequestQueue, type QueuePosition} from './createRequestQueue';
+import {awaitWithTimeout} from '../awaitWithTimeout';
+import {
+  createRequestQueue,
+  type QueuePosition,
+  REQUEST_TIMEOUT_MS,
+} from './createRequestQueue';
 import {createSummaryWriter} from './createSummaryWriter';
 import type {EnrichmentOptions} from './enrichmentOptions';
 import {createMetadataQuery} from './metadataQuery';
 import {readTitleDetails} from './readTitleDetails';
 
-/** The number of titles that a scan reads, and saves in one transaction. */
+/** The number of titles that a scan reads and enqueues at a time. */
 const SCAN_BATCH_SIZE = 100;
 const STORAGE_RETRY_DELAY_MS = 60_000;
 
@@ -18,7 +23,10 @@ export interface Enricher {
   restartScan: () => void;
   /** Moves the titles of the visible grid page to the front, shuffled. */
   prioritizeTitles: (contentKeys: string[]) => void;
-  /** Requests one title on the user's command. Resolves to false on failure. */
+  /**
+   * Requests one title on the user's command. Resolves to false on failure.
+   * Rejects after REQUEST_TIMEOUT_MS, and a title that is waiting stays queued.
+   */
   requestDetails: (title: Title) => Promise<boolean>;
   readDetails: (contentKey: string) => Promise<TitleDetails | null>;
   /** Call when the connection returns. */
@@ -60,6 +68,14 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
     const isCached = await requestTitle(title, 'front');
     if (isCached) {
       await writer.copyFromCache([title]);
+    }
+    return isCached;
+  }
+
+  async function enrichInBackground(title: Title): Promise<boolean> {
+    const isCached = await requestTitle(title, 'back');
+    if (isCached) {
+      writer.scheduleCopy(title);
     }
     return isCached;
   }
@@ -111,9 +127,7 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
   async function requestLibraryTitles(signal: AbortSignal): Promise<number> {
     let failureCount = 0;
     await scanTitles(signal, async titles => {
-      const results = await Promise.all(
-        titles.map(title => requestTitle(title, 'back')),
-      );
+      const results = await Promise.all(titles.map(enrichInBackground));
       failureCount += results.filter(isCached => !isCached).length;
       await writer.copyFromCache(titles);
       if (hasFailedVisibleTitles) {
@@ -168,7 +182,7 @@ export function createEnricher(options: EnrichmentOptions): Enricher {
     requestDetails: title => {
       const result = enrichWithPriority(title);
       queue.skipBackoff();
-      return result;
+      return awaitWithTimeout(clock, result, REQUEST_TIMEOUT_MS);
     },
     readDetails: contentKey => readTitleDetails(options, contentKey),
     skipBackoff: queue.skipBackoff,

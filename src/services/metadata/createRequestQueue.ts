@@ -6,7 +6,7 @@ import {CACHE_LIFETIME_MS} from './metadataCache';
 import {createCacheKey} from './metadataQuery';
 
 const MAX_CONCURRENT_REQUEST_COUNT = 4;
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type QueuePosition = 'front' | 'back';
 
