@@ -1,5 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {Keyboard, Linking} from 'react-native';
 import {advanceClock} from '../../../test/support/deviceActions';
 import {
   closePlayer,
@@ -88,6 +88,46 @@ describe('details', () => {
     expect(metadataClient.queries).toHaveLength(1);
 
     await pressButton('Get details');
+
+    expect(await screen.findByText(HEAT.plot)).toBeOnTheScreen();
+  });
+});
+
+describe('Get details during a Retry-After delay', () => {
+  const RETRY_AFTER_MS = 600_000;
+
+  async function requestRateLimitedDetails() {
+    const dependencies = await renderMovieGrid({
+      movies: ['Heat (1995)'],
+      isUnresponsive: true,
+    });
+    const {metadataClient, clock} = dependencies;
+    metadataClient.setResponse('Heat', {
+      status: 'unavailable',
+      retryAfterMs: RETRY_AFTER_MS,
+    });
+    await act(async () => metadataClient.respondTo('Heat'));
+    await pressButton('Heat, 1995');
+    await pressButton('Get details');
+    await screen.findByRole('button', {name: 'Get details', busy: true});
+    await advanceClock(clock, 10_000);
+    return dependencies;
+  }
+
+  test('reports a failure after 10 s', async () => {
+    await requestRateLimitedDetails();
+
+    expect(
+      await screen.findByText(/^Details could not be loaded/),
+    ).toBeOnTheScreen();
+  });
+
+  test('loads the details when the delay ends', async () => {
+    const {metadataClient, clock} = await requestRateLimitedDetails();
+    metadataClient.addRecord(HEAT);
+    metadataClient.isUnresponsive = false;
+
+    await advanceClock(clock, RETRY_AFTER_MS);
 
     expect(await screen.findByText(HEAT.plot)).toBeOnTheScreen();
   });
@@ -215,6 +255,32 @@ describe('Wrong match?', () => {
     expect(
       await screen.findByText(/^Enter a year from 1800/),
     ).toBeOnTheScreen();
+  });
+
+  test('dismisses the keyboard, which can cover an error', async () => {
+    await openMovie();
+    await pressButton('Wrong match?');
+    await enterText('Year (optional)', '95');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Find details');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('resets its fields with the automatic match', async () => {
+    await openMovie();
+    await pressButton('Wrong match?');
+    await enterText('Title', 'The Heat');
+    await pressButton('Find details');
+    await screen.findByText(THE_HEAT.plot);
+
+    await pressButton('Wrong match?');
+    await pressButton('Restore automatic match');
+    await screen.findByText(HEAT.plot);
+    await pressButton('Wrong match?');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Heat');
   });
 
   test('removes the details and restores them', async () => {

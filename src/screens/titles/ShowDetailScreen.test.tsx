@@ -39,6 +39,16 @@ test('lists Specials after the regular seasons', async () => {
   ]);
 });
 
+test('a show without details offers "Wrong match?" above its episodes', async () => {
+  await openShow();
+
+  const [firstButton] = screen.getAllByRole('button', {
+    name: /^(Wrong match|Episode 1)/,
+  });
+
+  expect(firstButton).toHaveAccessibleName('Wrong match?');
+});
+
 test('plays an episode of the selected season', async () => {
   await openShow();
 

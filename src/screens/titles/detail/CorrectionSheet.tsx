@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {Button} from '../../../components/controls/Button';
 import {TextField} from '../../../components/controls/TextField';
 import type {ModalProps} from '../../../components/overlays/ModalSurface';
@@ -47,7 +48,14 @@ export function CorrectionSheet({
     }
   }
 
+  function restoreMatch(): void {
+    setTitleText(title.displayTitle);
+    setYearText(String(title.year ?? ''));
+    saveCorrection(null);
+  }
+
   function submitForm(): void {
+    Keyboard.dismiss();
     setWasSubmitted(true);
     if (form.correction) {
       saveCorrection(form.correction);
@@ -103,7 +111,7 @@ export function CorrectionSheet({
           variant="text"
           icon="restore"
           label={t('correction.restore')}
-          onPress={() => saveCorrection(null)}
+          onPress={restoreMatch}
         />
       )}
       {record && (

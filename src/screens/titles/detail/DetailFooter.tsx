@@ -1,44 +1,34 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/base/Text';
 import {Button} from '../../../components/controls/Button';
 import {colors, spacing} from '../../../themes/theme';
-import type {TitleDetails} from '../../../types/metadata';
-import {CorrectionSheet} from './CorrectionSheet';
+import type {MetadataSource} from '../../../types/metadata';
 import {SourceCredit} from './SourceCredit';
 
 interface Props {
-  details: TitleDetails;
-  onMatchChange: () => void;
+  sources: MetadataSource[];
+  onCorrectMatch: () => void;
 }
 
-export function DetailFooter({details, onMatchChange}: Props): ReactElement {
+export function DetailFooter({sources, onCorrectMatch}: Props): ReactElement {
   const {t} = useTranslation('titles');
-  const [isCorrecting, setIsCorrecting] = useState(false);
   return (
     <View style={styles.footer}>
       <View style={styles.row}>
-        {details.record && (
-          <Text variant="caption" color="tertiary">
-            {t('metadata.credit')}
-          </Text>
-        )}
+        <Text variant="caption" color="tertiary">
+          {t('metadata.credit')}
+        </Text>
         <Button
           variant="text"
           label={t('correction.heading')}
-          onPress={() => setIsCorrecting(true)}
+          onPress={onCorrectMatch}
         />
       </View>
-      {details.record?.sources.map(source => (
+      {sources.map(source => (
         <SourceCredit key={source.name} source={source} />
       ))}
-      <CorrectionSheet
-        details={details}
-        isVisible={isCorrecting}
-        onClose={() => setIsCorrecting(false)}
-        onMatchChange={onMatchChange}
-      />
     </View>
   );
 }

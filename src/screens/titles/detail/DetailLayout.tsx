@@ -7,6 +7,7 @@ import {colors, sizes, spacing} from '../../../themes/theme';
 import type {Episode} from '../../../types/library';
 import type {TitleDetails} from '../../../types/metadata';
 import {CastList} from './CastList';
+import {CorrectionSheet} from './CorrectionSheet';
 import {DetailFooter} from './DetailFooter';
 import {DetailHero} from './DetailHero';
 import {DetailTopBar} from './DetailTopBar';
@@ -38,6 +39,7 @@ export function DetailLayout({
   const {title, record} = details;
   const request = useDetailsRequest(title);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const {width} = useWindowDimensions();
   const {paddingBottom} = useContentPadding();
   const paddingHorizontal = Math.max(
@@ -60,7 +62,11 @@ export function DetailLayout({
           <CastList names={record.cast} isSingleRow={title.kind === 'show'} />
         </>
       ) : (
-        <MissingDetails title={title} request={request} />
+        <MissingDetails
+          title={title}
+          request={request}
+          onCorrectMatch={() => setIsCorrecting(true)}
+        />
       )}
       {seasonPicker}
     </View>
@@ -76,19 +82,25 @@ export function DetailLayout({
         maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={header}
         ListFooterComponent={
-          <DetailFooter
-            details={details}
-            onMatchChange={request.requestDetails}
-          />
+          record && (
+            <DetailFooter
+              sources={record.sources}
+              onCorrectMatch={() => setIsCorrecting(true)}
+            />
+          )
         }
-        // The correction sheet is a descendant, and its buttons need the first tap.
-        keyboardShouldPersistTaps="handled"
         onScroll={event =>
           setIsScrolled(
             event.nativeEvent.contentOffset.y > OPAQUE_TOP_BAR_OFFSET_DP,
           )
         }
         contentContainerStyle={{paddingHorizontal, paddingBottom}}
+      />
+      <CorrectionSheet
+        details={details}
+        isVisible={isCorrecting}
+        onClose={() => setIsCorrecting(false)}
+        onMatchChange={request.requestDetails}
       />
     </View>
   );

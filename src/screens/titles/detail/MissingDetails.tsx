@@ -10,18 +10,23 @@ import type {Title} from '../../../types/library';
 interface Props {
   title: Title;
   request: DetailsRequest;
+  onCorrectMatch: () => void;
 }
 
 /** Says why a title has no record, and what the user can do about it. */
-export function MissingDetails({title, request}: Props): ReactElement {
+export function MissingDetails({
+  title,
+  request,
+  onCorrectMatch,
+}: Props): ReactElement {
   const {t} = useTranslation('titles');
   const [isEnrichEnabled] = usePreference('enrichEnabled');
   const [correction] = useCorrection(title.contentKey);
   const pendingReason = isEnrichEnabled ? 'pending' : 'disabled';
   const notFoundReason =
     correction?.type === 'removed' ? 'removed' : 'notFound';
-  const reason =
-    title.metaStatus === 'pending' ? pendingReason : notFoundReason;
+  const isPending = title.metaStatus === 'pending';
+  const reason = isPending ? pendingReason : notFoundReason;
   return (
     <>
       <Notice
@@ -38,6 +43,11 @@ export function MissingDetails({title, request}: Props): ReactElement {
           onPress={request.requestDetails}
         />
       )}
+      <Button
+        variant={isPending ? 'text' : 'secondary'}
+        label={t('correction.heading')}
+        onPress={onCorrectMatch}
+      />
     </>
   );
 }
