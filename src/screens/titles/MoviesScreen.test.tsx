@@ -117,6 +117,25 @@ describe('an arriving record', () => {
     await expectCards([BIRCH, ALDER]);
   });
 
+  test('joins the grid when an unchanged filter is applied again', async () => {
+    const {metadataClient, clock} = await renderMovieGrid({
+      ...LIBRARY,
+      isUnresponsive: true,
+    });
+    await pressButton('Filter');
+    await setMinRating(7);
+    await pressButton('No movies match');
+    await screen.findByText('Nothing matches this filter');
+    await act(async () => metadataClient.respondTo('Birch'));
+    await advanceClock(clock, 1000);
+
+    await pressButton(/^Filter/);
+    await pressButton('Show 1 movie');
+
+    await expectCards([BIRCH]);
+    expect(screen.queryByText('New details · Update')).toBeNull();
+  });
+
   test('updates the open filter sheet', async () => {
     const {metadataClient, clock} = await renderMovieGrid({
       ...LIBRARY,
@@ -132,6 +151,20 @@ describe('an arriving record', () => {
       await screen.findByText('Details loaded for 1 of 2'),
     ).toBeOnTheScreen();
   });
+});
+
+test('a grid sorted by rating offers an update after Remove details', async () => {
+  await renderMovieGrid(LIBRARY);
+  await selectSort('Rating');
+  await expectCards([BIRCH, ALDER]);
+  await pressButton(BIRCH);
+  await pressButton('Wrong match?');
+  await pressButton('Remove details');
+  await pressButton('Back');
+
+  await pressButton('New details · Update');
+
+  await expectCards([ALDER, 'Birch, 2002']);
 });
 
 describe('enrichment', () => {

@@ -13,7 +13,7 @@ import {
   dependsOnMetadata,
   EMPTY_FILTER,
 } from '../../../services/titles/titleFilter';
-import type {TitleKind} from '../../../types/library';
+import type {TitleFilter, TitleKind} from '../../../types/library';
 import {ContinueWatchingShelf} from './ContinueWatchingShelf';
 import {GridSkeleton} from './GridSkeleton';
 import {GridToolbar} from './GridToolbar';
@@ -31,6 +31,18 @@ export function TitleBrowser({kind}: {kind: TitleKind}): ReactElement {
     sort,
     filter,
   );
+  const [reloadCount, setReloadCount] = useState(0);
+
+  function reloadGrid(): void {
+    setReloadCount(reloadCount + 1);
+    reloadTitles();
+  }
+
+  /** Reloads for an unchanged filter too, so the grid matches the sheet's count. */
+  function applyFilter(newFilter: TitleFilter): void {
+    setFilter(newFilter);
+    reloadGrid();
+  }
 
   const header = (
     <TabHeader
@@ -86,7 +98,7 @@ export function TitleBrowser({kind}: {kind: TitleKind}): ReactElement {
               kind={kind}
               filter={filter}
               sort={sort}
-              onFilterChange={setFilter}
+              onFilterChange={applyFilter}
               onSortChange={setSort}
             />
           </>
@@ -94,9 +106,9 @@ export function TitleBrowser({kind}: {kind: TitleKind}): ReactElement {
       />
       {query.data && (sort === 'rating' || dependsOnMetadata(filter)) && (
         <UpdatePrompt
-          key={JSON.stringify([sort, filter])}
+          key={JSON.stringify([sort, filter, reloadCount])}
           kind={kind}
-          onUpdate={reloadTitles}
+          onUpdate={reloadGrid}
         />
       )}
     </Screen>

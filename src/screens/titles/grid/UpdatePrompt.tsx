@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/controls/Button';
+import {useStores} from '../../../hooks/appContexts';
 import {useSummaryListener} from '../../../hooks/metadata/useSummaryListener';
 import {getContentKind} from '../../../services/playlist/contentKey';
 import {colors} from '../../../themes/theme';
@@ -12,16 +13,22 @@ interface Props {
   onUpdate: () => void;
 }
 
-/** Offers to sort and filter again after records arrive, so no card moves unasked. */
+/**
+ * Offers to sort and filter again after details change, so no card moves
+ * unasked. A new `key` hides it.
+ */
 export function UpdatePrompt({kind, onUpdate}: Props): ReactElement | null {
   const {t} = useTranslation('titles');
+  const {corrections} = useStores();
   const [isOutdated, setIsOutdated] = useState(false);
   useSummaryListener(changes => {
-    const hasNewRecord = changes.some(
+    const {activeRecords} = corrections.getState();
+    const hasNewDetails = changes.some(
       ({contentKey, summary}) =>
-        summary.metaStatus === 'found' && getContentKind(contentKey) === kind,
+        getContentKind(contentKey) === kind &&
+        (summary.metaStatus === 'found' || activeRecords.has(contentKey)),
     );
-    if (hasNewRecord) {
+    if (hasNewDetails) {
       setIsOutdated(true);
     }
   });
@@ -35,10 +42,7 @@ export function UpdatePrompt({kind, onUpdate}: Props): ReactElement | null {
       icon="refresh"
       label={t('grid.update')}
       style={styles.bar}
-      onPress={() => {
-        setIsOutdated(false);
-        onUpdate();
-      }}
+      onPress={onUpdate}
     />
   );
 }
