@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {AccessibilityInfo, Linking} from 'react-native';
+import {AccessibilityInfo, Keyboard, Linking} from 'react-native';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
 import {createTestDependencies} from '../../../test/support/createTestDependencies';
 import {
@@ -13,6 +13,7 @@ import {
   importPlaylistUrl,
   openAddPlaylist,
   pressButton,
+  selectTab,
   submitPlaylistUrl,
 } from '../../../test/support/userActions';
 
@@ -28,6 +29,16 @@ describe('validation', () => {
     await submitPlaylistUrl(url, name);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  test('dismisses the keyboard, which can cover an error', async () => {
+    await renderApp();
+    await openAddPlaylist();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Add');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('refuses an address that is already added', async () => {
@@ -63,6 +74,31 @@ describe('failures', () => {
     });
   });
 
+  test('hides the failure of an address on the File tab', async () => {
+    const server = await startPlaylistServer('');
+    await renderApp();
+    await submitPlaylistUrl(server.url);
+    await screen.findByRole('alert');
+
+    await selectTab('File');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('hides the failure of a file when another is picked', async () => {
+    const {files} = await renderApp();
+    files.selectFile('notes.txt', 'Not a playlist');
+    await pressButton('Import file');
+    await pressButton('Add');
+    await screen.findByRole('alert');
+
+    files.selectFile('home.m3u', PLAYLIST);
+    await pressButton('Choose file');
+
+    await screen.findByText('home.m3u');
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
   test('keeps the typed address', async () => {
     const server = await startPlaylistServer('');
     await renderApp();
@@ -86,6 +122,20 @@ test('the form stays visible and read-only during the import', async () => {
 
   await screen.findByText('Downloading playlist…');
   expect(screen.getByLabelText('Playlist URL')).toBeDisabled();
+});
+
+test('the form names the file during its import', async () => {
+  const {files} = await renderApp();
+  files.selectFile('Home.m3u', PLAYLIST);
+  await pressButton('Import file');
+  await screen.findByText('Home.m3u');
+  jest.spyOn(files, 'readBytes').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Add');
+
+  await screen.findByRole('button', {name: 'Cancel'});
+  expect(screen.getByText('Home.m3u')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home');
 });
 
 test('Cancel returns to the form and leaves no file', async () => {

@@ -29,28 +29,39 @@ export function AddPlaylistScreen({
   const initialUrl = route.params.url ?? '';
   const [sourceType, setSourceType] = useState(route.params.sourceType);
   const [url, setUrl] = useState(initialUrl);
-  const {file, pickFile, releaseFile} = usePickedFile(route.params.file);
+  const {
+    file: pickedFile,
+    pickFile,
+    releaseFile,
+  } = usePickedFile(route.params.file);
   const [typedName, setTypedName] = useState<string>();
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [lastSource, setLastSource] = useState<PlaylistSource>();
   const {addPlaylist, task, failure} = useAddPlaylist(({report}) =>
     navigation.popTo('Home', {screen: selectFirstContentTab([report])}),
   );
 
+  const file =
+    task && lastSource?.type === 'file' ? lastSource.file : pickedFile;
   const source: PlaylistSource | undefined =
     sourceType === 'url' ? {type: 'url', url} : file && {type: 'file', file};
   const name = typedName ?? (source ? suggestPlaylistName(source) : '');
   const {validateName, validateSource} = usePlaylistValidation();
   const nameError = validateName(name);
   const sourceError = validateSource(source);
+  // Editing the URL keeps the failure, whose hint says what to correct.
+  const isSourceUnchanged =
+    sourceType === lastSource?.type && source?.type !== 'file';
 
   function submitForm(): void {
+    Keyboard.dismiss();
     if (!source || nameError || sourceError) {
       setIsSubmitted(true);
       scrollRef.current?.scrollTo({y: 0, animated: false});
       return;
     }
     setIsSubmitted(false);
-    Keyboard.dismiss();
+    setLastSource(source);
     if (source.type === 'file') {
       releaseFile();
     }
@@ -93,7 +104,7 @@ export function AddPlaylistScreen({
       <ListCard>
         <EnrichSwitchRow />
       </ListCard>
-      {failure && failure.code !== 'canceled' && (
+      {isSourceUnchanged && failure && failure.code !== 'canceled' && (
         <ScrollTarget scrollRef={scrollRef}>
           <PlaylistFailureNotice failure={failure} />
         </ScrollTarget>
