@@ -12,7 +12,6 @@ import {type ParsedTitle, parseTitle} from './parseTitle';
 import {findQuality} from './quality';
 
 const MOVIE_DIRECTORY = /\/(?:movies|films)\//i;
-const NUMERIC_MARKER = /^\d+[x×]/i;
 const CONTINUOUS_BROADCAST = /^(?:7[x×]24|24[x×](?:07|24))/i;
 
 export function classifyChannel(entry: RawEntry): ClassifiedEntry {
@@ -82,20 +81,16 @@ export function createEntryClassifier(
     return result;
   }
 
-  /** True for "Sports 7x24" on a stream, and for any "1x02" under /live/. */
+  /** True for "Sports 7x24" on a stream. */
   function isChannelName(
     entry: RawEntry,
     name: string,
     marker: EpisodeMarker,
   ): boolean {
-    const markerText = name.slice(marker.showText.length);
-    if (entry.hasDuration || !NUMERIC_MARKER.test(markerText)) {
-      return false;
-    }
-    const path = getUrlPath(entry.streamUrl, basePath);
     return (
-      !hasVideoExtension(path) &&
-      (CONTINUOUS_BROADCAST.test(markerText) || path.includes('/live/'))
+      !entry.hasDuration &&
+      CONTINUOUS_BROADCAST.test(name.slice(marker.showText.length)) &&
+      !hasVideoExtension(getUrlPath(entry.streamUrl, basePath))
     );
   }
 
