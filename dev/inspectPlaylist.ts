@@ -63,7 +63,11 @@ function formatEntry(entry: ClassifiedEntry, sourceUrl: string | null): object {
     title:
       entry.kind === 'channel' ? null : entry.lookupTitle ?? entry.baseName,
     streamUrl: resolveStreamUrl(entry.streamUrl, sourceUrl),
-    logoUrl: resolveLogoUrl(entry.logoUrl, sourceUrl),
+    // A null sourceUrl keeps the playlist's credentials out of the output.
+    logoUrl: resolveLogoUrl(entry.logoUrl, {
+      sourceUrl: null,
+      baseUrl: sourceUrl,
+    }),
     httpHeaders: entry.httpHeaders ?? {},
   };
 }
