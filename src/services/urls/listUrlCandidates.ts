@@ -1,3 +1,6 @@
+/** Two candidates already make an address ambiguous. */
+const MAX_CANDIDATE_COUNT = 2;
+
 const SCHEME_PREFIX = /^https?:[/\\]*/i;
 const DELIMITERS = /[/?#\\]/g;
 /** A "#" with a later "@" is literal, because a playlist has no fragments. */
@@ -25,21 +28,25 @@ export function listUrlCandidates(address: string): string[] {
     0,
     ...Array.from(text.matchAll(/@/g), match => match.index + 1),
   ];
-  return hostIndexes.flatMap(hostIndex => {
-    const remainder = text.slice(hostIndex);
-    const userinfo = HOST_PREFIX.test(remainder)
-      ? escapeUserinfo(text.slice(0, hostIndex))
-      : null;
-    return userinfo === null ? [] : [scheme + userinfo + remainder];
-  });
+  return hostIndexes
+    .filter(
+      index =>
+        HOST_PREFIX.test(text.slice(index)) &&
+        canBeUserinfo(text.slice(0, index)),
+    )
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(index => {
+      const userinfo = text
+        .slice(0, index)
+        .replace(DELIMITERS, encodeURIComponent);
+      return scheme + userinfo + text.slice(index);
+    });
 }
 
-/** Returns null when `text` can only be a host with a path or query. */
-function escapeUserinfo(text: string): string | null {
-  if (text.search(DELIMITERS) === -1) {
-    return text;
-  }
-  return USERNAME_PREFIX.test(text) && text.search(CREDENTIAL_PARAMETER) === -1
-    ? text.replace(DELIMITERS, encodeURIComponent)
-    : null;
+/** False when `text` can only be a host with a path or query. */
+function canBeUserinfo(text: string): boolean {
+  return (
+    text.search(DELIMITERS) === -1 ||
+    (USERNAME_PREFIX.test(text) && text.search(CREDENTIAL_PARAMETER) === -1)
+  );
 }
