@@ -38,6 +38,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a worker transforms React Native when the cache is cold.
   testTimeout: 120_000,
+  // Screen tests grow a worker's heap to gigabytes. Such a worker needs more than
+  // the 500 ms that Jest allows for its exit, so it is restarted between files.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...sharedConfig,
