@@ -1,6 +1,12 @@
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -30,23 +36,26 @@ export function Skeleton({style}: {style: StyleProp<ViewStyle>}): ReactElement {
   return <Animated.View style={[styles.block, style, animatedStyle]} />;
 }
 
-export function SkeletonRows(): ReactElement {
+/** Screen readers announce the skeletons inside as one "Loading" element. */
+export function SkeletonGroup(props: ViewProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.rows}>
+    <View accessible role="progressbar" aria-label={t('loading')} {...props} />
+  );
+}
+
+export function SkeletonRows({style}: Pick<ViewProps, 'style'>): ReactElement {
+  return (
+    <SkeletonGroup style={[styles.rows, style]}>
       {Array.from({length: ROW_COUNT}, (_, index) => (
         <Skeleton key={index} style={styles.row} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  block: {borderRadius: radii.sm, backgroundColor: colors.surface.subtle},
+  block: {borderRadius: radii.sm, backgroundColor: colors.surface.raised},
   rows: {
     flex: 1,
     gap: spacing.sm,

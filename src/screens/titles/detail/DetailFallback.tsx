@@ -7,6 +7,7 @@ import {EmptyState} from '../../../components/feedback/EmptyState';
 import {QueryFallback} from '../../../components/feedback/QueryFallback';
 import {Screen} from '../../../components/layout/Screen';
 import {spacing} from '../../../themes/theme';
+import {DetailSkeleton} from './DetailSkeleton';
 
 /** A detail screen that is loading, has failed, or whose title is gone. */
 export function DetailFallback({query}: {query: UseQueryResult}): ReactElement {
@@ -23,7 +24,7 @@ export function DetailFallback({query}: {query: UseQueryResult}): ReactElement {
           message={t('detail.missingMessage')}
         />
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       )}
     </Screen>
   );

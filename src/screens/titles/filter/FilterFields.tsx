@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {QueryFallback} from '../../../components/feedback/QueryFallback';
+import {SkeletonRows} from '../../../components/feedback/Skeleton';
 import {getTitleFacets} from '../../../database/titleFacets';
 import {useLiveLibraryQuery} from '../../../hooks/metadata/useLiveLibraryQuery';
 import {spacing} from '../../../themes/theme';
@@ -22,7 +23,12 @@ export function FilterFields({kind, ...fieldProps}: Props): ReactElement {
   );
   const facets = query.data;
   if (!facets) {
-    return <QueryFallback query={query} />;
+    return (
+      <QueryFallback
+        query={query}
+        skeleton={<SkeletonRows style={styles.skeleton} />}
+      />
+    );
   }
   return (
     <View style={styles.fields}>
@@ -37,4 +43,5 @@ export function FilterFields({kind, ...fieldProps}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fields: {gap: spacing.lg},
+  skeleton: {paddingHorizontal: 0},
 });

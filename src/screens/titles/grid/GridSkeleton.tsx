@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Skeleton} from '../../../components/feedback/Skeleton';
+import {Skeleton, SkeletonGroup} from '../../../components/feedback/Skeleton';
 import {POSTER_ASPECT_RATIO} from '../../../components/media/Poster';
 import {spacing} from '../../../themes/theme';
 import {CELL_PADDING_DP, getColumnCount} from './gridLayout';
@@ -9,7 +8,6 @@ import {CELL_PADDING_DP, getColumnCount} from './gridLayout';
 const ROW_COUNT = 3;
 
 export function GridSkeleton(): ReactElement {
-  const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
   const cells = Array.from(
     {length: getColumnCount(width, fontScale)},
@@ -21,13 +19,13 @@ export function GridSkeleton(): ReactElement {
     ),
   );
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       {Array.from({length: ROW_COUNT}, (_, index) => (
         <View key={index} style={styles.row}>
           {cells}
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
