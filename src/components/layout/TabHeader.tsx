@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {colors, radii, spacing} from '../../themes/theme';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
 import {Touchable} from '../controls/Touchable';
+
+/** The window width that searchPlaceholder needs at fontScale 1. */
+const MIN_FULL_PLACEHOLDER_WIDTH_DP = 340;
 
 interface Props {
   title: string;
@@ -17,6 +20,8 @@ interface Props {
 export function TabHeader({title, detail, hasSearch}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width < MIN_FULL_PLACEHOLDER_WIDTH_DP * fontScale;
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -36,7 +41,7 @@ export function TabHeader({title, detail, hasSearch}: Props): ReactElement {
           style={styles.search}>
           <Icon name="magnify" color="tertiary" />
           <Text color="tertiary" numberOfLines={1} style={styles.placeholder}>
-            {t('searchPlaceholder')}
+            {t(isNarrow ? 'actions.search' : 'searchPlaceholder')}
           </Text>
         </Touchable>
       )}

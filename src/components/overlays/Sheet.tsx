@@ -41,7 +41,7 @@ export function Sheet({
         <Text
           variant="heading"
           role="heading"
-          numberOfLines={isTextLarge ? 4 : 2}>
+          numberOfLines={isTextLarge ? 8 : 2}>
           {title}
         </Text>
         {subtitle !== undefined && (

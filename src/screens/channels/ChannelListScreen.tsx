@@ -1,6 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Text} from '../../components/base/Text';
 import {IconButton} from '../../components/controls/IconButton';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryFallback} from '../../components/feedback/QueryFallback';
@@ -13,6 +15,8 @@ import {useLibraryPages} from '../../hooks/libraryQueries';
 import {useChannelGroups} from '../../hooks/useChannelGroups';
 import {useContentPadding} from '../../hooks/useContentPadding';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
+import {spacing} from '../../themes/theme';
 import type {RootScreenProps} from '../../types/navigation';
 
 export function ChannelListScreen({
@@ -33,12 +37,15 @@ export function ChannelListScreen({
     group === null
       ? counts?.channelCount
       : counts?.groups.find(({name}) => name === group)?.channelCount;
+  const title = group === null ? t('allChannels') : formatGroupName(group);
+  // With large text, the fixed header would truncate most group names.
+  const isTitleInList = useIsTextLarge() && group !== null;
 
   return (
     <Screen
       header={
         <StackHeader
-          title={group === null ? t('allChannels') : formatGroupName(group)}
+          title={isTitleInList ? t('common:tabs.Channels') : title}
           detail={channelCount ? formatNumber(channelCount) : undefined}
           action={
             <IconButton
@@ -59,6 +66,13 @@ export function ChannelListScreen({
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
           contentContainerStyle={contentPadding}
+          ListHeaderComponent={
+            isTitleInList ? (
+              <Text variant="label" role="heading" style={styles.title}>
+                {title}
+              </Text>
+            ) : null
+          }
           ListEmptyComponent={
             <EmptyState
               icon="television-classic"
@@ -74,3 +88,7 @@ export function ChannelListScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {paddingBottom: spacing.md},
+});

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
+import {registerCleanup} from '../../../test/support/registerCleanup';
 import {renderAppWithPlaylist} from '../../../test/support/renderApp';
 import {
   importPlaylistFile,
@@ -80,4 +82,29 @@ test('reports a favorite that could not be saved', async () => {
   await pressButton('Add Alpha to Favorites');
 
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+});
+
+describe('with 200% text', () => {
+  const GROUP_NAME = 'Sports and Entertainment Premium Events';
+
+  beforeEach(async () => {
+    const window = Dimensions.get('window');
+    registerCleanup(() => Dimensions.set({window}));
+    Dimensions.set({window: {...window, width: 390, fontScale: 2}});
+    await renderAppWithPlaylist(
+      buildPlaylist({channels: ['Alpha'], channelGroup: GROUP_NAME}),
+    );
+  });
+
+  test('the search field has the short placeholder', async () => {
+    expect(await screen.findByText('Search')).toBeOnTheScreen();
+  });
+
+  test('the name of an open group has no line limit', async () => {
+    await pressButton(`${GROUP_NAME}, 1 channel`);
+
+    expect(
+      await screen.findByRole('heading', {name: GROUP_NAME}),
+    ).not.toHaveProp('numberOfLines');
+  });
 });

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/base/Text';
 import {useAnnouncement} from '../../hooks/accessibility';
+import {useIsWindowShort} from '../../hooks/useIsWindowShort';
 import {joinLabels} from '../../i18n/formatText';
 import {colors, radii, sizes, spacing} from '../../themes/theme';
 
@@ -23,6 +24,8 @@ export function Banner({
   children,
 }: Props): ReactElement {
   useAnnouncement(joinLabels(title, description));
+  // In a short window, further lines would cover the seek bar.
+  const descriptionLineCount = useIsWindowShort() ? 1 : 3;
   return (
     <View style={[styles.banner, isWarning && styles.warning]}>
       <View style={styles.message}>
@@ -32,7 +35,10 @@ export function Banner({
             {title}
           </Text>
           {description ? (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="secondary"
+              numberOfLines={descriptionLineCount}>
               {description}
             </Text>
           ) : null}
