@@ -41,6 +41,14 @@ function countNetworkImages() {
 }
 
 describe('details', () => {
+  test('of a movie also serve its parts', async () => {
+    await renderMovieGrid({movies: ['Heat (1995) CD2'], records: [HEAT]});
+
+    await pressButton(/^Heat - CD 2, 1995/);
+
+    expect(await screen.findByText(HEAT.plot)).toBeOnTheScreen();
+  });
+
   test('list the first 10 cast members', async () => {
     await openMovie({
       cast: Array.from({length: 12}, (_, index) => `Actor ${index + 1}`),

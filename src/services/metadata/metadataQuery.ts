@@ -9,14 +9,14 @@ export type CorrectionMap = ReadonlyMap<string, ActiveRecord<MatchCorrection>>;
 
 /** Returns null for a title that must not be looked up. */
 export function createMetadataQuery(
-  {contentKey, kind, displayTitle, year}: Title,
+  {contentKey, kind, lookupTitle, year}: Title,
   corrections: CorrectionMap,
 ): MetadataQuery | null {
   const correction = corrections.get(contentKey)?.value;
   if (correction?.type === 'removed') {
     return null;
   }
-  const match = correction ?? {title: displayTitle, year};
+  const match = correction ?? {title: lookupTitle, year};
   // Some playlists use the stream URL as the entry name.
   if (match.title.includes('://')) {
     return null;

@@ -34,7 +34,7 @@ export function CorrectionSheet({
   const match =
     correction?.type === 'replaced'
       ? correction
-      : {title: title.displayTitle, year: title.year};
+      : {title: title.lookupTitle, year: title.year};
   const [titleText, setTitleText] = useState(match.title);
   const [yearText, setYearText] = useState(String(match.year ?? ''));
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -49,7 +49,7 @@ export function CorrectionSheet({
   }
 
   function restoreMatch(): void {
-    setTitleText(title.displayTitle);
+    setTitleText(title.lookupTitle);
     setYearText(String(title.year ?? ''));
     saveCorrection(null);
   }
