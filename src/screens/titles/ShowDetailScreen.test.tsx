@@ -49,6 +49,13 @@ test('a show without details offers "Wrong match?" above its episodes', async ()
   expect(firstButton).toHaveAccessibleName('Wrong match?');
 });
 
+test('the segments of an episode have separate numbers', async () => {
+  await openShow(['Harbor S01E05a Ebb', 'Harbor S01E05b Flood']);
+
+  expect(screen.getByText('E5a')).toBeOnTheScreen();
+  expect(screen.getByText('E5b')).toBeOnTheScreen();
+});
+
 test('plays an episode of the selected season', async () => {
   await openShow();
 

@@ -17,6 +17,7 @@ import {
   canResume,
   getProgressFraction,
 } from '../../../services/playback/progressRules';
+import {getEpisodeNumber} from '../../../services/playlist/contentKey';
 import {colors, radii, spacing} from '../../../themes/theme';
 import type {Episode} from '../../../types/library';
 
@@ -52,7 +53,7 @@ export function EpisodeRow({
         {episode.episode !== null && (
           <View style={[styles.number, isNext && styles.nextNumber]}>
             <Text variant="badge">
-              {t('episodes.number', {episode: episode.episode})}
+              {t('episodes.number', {episode: getEpisodeNumber(episode)})}
             </Text>
           </View>
         )}
