@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useShowToast} from '../../hooks/appContexts';
 import {useFavorite} from '../../hooks/useFavorite';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {joinLabels} from '../../i18n/formatText';
 import {spacing} from '../../themes/theme';
 import type {ChannelRow} from '../../types/library';
@@ -29,6 +30,7 @@ export function ChannelListItem({
 }: Props): ReactElement {
   const {t} = useTranslation('channels');
   const showToast = useShowToast();
+  const isTextLarge = useIsTextLarge();
   const {name, qualities} = channel;
   const {isFavorite, toggleFavorite} = useFavorite(channel.contentKey);
   const favoriteLabel = t(isFavorite ? 'removeFavorite' : 'addFavorite', {
@@ -52,7 +54,9 @@ export function ChannelListItem({
         accessibilityActions={[{name: 'toggleFavorite', label: favoriteLabel}]}
         onAccessibilityAction={toggleFavoriteWithToast}
         style={styles.channel}>
-        <ChannelLogo url={channel.logoUrl} isCacheOnly={isCacheOnly} />
+        {!isTextLarge && (
+          <ChannelLogo url={channel.logoUrl} isCacheOnly={isCacheOnly} />
+        )}
         <View style={styles.texts}>
           <ClampedText variant="rowLabel" numberOfLines={3}>
             {name}
