@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useDependencies} from '../../hooks/appContexts';
 import type {CachedImageProps} from '../../types/views';
@@ -16,15 +16,30 @@ export function Artwork({
   style,
   ...imageProps
 }: Props): ReactElement {
-  const {CachedImage} = useDependencies();
+  const {CachedImage, connectivity} = useDependencies();
   // A URL rather than a flag, because lists recycle this component.
   const [loadedUrl, setLoadedUrl] = useState<string>();
+  const [retryCount, setRetryCount] = useState(0);
+  const isLoaded = loadedUrl === url;
+
+  // Remounting the image repeats its request.
+  useEffect(
+    () =>
+      connectivity.onChange(isConnected => {
+        if (isConnected && !isLoaded) {
+          setRetryCount(count => count + 1);
+        }
+      }),
+    [connectivity, isLoaded],
+  );
+
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {loadedUrl !== url && placeholder}
+      {!isLoaded && placeholder}
       {url !== null && (
         <View style={StyleSheet.absoluteFill}>
           <CachedImage
+            key={retryCount}
             url={url}
             onLoad={() => setLoadedUrl(url)}
             {...imageProps}
