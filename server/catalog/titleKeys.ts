@@ -59,7 +59,7 @@ function foldLetters(text: string): string {
     .replace(/[ß-œ]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
-function normalizeTitle(title: string): string {
+function foldTitle(title: string): string {
   return foldLetters(moveArticleToFront(title)).replaceAll('&', ' and ');
 }
 
@@ -68,13 +68,13 @@ function normalizeTitle(title: string): string {
  * empty for a title without letters or digits.
  */
 export function createStrictKey(title: string): string {
-  return normalizeTitle(title).replace(NON_WORD, '');
+  return foldTitle(title).replace(NON_WORD, '');
 }
 
 /** Also ignores the article and roman against arabic numerals. */
 export function createLooseKey(title: string): string {
   const words =
-    normalizeTitle(title)
+    foldTitle(title)
       .replace(DOTTED_INITIALISM, initialism => initialism.replaceAll('.', ''))
       .match(WORD) ?? [];
   // A single word is a name rather than an article or numeral: "X" is not "10".
