@@ -82,13 +82,19 @@ export function createEpisodeKey(
     : key;
 }
 
+/** Returns EPISODE with its suffix, or NAME. */
+export function getEpisodeField(episodeKey: string): string {
+  return episodeKey.slice(episodeKey.lastIndexOf(':') + 1);
+}
+
 /** Returns the number to display: "5", "5a", "5.5" or "5-6". */
 export function getEpisodeNumber({
   contentKey,
   episode,
 }: Pick<Episode, 'contentKey' | 'episode'>): string | null {
-  const episodeField = contentKey.slice(contentKey.lastIndexOf(':') + 1);
-  return episode === null ? null : episodeField.replace(/ .*/, '');
+  return episode === null
+    ? null
+    : getEpisodeField(contentKey).replace(/ .*/, '');
 }
 
 export function getShowKey(episodeKey: string): string {

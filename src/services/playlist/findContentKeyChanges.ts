@@ -4,7 +4,7 @@ import {
 } from '../../database/imports/findRekeyedEntries';
 import type {SqlConnection} from '../../types/device';
 import type {ContentKeyChange} from '../../types/records';
-import {getItemKey} from './contentKey';
+import {getEpisodeField, getItemKey} from './contentKey';
 
 interface ChangeQuery {
   oldImportId: number;
@@ -24,7 +24,7 @@ export async function findContentKeyChanges(
   });
   const userKeys = new Set(userContentKeys);
   const changes = rekeyedEntries
-    .filter(entry => !isRenumbered(entry))
+    .filter(entry => !isRenumbered(entry) && !hasOtherSuffix(entry))
     .flatMap(listKeyChanges)
     .filter(({oldKey, newKey}) => oldKey !== newKey && userKeys.has(oldKey));
   return [
@@ -41,6 +41,16 @@ function isRenumbered({before, after}: RekeyedEntry): boolean {
     after.episode !== null &&
     (before.season !== after.season || before.episode !== after.episode)
   );
+}
+
+/** True from 5a to 5b, but not from 5 to 5a. */
+function hasOtherSuffix({before, after}: RekeyedEntry): boolean {
+  const [oldSuffix, newSuffix] = [before, after].map(({episodeKey, episode}) =>
+    episodeKey === null || episode === null
+      ? ''
+      : getEpisodeField(episodeKey).slice(String(episode).length),
+  );
+  return oldSuffix !== '' && newSuffix !== '' && oldSuffix !== newSuffix;
 }
 
 /** A show has no URL of its own, so it follows its episodes. */

@@ -239,3 +239,21 @@ describe('a record is not copied', () => {
     expect((await listVisibleKeysAfterRestart()).favorites).toEqual([SHOW_KEY]);
   });
 });
+
+describe('when a URL gains an episode suffix, its progress', () => {
+  beforeEach(() =>
+    refreshWith(buildPlaylist({...CONTENT, episodes: ['Dark S01E01a']})),
+  );
+
+  test('follows', async () => {
+    const {progress} = await listVisibleKeysAfterRestart();
+
+    expect(progress).toEqual([`${EPISODE_KEY}a`, MOVIE_KEY]);
+  });
+
+  test('does not follow on to another suffix', async () => {
+    await refreshWith(buildPlaylist({...CONTENT, episodes: ['Dark S01E01b']}));
+
+    expect((await listVisibleKeysAfterRestart()).progress).toEqual([MOVIE_KEY]);
+  });
+});
