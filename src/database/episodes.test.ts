@@ -45,21 +45,37 @@ describe('the videos of one episode number', () => {
   });
 
   test.each([
-    ['5a', '5b'],
-    ['5b', '5c'],
-    ['5c', '6'],
-  ])('continue from %s with %s', async (watchedNumber, expectedNumber) => {
-    const {database, episodes} = await importReversedParts();
-    const watchedEpisodes = episodes.filter(
-      episode => getEpisodeNumber(episode) === watchedNumber,
+    [1, '5b'],
+    [2, '5c'],
+    [3, '6'],
+  ])(
+    'continue after %i watched videos with %s',
+    async (watchedCount, expectedNumber) => {
+      const {database, episodes} = await importReversedParts();
+      const watchedEpisodes = episodes.slice(0, watchedCount);
+
+      const nextEpisodes = await findUnwatchedEpisodes(
+        database,
+        watchedEpisodes.slice(-1),
+        watchedEpisodes.map(episode => episode.contentKey),
+      );
+
+      expect(nextEpisodes.map(getEpisodeNumber)).toEqual([expectedNumber]);
+    },
+  );
+
+  test('are listed in file order when they are named parts', async () => {
+    const names = ['Part One', 'Part Two', 'Part 3', 'Part 10'];
+    const library = await createTestLibrary();
+    await library.addPlaylistText(
+      buildPlaylist({episodes: names.map(name => `Dark S01E02 ${name}`)}),
     );
 
-    const nextEpisodes = await findUnwatchedEpisodes(
-      database,
-      watchedEpisodes,
-      watchedEpisodes.map(episode => episode.contentKey),
+    const episodes = await listEpisodes(
+      library.context.database,
+      'show:1:dark::',
     );
 
-    expect(nextEpisodes.map(getEpisodeNumber)).toEqual([expectedNumber]);
+    expect(episodes.map(episode => episode.name)).toEqual(names);
   });
 });

@@ -13,8 +13,8 @@ const SELECT_EPISODES = `SELECT content_key AS showKey, episode_key AS contentKe
   CROSS JOIN item_entries ON item_entries.import_id = playlists.import_id
     AND item_id = items.id`;
 
-/** Orders the videos that share an episode number, such as 5a and 5b. */
-const SUFFIX_ORDER = 'iif(episode IS NULL, NULL, episode_key)';
+/** Orders 5, 5.5, 5a and 5b. It is NULL for "Part 2", which keeps file order. */
+const SUFFIX_ORDER = `iif(episode_key GLOB '*:' || episode || '[a-f.-]*', episode_key, NULL)`;
 
 /** By season and episode number. Episodes without numbers follow in file order. */
 export async function listEpisodes(
@@ -60,21 +60,17 @@ export async function findUnwatchedEpisodes(
   latestEpisodes: readonly Episode[],
   watchedKeys: readonly string[],
 ): Promise<Episode[]> {
-  const positions = latestEpisodes.map(
-    ({show, season, episode, contentKey}) => ({
-      showKey: show.contentKey,
-      season,
-      episode,
-      contentKey,
-    }),
-  );
+  const positions = latestEpisodes.map(({show, season, episode}) => ({
+    showKey: show.contentKey,
+    season,
+    episode,
+  }));
   const rows = await database.reader.execute<{episodeKey: string | null}>(
     `SELECT (
        SELECT episode_key FROM playlists CROSS JOIN item_entries USING (import_id)
        WHERE item_id = items.id AND episode_key NOT IN ${JSON_LIST}
-         AND (season > 0 AND (season, episode, episode_key) <=
-           (latest.value ->> 'season', latest.value ->> 'episode',
-             latest.value ->> 'contentKey')) IS NOT TRUE
+         AND (season > 0 AND (season, episode) <
+           (latest.value ->> 'season', latest.value ->> 'episode')) IS NOT TRUE
        ORDER BY season IS 0, season NULLS LAST, episode, ${SUFFIX_ORDER},
          item_entries.id
      ) AS episodeKey

@@ -64,7 +64,8 @@ export async function createItemWriter(
     : [];
   const itemBuffer = createRowBuffer(transaction, ITEMS);
   const references = new Map<string, ItemReference>();
-  const renamedItems: [id: number, name: string][] = [];
+  const renamedItems: [id: number, name: string, lookupTitle: string | null][] =
+    [];
   let existingItems = new Map<string, ExistingItem>();
   let lastId = lastExistingId;
 
@@ -88,7 +89,7 @@ export async function createItemWriter(
       return lastId;
     }
     if (existingItem.name !== name) {
-      renamedItems.push([existingItem.id, name]);
+      renamedItems.push([existingItem.id, name, item.lookupTitle]);
     }
     return existingItem.id;
   }
@@ -114,7 +115,7 @@ export async function createItemWriter(
         await transaction.execute(createIndexSql);
       }
       await transaction.execute(
-        `UPDATE items SET name = value ->> '$[1]'
+        `UPDATE items SET name = value ->> '$[1]', lookup_title = value ->> '$[2]'
         FROM json_each(?) WHERE items.id = value ->> '$[0]'`,
         [JSON.stringify(renamedItems)],
       );

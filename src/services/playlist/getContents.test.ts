@@ -54,3 +54,20 @@ test('gives each part of a movie its own name and the lookupTitle of the movie',
     {displayTitle: 'Heat - CD 2', lookupTitle: 'Heat'},
   ]);
 });
+
+test('updates lookupTitle together with the name', async () => {
+  const library = await createTestLibrary();
+  await library.addPlaylistText(
+    buildPlaylist({movies: ['Alien (2017) Covenant']}),
+  );
+  await library.addPlaylistText(
+    buildPlaylist({movies: ['Alien: Covenant (2017)']}),
+  );
+  const contentKey = 'movie:1:alien covenant:2017:';
+
+  const contents = await getContents(library.context.database, [contentKey]);
+
+  expect(contents.get(contentKey)).toMatchObject({
+    lookupTitle: 'Alien: Covenant',
+  });
+});

@@ -6,7 +6,7 @@ import {createMarkerFinder, type EpisodeMarker} from './episodeMarker';
 import {BRACKETED_YEAR} from './findYear';
 import {findNamePrefix} from './namePrefix';
 import {parseChannelName} from './parseChannelName';
-import {parseEpisodeText} from './parseEpisodeText';
+import {parseEpisodeText, parseUnnumberedName} from './parseEpisodeText';
 import {parseShowTitle} from './parseShowTitle';
 import {type ParsedTitle, parseTitle} from './parseTitle';
 import {findQuality} from './quality';
@@ -32,8 +32,9 @@ function classifyUnnumberedEpisode(
 ): ClassifiedEntry {
   const show = parseShowTitle(name, 'title') ?? parseGroupAsShow(entry, name);
   const result = createClassifiedEntry(entry, 'episode', show);
-  result.episodeTitle =
-    parseEpisodeText(name.slice(findNamePrefix(name).length)).title ?? name;
+  result.episodeTitle = parseUnnumberedName(
+    name.slice(findNamePrefix(name).length),
+  );
   result.quality = parseTitle(name).quality;
   return result;
 }
@@ -73,7 +74,10 @@ export function createEntryClassifier(
     result.episode = marker.episode;
     result.episodeSuffix = marker.suffix;
     if (marker.episodeText !== '') {
-      const {title, suffix} = parseEpisodeText(marker.episodeText);
+      const {title, suffix} = parseEpisodeText(
+        marker.episodeText,
+        marker.episode,
+      );
       result.episodeTitle = title;
       result.episodeSuffix += suffix;
       result.quality = findQuality(marker.episodeText) ?? show.quality;

@@ -80,6 +80,11 @@ describe('movies', () => {
     'Heat (1995) (1080p BluRay x265 AAC 5.1 Someone)',
     'Heat (1995).1080p.BluRay.mkv',
     'Heat (1995).mpg',
+    'Heat (1995).vob',
+    'Heat (1995) [HEVC 265]',
+    'Heat (1995) MULTi.1080p.BluRay.x264-Group.mkv',
+    'Heat (1995) Remastered.BrRip.x264',
+    'Heat.1995.1080p.BluRay.PT.5.1',
     'Heat.1995.LIMITED.German.DD5.1.DL.720p',
     'Heat.1995.iTA.ENG.AC3.BDRip',
     'Heat.1995.NTSC.DVD9-GRP',
@@ -96,7 +101,11 @@ describe('movies', () => {
     ],
     [
       'movie:1:heat extended:1995:',
-      ['Heat (1995) Extended Cut', 'Heat.1995.EXTENDED.720p'],
+      [
+        'Heat (1995) Extended Cut',
+        'Heat.1995.EXTENDED.720p',
+        'Heat (1995) {edition-Extended} [EXTENDED Bluray-1080p]',
+      ],
     ],
     [
       'movie:1:f1 2023 monaco gp:2023:',
@@ -129,6 +138,12 @@ describe('episodes', () => {
     ['News 2024-03-05 720p Part 1', 'News 2024-03-05 720p Part 2'],
     ['Dark (2017) 2nd Season - 05', 'Dark (2017) - 05'],
     ['Island.2023.S01E01', 'Island.2023.Aftersun.S01E01'],
+    ['Traitors (2022) (UK) [4K] S01E01', 'Traitors (2022) (AU) [4K] S01E01'],
+    ['Dark.S01E01.720p.CD1', 'Dark.S01E01.720p'],
+    ['Dark S01E02 Part 1', 'Dark S01E02 Part 2', 'Dark S01E02 Part 3'],
+    ['News [MULTI-SUB] 2024-03-04', 'News [MULTI-SUB] 2024-03-11'],
+    ['News 720p 2024-03-05', 'News 720p 2024-03-06'],
+    ['Earth (2006) [1080p] - Mountains', 'Earth (2006) [1080p] - Caves'],
     ['Traitors (2022) (UK) S01E01', 'Traitors (2022) (AU) S01E01'],
   ])('separates %s from %s', (...names) => {
     expectDistinctKeys(names, SERIES_URL);
@@ -146,6 +161,10 @@ describe('episodes', () => {
         'Dark.S01E05.3.Wishes.720p',
         'Dark - S01E05 - Truths, Part 2',
         'Dark - S01E05 - Part Five: Truths',
+        'Dark - S01E05 - Truths, Pt.1',
+        'Dark - S01E05 - Part 5',
+        'Dark - S01E05 - Part V',
+        'Dark.S01E05.Part.Five.1080p.WEB-DL',
       ],
     ],
     [
@@ -158,7 +177,11 @@ describe('episodes', () => {
     ],
     [
       'episode:1:dark:::1:5 part 2',
-      ['Dark S01E05 Part 2', 'Dark.S01E05.Truths.720p.cd02'],
+      [
+        'Dark S01E05 Part 2',
+        'Dark S01E05 Part Two',
+        'Dark.S01E05.Truths.720p.cd02',
+      ],
     ],
     [
       'episode:1:dark:2017::1:5',
@@ -166,6 +189,16 @@ describe('episodes', () => {
         'Dark (2017) (DE) S01E05',
         'Dark (2017) Staffel 1 S01E05',
         'Dark (2017) - Dark - S01E05',
+        'Dark (2017) - Truths - S01E05',
+        'Dark (2017) - 005 - S01E05 - Truths',
+      ],
+    ],
+    [
+      'episode:1:ghosts us:2021::1:5',
+      [
+        'Ghosts (2021) (US) S01E05',
+        'Ghosts (2021) (US) 4K S01E05',
+        'Ghosts (US) (2021) (US) S01E05',
       ],
     ],
     [

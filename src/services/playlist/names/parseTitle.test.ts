@@ -170,7 +170,11 @@ describe('parseTitle', () => {
 
   test.each([
     ['Heat (1995) CD1', 'Heat'],
-    ['Heat.1995.Part.2.EXTENDED.720p', 'Heat'],
+    ['Heat.1995.EXTENDED.720p', 'Heat'],
+    ['Heat.1995.UNKNOWN.720p', 'Heat'],
+    ['Dune.2024.Part.2.EXTENDED.720p', 'Dune - Part 2'],
+    ['The Godfather (1974) Part II', null],
+    ['Kill Bill (2004) Vol. 2', null],
     ['Heat (1995) Al Pacino', 'Heat'],
     ['Heat.1995.UNKNOWN.1080p.BluRay', 'Heat'],
     ['Dune: Part Two (2024)', null],

@@ -19,10 +19,17 @@ export interface ParsedTitle {
 export type TitleScope = 'name' | 'title';
 
 const LEADING_BRACKET = /^[[(（【]/;
+const SEQUEL_LABEL = /^(?:part|vol|volume|chapter)\b/i;
+const SINGLE_WORD = /^ [a-z]+$/i;
 
-/** Extends the displayed name and the key, but not the title for metadata. */
+/**
+ * Extends the displayed name and the key. Only a qualifier that can name a
+ * sequel, such as "Part II", also extends the title for metadata.
+ */
 export function appendQualifier(title: ParsedTitle, qualifier: string): void {
-  title.lookupTitle ??= title.baseName;
+  if (!SEQUEL_LABEL.test(qualifier)) {
+    title.lookupTitle ??= title.baseName;
+  }
   title.baseName += (LEADING_BRACKET.test(qualifier) ? ' ' : ' - ') + qualifier;
 }
 
@@ -46,7 +53,9 @@ export function parseTitle(
   if (subtitle !== '' && scope === 'name') {
     if (hasInnerYear) {
       // In a release name, the subtitle can be an unknown tag.
-      result.lookupTitle = hasSourceTag(tags) ? result.baseName : null;
+      const isRelease =
+        hasSourceTag(tags) || (tags !== '' && SINGLE_WORD.test(subtitle));
+      result.lookupTitle = isRelease ? result.baseName : null;
       result.baseName = trimSeparators(`${result.baseName} ${year}${subtitle}`);
     } else {
       appendQualifier(result, trimSeparators(subtitle));

@@ -22,8 +22,8 @@ interface TitleParts {
 
 /** Bracketed text, or text up to the next bracket, "|" or " - ". */
 const FIELD = / ?[[({（【][^\])}）】]*.?|.(?:(?! [-–—] | ?[|[({（【]).)*/g;
-/** The text after the year in "Heat (1995).1080p.BluRay". */
-const DOTTED_TEXT = /^[._]/;
+/** The text after the year in "Heat (1995).1080p" or "Heat (1995) DE.720p.x264". */
+const DOTTED_TEXT = /^[._]|^ (?:[^\s.]+\.){2}\S+$/;
 
 function splitAtTags(text: string, year: number | null): TitleParts {
   const title = removeReleaseTags(text) || text;

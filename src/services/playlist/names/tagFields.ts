@@ -5,7 +5,7 @@ import {BRACKETED_TAG_PATTERN, TAG_PATTERN} from './releaseTags';
 const TAG_WORDS = [
   // Source and container
   'web|dl|bd|blu ray|br-disk|dvd[59r]|sdtv|vhs|cam|camrip|ts|tc|hdtc|telesync|screener|r5|line|pal|ntsc|rip',
-  'm2ts|mpe?g[24]?|wmv|flv|iso|mkv|mp4|avi',
+  'm2ts|mpe?g[24]?|wmv|flv|iso|vob|mkv|mp4|avi',
   // Picture
   'm?(?:480|720|1080|2160)p?|(?:8|10) ?bit',
   '[23]d|h?sbs|h?ou|half-(?:sbs|ou)|dv|dovi|sdr|[hl]q|hdlight|av1|avc|vp9|ws|open matte|hybrid|\\d\\d ?fps',

@@ -3,8 +3,8 @@
  * "Trailer". It is part of the name even when it stands among release tags.
  */
 
-const NUMBER =
-  '(?:[ .]{0,2}\\d{1,3}|[ .]{1,2}(?:[ivx]{1,4}|[a-d]|one|two|three|four|five))';
+export const NUMBER_WORDS = 'one|two|three|four|five|six|seven|eight|nine|ten';
+const NUMBER = `(?:[ .]{0,2}\\d{1,3}|[ .]{1,2}(?:[ivx]{1,4}|[a-d]|${NUMBER_WORDS}))`;
 
 /** Regular expression source for "CD1". DVD5 and DVD9 are disc formats. */
 export const DISC_PATTERN = '(?:cd|dis[ck]|dvd(?![59])) ?\\d\\d?';
@@ -12,7 +12,8 @@ export const DISC_PATTERN = '(?:cd|dis[ck]|dvd(?![59])) ?\\d\\d?';
 /** Regular expression source for one file of a split video. */
 export const PART_PATTERN = [
   DISC_PATTERN,
-  `(?:part(?:i?e)?|pt|side|teil|часть)${NUMBER}`,
+  // "PT 5.1" is Portuguese audio.
+  `(?:part(?:i?e)?|pt(?! [257] [01]\\b)|side|teil|часть)${NUMBER}`,
   '\\d\\d?\\.? (?:часть|kısım)',
   '\\d\\d? ?of ?\\d\\d?',
   '(?<=[[(])\\d/\\d(?=[\\])])',
@@ -31,7 +32,7 @@ const INSTALLMENT = [
 export const BRACKETED_NUMBER_PATTERN = `(?:${[
   PART_PATTERN,
   INSTALLMENT,
-  '(?:(?!hdr|fsk|[it]mdb)[a-z]{3,12} )?(?!480|720|1080)1?\\d{1,3}(?<!19\\d\\d)',
+  '(?:(?!hdr|hevc|fsk|[it]mdb)[a-z]{3,12} )?(?!480|720|1080)1?\\d{1,3}(?<!19\\d\\d)',
   '\\d{2,4}[-./ ]\\d\\d[-./ ]\\d{2,4}',
 ].join('|')})(?=\\])`;
 
@@ -58,10 +59,14 @@ const VIDEO_LABEL = new RegExp(
 );
 const JOINED_NUMBER = /^([a-z]{2,})(?=\d)/i;
 
-/** Spells "CD1" as "CD 1", so that both give one contentKey. */
+/** Spells "CD1" as "CD 1" and omits a repetition, so that the contentKeys agree. */
 export function findVideoLabels(text: string): string[] {
-  const labels = text.match(VIDEO_LABEL) ?? [];
-  return labels.map(label => label.replace(JOINED_NUMBER, '$1 '));
+  const labels = (text.match(VIDEO_LABEL) ?? []).map(label =>
+    label.replace(JOINED_NUMBER, '$1 '),
+  );
+  return labels.filter(
+    (label, index) => label.toLowerCase() !== labels[index - 1]?.toLowerCase(),
+  );
 }
 
 export function removeVideoLabels(text: string): string {
