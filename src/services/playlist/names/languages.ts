@@ -37,6 +37,7 @@ const CODES_BY_NAME: Record<string, string> = {
   korean: 'KO',
   latino: 'LATINO',
   malayalam: 'ML',
+  marathi: 'MR',
   norwegian: 'NO',
   persian: 'FA',
   polish: 'PL',

@@ -179,6 +179,7 @@ describe('parseTitle', () => {
     ['Heat.1995.UNKNOWN.1080p.BluRay', 'Heat'],
     ['Dune: Part Two (2024)', null],
     ['F1.2025.Monaco.GP', null],
+    ['Vacation 2015 Rome 4K', null],
   ])('gives %s the lookupTitle %s', (name, lookupTitle) => {
     expect(parseTitle(name).lookupTitle).toBe(lookupTitle);
   });

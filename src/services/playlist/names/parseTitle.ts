@@ -20,7 +20,7 @@ export type TitleScope = 'name' | 'title';
 
 const LEADING_BRACKET = /^[[(（【]/;
 const SEQUEL_LABEL = /^(?:part|vol|volume|chapter)\b/i;
-const SINGLE_WORD = /^ [a-z]+$/i;
+const UPPERCASE_WORD = /^ [A-Z]{2,}$/;
 
 /**
  * Extends the displayed name and the key. Only a qualifier that can name a
@@ -54,7 +54,7 @@ export function parseTitle(
     if (hasInnerYear) {
       // In a release name, the subtitle can be an unknown tag.
       const isRelease =
-        hasSourceTag(tags) || (tags !== '' && SINGLE_WORD.test(subtitle));
+        hasSourceTag(tags) || (tags !== '' && UPPERCASE_WORD.test(subtitle));
       result.lookupTitle = isRelease ? result.baseName : null;
       result.baseName = trimSeparators(`${result.baseName} ${year}${subtitle}`);
     } else {
