@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
 import {buildPlaylist} from '../../../test/support/buildPlaylist';
-import {registerCleanup} from '../../../test/support/registerCleanup';
 import {renderAppWithPlaylist} from '../../../test/support/renderApp';
+import {setFontScale} from '../../../test/support/setFontScale';
+import {listImages} from '../../../test/support/titleActions';
 import {
   importPlaylistFile,
   performAccessibilityAction,
@@ -88,9 +88,7 @@ describe('with 200% text', () => {
   const GROUP_NAME = 'Sports and Entertainment Premium Events';
 
   beforeEach(async () => {
-    const window = Dimensions.get('window');
-    registerCleanup(() => Dimensions.set({window}));
-    Dimensions.set({window: {...window, width: 390, fontScale: 2}});
+    setFontScale(2);
     await renderAppWithPlaylist(
       buildPlaylist({channels: ['Alpha'], channelGroup: GROUP_NAME}),
     );
@@ -98,6 +96,13 @@ describe('with 200% text', () => {
 
   test('the search field has the short placeholder', async () => {
     expect(await screen.findByText('Search')).toBeOnTheScreen();
+  });
+
+  test('a channel row omits its logo', async () => {
+    await pressButton(`${GROUP_NAME}, 1 channel`);
+    await screen.findByText('Alpha');
+
+    expect(listImages()).toEqual([]);
   });
 
   test('the name of an open group has no line limit', async () => {

@@ -11,6 +11,7 @@ import {
   expectSuggestions,
   submitQuery,
 } from '../../../test/support/searchActions';
+import {setFontScale} from '../../../test/support/setFontScale';
 import {
   importPlaylistFile,
   pressButton,
@@ -253,6 +254,7 @@ test.each([
   ['suggestions', enterQuery],
   ['results', submitQuery],
 ])('%s read images from the cache only', async (_, runSearch) => {
+  setFontScale(1);
   await openSearch(
     PLAYLIST.replaceAll(':-1', ':-1 tvg-logo="http://media.test/logo.png"'),
   );
